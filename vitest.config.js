@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    globalSetup: './tests/support/checkPostgres.js',
     projects: [
       {
         test: { name: 'unit', include: ['**/*.test.js'], testTimeout: 60_000, hookTimeout: 60_000 },

@@ -1,0 +1,51 @@
+import { z } from '@hono/zod-openapi';
+import {
+  countCharacters,
+  isStorableText,
+  LANGUAGES,
+  MAX_NAME_LENGTH,
+  ROLES,
+} from '@tsugimeshi/core';
+
+function isValidTimeZone(timeZone) {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const uuidSchema = z.guid();
+export const instantSchema = z.iso.datetime();
+export const roleSchema = z.enum(ROLES);
+export const languageSchema = z.enum(LANGUAGES);
+export const timeZoneSchema = z
+  .string()
+  .max(100, { abort: true })
+  .refine(isValidTimeZone, 'must be an IANA time zone');
+
+export const shortTextSchema = z
+  .string()
+  .trim()
+  .refine(isStorableText, 'must not contain NUL or a lone surrogate')
+  .refine(
+    (text) => countCharacters(text) <= MAX_NAME_LENGTH,
+    `must be at most ${MAX_NAME_LENGTH} characters`,
+  );
+export const displayNameSchema = shortTextSchema.min(1, 'must not be blank');
+
+export const userSchema = z
+  .object({
+    id: uuidSchema,
+    email: z.email(),
+    role: roleSchema,
+    displayName: z.string().nullable(),
+    language: languageSchema,
+    timeZone: z.string(),
+    createdAt: instantSchema,
+  })
+  .openapi('User');
+
+// Bounded before normalisation, whose cost is quadratic in a run of combining marks.
+export const typedCredentialSchema = z.string().max(1000);

@@ -1,0 +1,25 @@
+import { FREE_AI_USE_LIMIT, PREMIUM_DAILY_AI_USE_LIMIT } from '@tsugimeshi/core';
+import { createAccountDeletedError } from '../ApiError.js';
+
+const FREE_QUOTA = { limit: FREE_AI_USE_LIMIT, period: 'total' };
+const PREMIUM_QUOTA = { limit: PREMIUM_DAILY_AI_USE_LIMIT, period: 'day' };
+
+/** Returns `{user, entitlement, aiUsage}`. */
+export async function getAccount({ repositories, clock }, userId) {
+  const now = new Date(clock.now());
+  const [user, entitlement] = await Promise.all([
+    repositories.users.findUser(userId),
+    repositories.entitlements.getEntitlement(userId, now),
+  ]);
+  if (!user) throw createAccountDeletedError();
+  const quota = entitlement.premium ? PREMIUM_QUOTA : FREE_QUOTA;
+  const used = await repositories.aiQuota.countUses(userId, quota.period, now);
+  return { user, entitlement, aiUsage: { used, ...quota } };
+}
+
+/** Sets `fields` of the user and returns the account. Throws `role_locked`. */
+export async function updateAccount(dependencies, userId, fields) {
+  const { repositories, clock } = dependencies;
+  await repositories.users.updateUser(userId, fields, new Date(clock.now()));
+  return getAccount(dependencies, userId);
+}

@@ -1,0 +1,81 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import { groupBy } from '@tsugimeshi/core';
+import { ERROR_STATUSES } from '../ApiError.js';
+import { authenticateToken } from '../handlers/authHandlers.js';
+import { limitJsonDepth, limitJsonSize } from './jsonLimits.js';
+
+const errorSchema = z
+  .object({ error: z.object({ code: z.enum(Object.keys(ERROR_STATUSES)), message: z.string() }) })
+  .openapi('Error');
+
+function describeResponses({ isPublic, params, query, body, reply, replyType, errorCodes = [] }) {
+  const codes = [
+    ...errorCodes,
+    ...(isPublic ? [] : ['unauthorized', 'account_deleted']),
+    ...(params ? ['not_found'] : []),
+    ...(query || body ? ['invalid_request'] : []),
+    ...(body
+      ? ['malformed_body', 'body_too_large', 'unsupported_media_type', 'nesting_too_deep']
+      : []),
+  ];
+  const responses = reply
+    ? {
+        200: {
+          description: 'OK',
+          content: { [replyType ?? 'application/json']: { schema: reply } },
+        },
+      }
+    : { 204: { description: 'No content' } };
+  for (const [status, statusCodes] of groupBy(codes, (code) => ERROR_STATUSES[code])) {
+    const content = { 'application/json': { schema: errorSchema } };
+    responses[status] = { description: statusCodes.join(', '), content };
+  }
+  return responses;
+}
+
+function describeBody({ body, form }) {
+  if (body) return { required: true, content: { 'application/json': { schema: body } } };
+  if (!form) return undefined;
+  // Given a zod schema, the library would buffer the whole upload in order to validate it.
+  const schema = z.toJSONSchema(form.extend({ file: z.file() }), { io: 'input' });
+  return { required: true, content: { 'multipart/form-data': { schema } } };
+}
+
+/**
+ * Returns `addRoute(definition, handler)`, which adds a validated, documented route to `app`.
+ * A definition has `method`, `path` and `summary`, and optionally:
+ * - `isPublic`; every other route needs a token, and reads its session with `context.get('session')`
+ * - `params`, `query`, `body`: zod schemas, read with `context.req.valid('param' | 'query' | 'json')`
+ * - `form`: the zod schema of a multipart body's text fields, for the OpenAPI document
+ * - `reply` and `replyType`: the schema and media type of a 200; without `reply` it is a 204
+ * - `errorCodes`: the codes that are particular to the route
+ */
+export function createRouteRegistrar(app, dependencies) {
+  app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+
+  async function requireSession(context, next) {
+    const token = context.req.header('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
+    context.set('session', await authenticateToken(dependencies, token));
+    return next();
+  }
+
+  return function addRoute(definition, handler) {
+    const { method, path, summary, isPublic, params, query, body } = definition;
+    const route = createRoute({
+      method,
+      path,
+      summary,
+      security: isPublic ? [] : [{ session: [] }],
+      middleware: [
+        ...(isPublic ? [] : [requireSession]),
+        ...(body ? [limitJsonSize, limitJsonDepth] : []),
+      ],
+      request: { params, query, body: describeBody(definition) },
+      responses: describeResponses(definition),
+    });
+    app.openapi(route, handler);
+  };
+}

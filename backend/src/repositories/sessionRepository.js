@@ -1,0 +1,36 @@
+import { eq, sql } from 'drizzle-orm';
+import { deletedAccountTokens, sessions, users } from '../database/schema/accounts.js';
+import { USER_COLUMNS } from './userRepository.js';
+
+/** Returns the queries on sessions. */
+export function createSessionRepository(db) {
+  const selectSession = db
+    .select({ tokenHash: sessions.tokenHash, userId: users.id, revision: users.revision })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session');
+
+  return {
+    /** Returns `{tokenHash, userId, revision}` or undefined. */
+    findSession: async (tokenHash) => (await selectSession.execute({ tokenHash }))[0],
+
+    isDeletedAccountToken: async (tokenHash) =>
+      (await db.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash))) > 0,
+
+    /** Adds a session for `newUser.email`, inserting `newUser` if it is new. Returns the user. */
+    createSession: ({ tokenHash, newUser, now }) =>
+      db.transaction(async (transaction) => {
+        const [user] = await transaction
+          .insert(users)
+          .values({ ...newUser, createdAt: now })
+          // DO NOTHING would neither return nor lock the existing row.
+          .onConflictDoUpdate({ target: users.email, set: { email: newUser.email } })
+          .returning(USER_COLUMNS);
+        await transaction.insert(sessions).values({ tokenHash, userId: user.id, createdAt: now });
+        return user;
+      }),
+
+    deleteSession: (tokenHash) => db.delete(sessions).where(eq(sessions.tokenHash, tokenHash)),
+  };
+}

@@ -1,0 +1,4 @@
+export { createRequester, signIn } from '../../dev/server/signIn.js';
+export { createFakeClock } from './createFakeClock.js';
+export { createTestDatabase } from './createTestDatabase.js';
+export { startTestBackend } from './startTestBackend.js';
