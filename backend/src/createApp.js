@@ -2,6 +2,9 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import { ApiError } from './ApiError.js';
 import { addAccountRoutes } from './controllers/accountController.js';
 import { addAuthRoutes } from './controllers/authController.js';
+import { addClientRoutes } from './controllers/clientController.js';
+import { addLinkRoutes } from './controllers/linkController.js';
+import { addMediaRoutes } from './controllers/mediaController.js';
 import { addSyncRoutes } from './controllers/syncController.js';
 import { addSystemRoutes } from './controllers/systemController.js';
 import { createRouteRegistrar } from './http/createRouteRegistrar.js';
@@ -36,6 +39,9 @@ export function createApp(dependencies) {
   addAuthRoutes(addRoute, dependencies);
   addAccountRoutes(addRoute, dependencies);
   addSyncRoutes(addRoute, dependencies);
+  addMediaRoutes(addRoute, dependencies);
+  addLinkRoutes(addRoute, dependencies);
+  addClientRoutes(addRoute, dependencies);
   addSystemRoutes(addRoute, dependencies, app);
   return app;
 }

@@ -3,7 +3,10 @@ import { createAdaptorServer } from '@hono/node-server';
 import { createApp } from './createApp.js';
 import { connectDatabase } from './database/connectDatabase.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
+import { authenticateToken } from './handlers/authHandlers.js';
+import { startMaintenance } from './handlers/maintenance.js';
 import { createRepositories } from './repositories/createRepositories.js';
+import { createRealtime } from './services/realtime/createRealtime.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -31,7 +34,14 @@ export async function startServer({ settings, services, extendApp }) {
   await migrateDatabase(settings.databaseUrl);
   const database = connectDatabase(settings, services.logger);
   const repositories = createRepositories(database, settings);
-  const dependencies = { ...services, settings, database, repositories };
+  const realtime = createRealtime({
+    pool: database.pool,
+    socketRepository: repositories.sockets,
+    authenticateToken: (token) => authenticateToken({ repositories }, token),
+    corsOrigins: settings.corsOrigins,
+    logger: services.logger,
+  });
+  const dependencies = { ...services, settings, database, repositories, realtime };
   const app = createApp(dependencies);
   extendApp?.(app);
 
@@ -39,11 +49,19 @@ export async function startServer({ settings, services, extendApp }) {
     fetch: app.fetch,
     serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
   });
-  await once(httpServer.listen(settings.port, settings.host), 'listening');
+  realtime.attachServer(httpServer);
+  const stopMaintenance = startMaintenance(dependencies);
 
   async function stopServer() {
-    await drainHttpServer(httpServer);
-    await database.pool.end();
+    await Promise.all([drainHttpServer(httpServer), realtime.close(), stopMaintenance()]);
+    await database.close();
+  }
+
+  try {
+    await once(httpServer.listen(settings.port, settings.host), 'listening');
+  } catch (error) {
+    await stopServer();
+    throw error;
   }
 
   let stopPromise;

@@ -1,6 +1,8 @@
 import { z } from '@hono/zod-openapi';
-import { getAccount, updateAccount } from '../handlers/accountHandlers.js';
+import { deleteAccount, getAccount, updateAccount } from '../handlers/accountHandlers.js';
+import { exportAccount } from '../handlers/export/exportAccount.js';
 import {
+  binarySchema,
   displayNameSchema,
   instantSchema,
   languageSchema,
@@ -40,6 +42,21 @@ const UPDATE_ACCOUNT_ROUTE = {
   errorCodes: ['role_locked'],
 };
 
+const DELETE_ACCOUNT_ROUTE = {
+  method: 'delete',
+  path: '/account',
+  summary: 'Delete the account with all its records, photos, links and sessions',
+};
+
+const EXPORT_ACCOUNT_ROUTE = {
+  method: 'get',
+  path: '/account/export',
+  summary: "Download all of the account's data as a zip",
+  reply: binarySchema,
+  replyType: 'application/zip',
+  errorCodes: ['media_unavailable'],
+};
+
 /** Adds the routes under /account. */
 export function addAccountRoutes(addRoute, dependencies) {
   addRoute(GET_ACCOUNT_ROUTE, async (context) =>
@@ -50,4 +67,16 @@ export function addAccountRoutes(addRoute, dependencies) {
     const { userId } = context.get('session');
     return context.json(await updateAccount(dependencies, userId, context.req.valid('json')));
   });
+
+  addRoute(DELETE_ACCOUNT_ROUTE, async (context) => {
+    await deleteAccount(dependencies, context.get('session').userId);
+    return context.body(null, 204);
+  });
+
+  addRoute(EXPORT_ACCOUNT_ROUTE, async (context) =>
+    context.body(await exportAccount(dependencies, context.get('session').userId), 200, {
+      'Content-Type': EXPORT_ACCOUNT_ROUTE.replyType,
+      'Content-Disposition': 'attachment; filename="tsugimeshi-export.zip"',
+    }),
+  );
 }

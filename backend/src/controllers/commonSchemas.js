@@ -17,6 +17,8 @@ function isValidTimeZone(timeZone) {
 }
 
 export const uuidSchema = z.guid();
+export const idParamsSchema = z.object({ id: uuidSchema });
+export const binarySchema = z.string().openapi({ format: 'binary' });
 export const instantSchema = z.iso.datetime();
 export const roleSchema = z.enum(ROLES);
 export const languageSchema = z.enum(LANGUAGES);

@@ -1,5 +1,7 @@
 import { FREE_AI_USE_LIMIT, PREMIUM_DAILY_AI_USE_LIMIT } from '@tsugimeshi/core';
 import { createAccountDeletedError } from '../ApiError.js';
+import { publishLinkChange } from './linkHandlers.js';
+import { deleteScheduledFiles } from './mediaHandlers.js';
 
 const FREE_QUOTA = { limit: FREE_AI_USE_LIMIT, period: 'total' };
 const PREMIUM_QUOTA = { limit: PREMIUM_DAILY_AI_USE_LIMIT, period: 'day' };
@@ -22,4 +24,22 @@ export async function updateAccount(dependencies, userId, fields) {
   const { repositories, clock } = dependencies;
   await repositories.users.updateUser(userId, fields, new Date(clock.now()));
   return getAccount(dependencies, userId);
+}
+
+/**
+ * Deletes every row and file of the user. The rows go in one transaction; maintenance deletes the
+ * files if the process or the media store fails after it.
+ */
+export async function deleteAccount(dependencies, userId) {
+  const { repositories, realtime, clock, logger } = dependencies;
+  const { email, activeLinks } = await repositories.users.deleteUser(userId, new Date(clock.now()));
+  realtime.disconnectUser(userId);
+  for (const link of activeLinks) await publishLinkChange(dependencies, link);
+  try {
+    await repositories.rateLimits.deleteCounters(email);
+    await repositories.rateLimits.deleteCounters(userId);
+    await deleteScheduledFiles(dependencies, userId);
+  } catch (error) {
+    logger.warn({ error }, 'account cleanup deferred to maintenance');
+  }
 }

@@ -77,7 +77,8 @@ export async function authenticateToken({ repositories }, token) {
   throw new ApiError('unauthorized', 'The token is unknown or revoked');
 }
 
-/** Revokes `session`. */
-export async function revokeSession({ repositories }, session) {
+/** Revokes `session` and disconnects its sockets on every instance. */
+export async function revokeSession({ repositories, realtime }, session) {
   await repositories.sessions.deleteSession(session.tokenHash);
+  realtime.disconnectSession(session.tokenHash);
 }

@@ -1,5 +1,7 @@
 import {
   compareVersions,
+  groupBy,
+  listPhotoKeys,
   MAX_CHANGES_PER_PULL,
   MAX_CHANGES_PER_PUSH,
   validateChange,
@@ -37,12 +39,21 @@ function findLastRecordTime(changes, nowMs) {
   return times.length > 0 ? new Date(Math.max(...times)) : null;
 }
 
+function publishPush(realtime, userId, { revision, writtenTypes, ownSocketIds, linkSockets }) {
+  if (writtenTypes.length > 0) realtime.emitSyncChanged(ownSocketIds, revision);
+  if (!writtenTypes.some(isSharedType)) return;
+  for (const [id, sockets] of groupBy(linkSockets, ({ linkId }) => linkId)) {
+    const socketIds = sockets.map(({ socketId }) => socketId);
+    realtime.emitLinkChanged(socketIds, { id, clientId: userId, proId: sockets[0].proId });
+  }
+}
+
 /**
  * Stores the valid ones of the untrusted `inputs`; the last write of a record wins.
  * @returns {Promise<{rejected: object[], missingPhotoKeys: string[], serverTime: number}>}
  * @throws {ApiError} `too_many_changes`
  */
-export async function pushChanges({ repositories, clock }, userId, inputs) {
+export async function pushChanges({ repositories, realtime, clock }, userId, inputs) {
   if (inputs.length > MAX_CHANGES_PER_PUSH) {
     throw new ApiError('too_many_changes', `changes: the limit is ${MAX_CHANGES_PER_PUSH} a push`);
   }
@@ -53,7 +64,12 @@ export async function pushChanges({ repositories, clock }, userId, inputs) {
   const lastRecordAt = findLastRecordTime(changes, serverTime);
   const result = await repositories.sync.writeChanges(userId, changes, lastRecordAt);
   if (!result) throw createAccountDeletedError();
-  return { rejected, missingPhotoKeys: [], serverTime };
+  publishPush(realtime, userId, result);
+
+  const photoKeys = [...new Set(changes.flatMap(({ data }) => listPhotoKeys(data)))];
+  const missingPhotoKeys =
+    photoKeys.length > 0 ? await repositories.photos.retainPhotos(userId, photoKeys) : [];
+  return { rejected, missingPhotoKeys, serverTime };
 }
 
 const toChange = ({ type, id, updatedAt, deviceId, data }) => ({

@@ -8,23 +8,20 @@ const errorSchema = z
   .object({ error: z.object({ code: z.enum(Object.keys(ERROR_STATUSES)), message: z.string() }) })
   .openapi('Error');
 
-function describeResponses({ isPublic, params, query, body, reply, replyType, errorCodes = [] }) {
-  const codes = [
-    ...errorCodes,
-    ...(isPublic ? [] : ['unauthorized', 'account_deleted']),
-    ...(params ? ['not_found'] : []),
-    ...(query || body ? ['invalid_request'] : []),
-    ...(body
-      ? ['malformed_body', 'body_too_large', 'unsupported_media_type', 'nesting_too_deep']
-      : []),
-  ];
+const listErrorCodes = ({ isPublic, params, query, body, form, errorCodes = [] }) => [
+  ...errorCodes,
+  ...(isPublic ? [] : ['unauthorized', 'account_deleted']),
+  ...(params ? ['not_found'] : []),
+  ...(query || body || form ? ['invalid_request'] : []),
+  ...(body || form ? ['malformed_body', 'body_too_large', 'unsupported_media_type'] : []),
+  ...(body ? ['nesting_too_deep'] : []),
+];
+
+function describeResponses(definition) {
+  const { reply, replyType = 'application/json' } = definition;
+  const codes = listErrorCodes(definition);
   const responses = reply
-    ? {
-        200: {
-          description: 'OK',
-          content: { [replyType ?? 'application/json']: { schema: reply } },
-        },
-      }
+    ? { 200: { description: 'OK', content: { [replyType]: { schema: reply } } } }
     : { 204: { description: 'No content' } };
   for (const [status, statusCodes] of groupBy(codes, (code) => ERROR_STATUSES[code])) {
     const content = { 'application/json': { schema: errorSchema } };

@@ -1,6 +1,9 @@
 import { and, eq, gt, or, sql } from 'drizzle-orm';
 import { links } from '../database/schema/links.js';
 
+/** The columns that identify a link and its two sides. */
+export const LINK_ID_COLUMNS = { id: links.id, clientId: links.clientId, proId: links.proId };
+
 // A literal, so that a prepared statement's generic plan can use the partial index.
 export const IS_ACTIVE_LINK = sql`${links.state} = 'active'`;
 

@@ -5,7 +5,12 @@ import { links } from '../database/schema/links.js';
 import { mediaDeletions } from '../database/schema/media.js';
 import { records } from '../database/schema/records.js';
 import { hashSecret } from '../secrets.js';
-import { IS_ACTIVE_LINK, isLinkOfUser, isRedeemableLink } from './linkConditions.js';
+import {
+  IS_ACTIVE_LINK,
+  isLinkOfUser,
+  isRedeemableLink,
+  LINK_ID_COLUMNS,
+} from './linkConditions.js';
 import { runWithUserLock } from './runWithUserLock.js';
 
 /** The columns of the `user` object in replies. */
@@ -52,14 +57,14 @@ export function createUserRepository(db) {
 
     /**
      * Deletes the user's rows in one transaction, which also queues the deletion of their files.
-     * Returns the links that were active, as `{id, clientId, proId}`.
+     * Returns `{email, activeLinks}`, each link as `{id, clientId, proId}`.
      */
     deleteUser: (userId, now) =>
       runWithUserLock(db, userId, async (transaction, { email }) => {
         const activeLinks = await transaction
           .delete(links)
           .where(and(isLinkOfUser(userId), IS_ACTIVE_LINK))
-          .returning({ id: links.id, clientId: links.clientId, proId: links.proId });
+          .returning(LINK_ID_COLUMNS);
         const tokenHashes = transaction
           .select({ tokenHash: sessions.tokenHash })
           .from(sessions)
@@ -68,7 +73,7 @@ export function createUserRepository(db) {
         await transaction.insert(mediaDeletions).values({ storagePrefix: userId, dueAt: now });
         await transaction.delete(signInCodes).where(eq(signInCodes.emailHash, hashSecret(email)));
         await transaction.delete(users).where(eq(users.id, userId));
-        return activeLinks;
+        return { email, activeLinks };
       }),
   };
 }

@@ -1,5 +1,6 @@
 import { createLogger } from './createLogger.js';
 import { createMailer } from './mail/createMailer.js';
+import { createMediaStore } from './media/createMediaStore.js';
 
 /** Returns the production services for `startServer`. `clock.now()` is epoch milliseconds. */
 export async function createServices(settings) {
@@ -7,5 +8,6 @@ export async function createServices(settings) {
     clock: { now: () => Date.now() },
     logger: createLogger(settings),
     mailer: createMailer(settings),
+    mediaStore: await createMediaStore(settings),
   };
 }

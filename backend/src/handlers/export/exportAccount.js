@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { RECORD_TYPES } from '@tsugimeshi/core';
+import { ZipArchive } from 'archiver';
+import { getAccount } from '../accountHandlers.js';
+import { getPhotoPath } from '../mediaHandlers.js';
+import { CSV_FILES, generateCsv } from './csvFiles.js';
+
+async function* generateJson({ account, links }, iterateRecords) {
+  yield `{"account":${JSON.stringify(account)},\n"links":${JSON.stringify(links)},\n"records":{`;
+  for (const [typeIndex, type] of RECORD_TYPES.entries()) {
+    yield `${typeIndex > 0 ? ',' : ''}\n"${type}":[`;
+    let separator = '\n';
+    for await (const record of iterateRecords(type)) {
+      yield separator + JSON.stringify(record);
+      separator = ',\n';
+    }
+    yield ']';
+  }
+  yield '}}\n';
+}
+
+async function writeEntries(archive, { repositories, mediaStore }, { account, links }) {
+  const userId = account.user.id;
+  const iterateRecords = (type) => repositories.records.iterateRecords(userId, type);
+  // Waiting for each entry passes the download's backpressure on to the database and media store.
+  const appendEntry = (source, options) => once(archive.append(source, options), 'entry');
+  const appendText = (chunks, name) =>
+    appendEntry(
+      Readable.from(chunks, { objectMode: false }).on('error', (error) => archive.destroy(error)),
+      { name },
+    );
+
+  for (const file of CSV_FILES) {
+    await appendText(generateCsv(file, iterateRecords(file.type)), file.name);
+  }
+  await appendText(generateJson({ account, links }, iterateRecords), 'data.json');
+  for await (const photo of repositories.photos.iteratePhotos(userId)) {
+    const bytes = await mediaStore.readFile(getPhotoPath(photo.storagePrefix, 'full'));
+    const name = `photos/${photo.purpose}/${photo.photoKey}.jpg`;
+    if (bytes) await appendEntry(bytes, { name, store: true });
+  }
+  await archive.finalize();
+}
+
+/**
+ * Returns a web stream of the zip that holds all of the user's data. A failure after the first
+ * byte aborts the stream, so that a partial archive never passes for a complete one.
+ * @throws {ApiError} `media_unavailable` if the media store is down at the start
+ */
+export async function exportAccount(dependencies, userId) {
+  const { repositories, mediaStore, logger } = dependencies;
+  const account = await getAccount(dependencies, userId);
+  const links = await repositories.links.listActiveLinks(userId);
+  const { value: firstPhoto } = await repositories.photos.iteratePhotos(userId).next();
+  if (firstPhoto) await mediaStore.readFile(getPhotoPath(firstPhoto.storagePrefix, 'thumbnail'));
+
+  async function* generateArchive() {
+    const archive = new ZipArchive();
+    writeEntries(archive, dependencies, { account, links }).catch((error) =>
+      archive.destroy(error),
+    );
+    try {
+      yield* archive;
+    } catch (error) {
+      logger.error({ error }, 'export failed');
+      // The HTTP adapter prints this error, and the original's message may quote user data.
+      throw new Error('The export was aborted');
+    }
+  }
+  return ReadableStream.from(generateArchive());
+}
