@@ -1,0 +1,228 @@
+import { unzipSync } from 'fflate';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import {
+  createBodyPhotoChange,
+  createExerciseChange,
+  createMealLogChange,
+  createPlanChange,
+  createProfileChange,
+  createTombstone,
+  createWeightChange,
+} from '../../../tests/support/changeFixtures.js';
+import { uploadPhoto } from '../../../tests/support/imageFixtures.js';
+import {
+  createFakeClock,
+  createRequester,
+  linkAccounts,
+  pushChanges,
+  signIn,
+  startTestBackend,
+} from '../../../tests/support/index.js';
+import { hashSecret } from '../secrets.js';
+
+const clock = createFakeClock();
+let backend, account;
+beforeAll(async () => {
+  backend = await startTestBackend({ clock });
+});
+beforeEach(async () => {
+  account = await signIn(backend);
+});
+afterAll(() => backend.close());
+
+const patchAccount = async (fields) => (await account.request('PATCH', '/account', fields)).body;
+const listOwnMediaPaths = async () =>
+  (await backend.listMediaPaths()).filter((path) => path.includes(account.user.id));
+
+async function startInstance(overrides) {
+  const instance = await startTestBackend({
+    databaseUrl: backend.databaseUrl,
+    settings: { logLevel: 'silent' },
+    ...overrides,
+  });
+  onTestFinished(() => instance.close());
+  return instance;
+}
+
+async function downloadExport() {
+  const entries = unzipSync((await account.request('GET', '/account/export')).body);
+  return Object.fromEntries(
+    Object.entries(entries).map(([name, bytes]) => [name, Buffer.from(bytes)]),
+  );
+}
+
+async function listTablesContaining(values) {
+  const tables = await backend.queryRows(
+    "select tablename from pg_tables where schemaname = 'public' order by 1",
+  );
+  const matchingTables = [];
+  for (const { tablename } of tables) {
+    const rowsText = JSON.stringify(await backend.queryRows(`select * from ${tablename}`));
+    if (values.some((value) => rowsText.includes(value))) matchingTables.push(tablename);
+  }
+  return matchingTables;
+}
+
+test('a new account sets its role and name, and has ten free AI uses', async () => {
+  const fields = { role: 'pro', displayName: '花', language: 'vi', timeZone: 'Asia/Ho_Chi_Minh' };
+  expect(await patchAccount({ ...fields, email: 'other@example.com', premium: true })).toEqual({
+    user: { ...account.user, ...fields },
+    entitlement: { premium: false, expiresAt: null },
+    aiUsage: { used: 0, limit: 10, period: 'total' },
+  });
+});
+
+test('a display name has 1 to 200 characters, and a time zone must exist', async () => {
+  expect((await patchAccount({ displayName: '🍜'.repeat(200) })).error).toBeUndefined();
+  for (const fields of [
+    { displayName: 'a'.repeat(201) },
+    { displayName: ' ' },
+    { timeZone: 'Asia/Nowhere' },
+  ]) {
+    expect((await patchAccount(fields)).error.code).toBe('invalid_request');
+  }
+});
+
+test.each([
+  ['a profile', () => pushChanges(account, createProfileChange())],
+  ['a link', async () => linkAccounts(account, await signIn(backend, { role: 'pro' }))],
+  ['a pending code', () => account.request('POST', '/links/codes')],
+])('%s locks the role', async (_, lockRole) => {
+  await lockRole();
+  expect((await patchAccount({ role: 'pro' })).error.code).toBe('role_locked');
+  expect((await patchAccount({ role: 'dieter', displayName: 'Mai' })).user.displayName).toBe('Mai');
+});
+
+test('premium has twenty uses a day until it expires', async () => {
+  await backend.queryRows('insert into entitlements values ($1, true, $2)', [
+    account.user.id,
+    new Date(clock.now() + 1),
+  ]);
+  expect((await account.request('GET', '/account')).body).toMatchObject({
+    entitlement: { premium: true },
+    aiUsage: { limit: 20, period: 'day' },
+  });
+  clock.advanceTime(1);
+  expect((await account.request('GET', '/account')).body.entitlement.premium).toBe(false);
+});
+
+test('the export holds CSV in six scripts with inert formulas, all records and the photos', async () => {
+  const names = [
+    '=1+1',
+    '<b>=1+1</b> 50% %{name} 🍜',
+    '親子丼',
+    '비빔밥',
+    '炒饭',
+    '滷肉飯',
+    'Phở "bò", tái',
+  ];
+  const [mealKey, bodyKey] = [
+    await uploadPhoto(account),
+    await uploadPhoto(account, { purpose: 'body' }),
+  ];
+  const log = createMealLogChange({ items: names.map((name) => ({ name, kcal: 100 })) });
+  const deletedWeight = createWeightChange({ date: '2025-01-08' });
+  await pushChanges(
+    account,
+    log,
+    createMealLogChange({ date: '2025-01-08', items: [], photoKeys: [mealKey] }),
+    createPlanChange({ items: [], eventNote: '@party' }),
+    createWeightChange({ kg: 61.5 }),
+    deletedWeight,
+    createTombstone(deletedWeight),
+    createExerciseChange(),
+    createProfileChange({ heightCm: 158 }),
+  );
+
+  const files = await downloadExport();
+  const readLines = (name) => files[name].toString().split('\r\n').slice(0, -1);
+  expect(readLines('meals.csv')).toEqual([
+    '\ufeffdate,slot,localTime,name,amount,quantity,kcal,method,photoKeys',
+    ...["'=1+1", ...names.slice(1, -1), '"Phở ""bò"", tái"'].map(
+      (cell) => `2025-01-07,lunch,,${cell},,,100,pick,`,
+    ),
+    `2025-01-08,lunch,,,,,,pick,${mealKey}`,
+  ]);
+  expect(readLines('plans.csv')[1]).toBe("2025-01-07,dinner,,,,,'@party,user,planned");
+  expect(readLines('weights.csv')).toEqual(['\ufeffdate,kg', '2025-01-07,61.5']);
+  expect(readLines('exercise.csv')[1]).toBe('2025-01-07,walking,30,3.5,108');
+  expect(JSON.parse(files['data.json'])).toMatchObject({
+    account: { user: account.user },
+    records: { profile: [{ heightCm: 158 }], mealLog: [{ id: log.id, ...log.data }, {}], dish: [] },
+  });
+  const { body: photoBytes } = await account.request('GET', `/media/${mealKey}`);
+  expect(files[`photos/meal/${mealKey}.jpg`]).toEqual(photoBytes);
+  expect(files[`photos/body/${bodyKey}.jpg`]).toEqual(photoBytes);
+});
+
+test('the export of 1,001 records holds each once', async () => {
+  for (const length of [500, 500, 1]) {
+    await pushChanges(account, ...Array.from({ length }, () => createMealLogChange()));
+  }
+  const logIds = JSON.parse((await downloadExport())['data.json']).records.mealLog.map(
+    ({ id }) => id,
+  );
+  expect([logIds.length, new Set(logIds).size]).toEqual([1001, 1001]);
+});
+
+test('a media store failure during the export aborts the download', async () => {
+  await uploadPhoto(account);
+  const readFile = (path) =>
+    path.endsWith('full.jpg') ? Promise.reject(new Error('unavailable')) : null;
+  const instance = await startInstance({ mediaStore: { readFile } });
+  await expect(
+    createRequester(instance, account.token)('GET', '/account/export'),
+  ).rejects.toThrow();
+});
+
+test('deletion leaves nothing of the user in any table or the media store', async () => {
+  const { id, email } = account.user;
+  const secondPhone = await signIn(backend, { email });
+  const pro = await signIn(backend, { role: 'pro' });
+  await patchAccount({ displayName: 'private-name' });
+  await pro.request('DELETE', `/links/${(await linkAccounts(pro, account)).id}`);
+  await pro.request('PATCH', `/links/${(await linkAccounts(pro, account)).id}`, {
+    label: 'private-label',
+  });
+  const { code } = (await account.request('POST', '/links/codes')).body;
+  const photoKey = await uploadPhoto(account, { purpose: 'body' });
+  await pushChanges(
+    account,
+    createBodyPhotoChange(photoKey),
+    createPlanChange({ eventNote: 'private-note' }),
+  );
+  await backend.request('POST', '/auth/code', { email });
+  for (const statement of [
+    'insert into entitlements values ($1, true)',
+    "insert into premium_codes values ('hash', 30, now(), now(), $1)",
+    "insert into ai_usage values ($1, '2025-01-07', 'menu', 1)",
+    "insert into ai_quota_counters values ($1, 'total', 1)",
+    "insert into ai_results values ($1, 'private-request', 'menu', '{}', now())",
+  ]) {
+    await backend.queryRows(statement, [id]);
+  }
+  const privateValues = [id, email, hashSecret(id), hashSecret(email), photoKey, code, 'private-'];
+  expect((await listTablesContaining(privateValues)).length).toBeGreaterThanOrEqual(12);
+
+  expect((await account.request('DELETE', '/account')).status).toBe(204);
+  expect(await listTablesContaining(privateValues)).toEqual([]);
+  expect(await listOwnMediaPaths()).toEqual([]);
+  expect((await pro.request('GET', '/clients')).body.clients).toEqual([]);
+  expect((await signIn(backend, { email })).user.id).not.toBe(id);
+  expect(await secondPhone.request('GET', '/sync')).toMatchObject({
+    status: 401,
+    body: { error: { code: 'account_deleted' } },
+  });
+});
+
+test('a deletion that stopped before the files is finished at the next start', async () => {
+  await uploadPhoto(account);
+  const deleteFiles = () => Promise.reject(new Error('unavailable'));
+  const failingInstance = await startInstance({ mediaStore: { deleteFiles } });
+  await createRequester(failingInstance, account.token)('DELETE', '/account');
+  expect(await listOwnMediaPaths()).not.toEqual([]);
+
+  await startInstance();
+  await expect.poll(() => listTablesContaining([account.user.id]), { timeout: 20_000 }).toEqual([]);
+  expect(await listOwnMediaPaths()).toEqual([]);
+});

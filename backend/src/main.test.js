@@ -1,0 +1,129 @@
+import { execFile, spawn } from 'node:child_process';
+import { on, once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test } from 'vitest';
+import { startInbox } from '../../dev/server/startInbox.js';
+import { createWeightChange } from '../../tests/support/changeFixtures.js';
+import { uploadPhoto } from '../../tests/support/imageFixtures.js';
+import {
+  createTestDatabase,
+  linkAccounts,
+  pushChanges,
+  signIn,
+  startTestBackend,
+} from '../../tests/support/index.js';
+import { migrateDatabase } from './database/migrateDatabase.js';
+import { parseSettings } from './settings.js';
+
+const MAIN_PATH = fileURLToPath(new URL('./main.js', import.meta.url));
+const REVOKE_SCRIPT_PATH = fileURLToPath(new URL('../scripts/revokeAllAccess.js', import.meta.url));
+
+const runScript = (path, options) => promisify(execFile)(process.execPath, [path], options);
+
+async function createWorkingDirectory() {
+  const directory = await mkdtemp(join(tmpdir(), 'tsugimeshi-main-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  return directory;
+}
+
+async function startProductionServer() {
+  const [database, inbox, cwd] = await Promise.all([
+    createTestDatabase(),
+    startInbox(),
+    createWorkingDirectory(),
+  ]);
+  const variables = [
+    `DATABASE_URL=${database.url}`,
+    `SMTP_URL=${inbox.smtpUrl}`,
+    'PORT=0',
+    'CORS_ORIGINS=https://app.example.com',
+  ];
+  await writeFile(join(cwd, '.env'), variables.join('\n'));
+  const child = spawn(process.execPath, [MAIN_PATH], {
+    cwd,
+    env: {},
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  onTestFinished(() => Promise.all([child.kill('SIGKILL'), inbox.close(), database.drop()]));
+  for await (const [line] of on(createInterface(child.stdout), 'line', { close: ['close'] })) {
+    const { port } = JSON.parse(line);
+    if (port) return { child, inbox, url: `http://127.0.0.1:${port}` };
+  }
+  throw new Error('The server exited before listening');
+}
+
+test('the production entry refuses to start without DATABASE_URL and SMTP_URL', async () => {
+  await expect(
+    runScript(MAIN_PATH, { cwd: await createWorkingDirectory(), env: {} }),
+  ).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/DATABASE_URL: required.*SMTP_URL: required/s),
+  });
+});
+
+test('an incomplete S3 configuration is refused', () => {
+  const environment = {
+    DATABASE_URL: 'postgres://host/name',
+    SMTP_URL: 'smtp://host',
+    S3_BUCKET: 'photos',
+  };
+  expect(() => parseSettings(environment)).toThrow('S3_ACCESS_KEY_ID: required');
+});
+
+test('the production entry reads .env, serves the API and finishes a request after SIGTERM', async () => {
+  const server = await startProductionServer();
+  const account = await signIn(server);
+  await pushChanges(account, createWeightChange());
+  expect((await account.request('GET', '/sync')).body.changes).toHaveLength(1);
+  expect((await account.request('GET', '/dev/mail')).status).toBe(404);
+  const { headers } = await account.request('GET', `/media/${await uploadPhoto(account)}`);
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-type': 'image/jpeg',
+    'x-content-type-options': 'nosniff',
+  });
+
+  for (const [origin, isAllowed] of [
+    ['https://app.example.com', true],
+    ['https://other.example.com', false],
+  ]) {
+    const response = await fetch(`${server.url}/sync`, { headers: { origin } });
+    expect([response.status, response.headers.has('access-control-allow-origin')]).toEqual([
+      401,
+      isAllowed,
+    ]);
+  }
+
+  const exitPromise = once(server.child, 'exit');
+  server.inbox.addMessageListener(() => server.child.kill('SIGTERM'));
+  expect((await account.request('POST', '/auth/code', { email: 'late@example.com' })).status).toBe(
+    204,
+  );
+  expect(await exitPromise).toEqual([0, null]);
+});
+
+test('instances that start together all migrate', async () => {
+  const database = await createTestDatabase();
+  onTestFinished(() => database.drop());
+  const results = await Promise.allSettled([1, 2, 3].map(() => migrateDatabase(database.url)));
+  expect(results.map(({ status }) => status)).toEqual(Array(3).fill('fulfilled'));
+});
+
+test('the restore script revokes every session and link and keeps the records', async () => {
+  const backend = await startTestBackend();
+  onTestFinished(() => backend.close());
+  const [dieter, pro] = await Promise.all([signIn(backend), signIn(backend, { role: 'pro' })]);
+  await linkAccounts(dieter, pro);
+  await pushChanges(dieter, createWeightChange());
+
+  await runScript(REVOKE_SCRIPT_PATH, { env: { DATABASE_URL: backend.databaseUrl } });
+  expect((await dieter.request('GET', '/sync')).body.error.code).toBe('unauthorized');
+  const { request } = await signIn(backend, { email: dieter.user.email });
+  expect((await request('GET', '/links')).body.links).toEqual([]);
+  expect((await request('GET', '/sync')).body.changes).toHaveLength(1);
+});
