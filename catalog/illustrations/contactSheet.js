@@ -1,0 +1,33 @@
+import sharp from 'sharp';
+
+const COLUMN_COUNT = 4;
+const CELL_WIDTH = 400;
+const CELL_HEIGHT = 300;
+const THUMBNAIL_SIZE = 56;
+
+const createLabel = (text) =>
+  Buffer.from(
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${CELL_WIDTH}" height="20"><rect width="${text.length * 8.5 + 8}" height="20" fill="#fff" opacity=".85"/>` +
+      `<text x="4" y="15" font-family="monospace" font-size="14">${text}</text></svg>`,
+  );
+
+/** Returns a PNG grid of `pictures` (`{id, webp}`), each with its id and a square thumbnail. */
+export async function renderContactSheet(pictures) {
+  const cells = await Promise.all(
+    pictures.map(async ({ id, webp }, index) => {
+      const left = (index % COLUMN_COUNT) * CELL_WIDTH;
+      const top = Math.floor(index / COLUMN_COUNT) * CELL_HEIGHT;
+      const resizePicture = (width, height) => sharp(webp).resize(width, height).png().toBuffer();
+      return [
+        { input: await resizePicture(CELL_WIDTH, CELL_HEIGHT), left, top },
+        { input: await resizePicture(THUMBNAIL_SIZE, THUMBNAIL_SIZE), left, top: top + CELL_HEIGHT - THUMBNAIL_SIZE },
+        { input: createLabel(id), left, top },
+      ];
+    }),
+  );
+  const height = Math.ceil(pictures.length / COLUMN_COUNT) * CELL_HEIGHT;
+  return sharp({ create: { width: COLUMN_COUNT * CELL_WIDTH, height, channels: 3, background: '#ffffff' } })
+    .composite(cells.flat())
+    .png()
+    .toBuffer();
+}

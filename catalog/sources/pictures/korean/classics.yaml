@@ -1,0 +1,29 @@
+bibimbap:
+  table: cream
+  template: [skillet]
+  utensil: brassSpoon
+  layers:
+    - [rice, {radii: [115]}]
+    - [shreds, {at: [0, -76, 90], ramp: carrot, count: 45, spread: [16, 33], length: 48, width: 3.8, disorder: 0.4, curl: 3}]
+    - [shreds, {at: [76, 18, 12], ramp: dough, tipRamp: lemon, count: 42, spread: [16, 32], length: 42, disorder: 0.6, curl: 12}]
+    - [wiltedLeaf, {at: [62, -48], scatter: [17, 28]}]
+    - [mushroomSlice, {at: [[-50, -76, -30], [-72, -58, -50], [-86, -34, -66], [-44, -58, -34], [-64, -36, -56], [-42, -38, -44]]}]
+    - [roundSlice, {at: [-76, 16], scatter: [10, 24, 28], radius: 16}]
+    - [kimchi, {at: [-36, 70, 0, 0.8], scatter: [11, 26]}]
+    - [meatStrip, {at: [34, 72, 0, 0.7], scatter: [13, 26]}]
+    - [seasoning, {at: [[34, 68], [60, -46]], count: 16, spread: [24], color: '#fff1cc', width: 1.9, length: 1.8}]
+    - [friedEgg, {at: [0, -2, 0, 1.04]}]
+    - [sauce, {at: [29, 24], radii: [16, 14], ramp: ragu, jitter: 0.1}]
+    - [seasoning, {at: [29, 24], count: 6, spread: [9], color: '#fff1cc', width: 1.7, length: 1.6}]
+
+kimchi-stew:
+  table: sky
+  template: [pot, {broth: chili, oilColor: '#ffb347', submerged: [[kimchi, {scatter: [22, 88]}]]}]
+  layers:
+    - [meatStrip, {at: [[-62, -34, 70, 0.85], [-30, 66, 20, 0.85], [6, -74, -10, 0.85], [-66, 22, 120, 0.8]], fatColor: '#ffe6bd'}]
+    - [kimchi, {at: [-20, 0], scatter: [4, 36]}]
+    - [cube, {at: [[58, -22, -14], [62, 6, 4], [54, 34, 22], [38, 58, 40]], size: [50, 30], ramp: dough, sauce: chili}]
+    - [cube, {at: [[-84, -4, 70], [-34, -72, -40], [44, -66, 30], [2, 88, -10], [-58, 56, 50]], size: [25, 9], ramp: lettuce}]
+    - [seasoning, {at: [54, 18], count: 26, spread: [22, 50], color: '#d13e16', length: 1.2}]
+    - [rings, {at: [-8, -4], count: 14, spread: [26], radius: 6.5}]
+    - [rings, {at: [-6, -6], count: 3, spread: [28], radius: 5.5, ramp: tomato}]

@@ -1,0 +1,27 @@
+export { createAvoidFilter } from './avoidFilter.js';
+export {
+  AISLES,
+  CUISINES,
+  EXERCISE_CATEGORIES,
+  FALLBACK_PICTURE_ID,
+  FOOD_GROUPS,
+} from './constants.js';
+export {
+  getCuisineForLanguage,
+  getDish,
+  getServingLabel,
+  listDishes,
+  listDishTerms,
+  listRoughEstimates,
+} from './dishes.js';
+export { getExercise, listExercises } from './exercises.js';
+export { findPictureId } from './findPictureId.js';
+export {
+  getDishIngredients,
+  getIngredient,
+  listIngredientAncestorIds,
+  listIngredients,
+  listIngredientTerms,
+} from './ingredients.js';
+export { describeItems, localizeDish, localizeItems } from './localize.js';
+export { searchDishes, searchOwnDishes } from './search/searchDishes.js';

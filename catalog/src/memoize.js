@@ -1,0 +1,8 @@
+/** Returns a function that calls `compute` once for each distinct value of its only argument. */
+export function memoize(compute) {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) results.set(key, compute(key));
+    return results.get(key);
+  };
+}
