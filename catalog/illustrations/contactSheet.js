@@ -3,11 +3,12 @@ import sharp from 'sharp';
 const COLUMN_COUNT = 4;
 const CELL_WIDTH = 400;
 const CELL_HEIGHT = 300;
+const LABEL_HEIGHT = 20;
 const THUMBNAIL_SIZE = 56;
 
 const createLabel = (text) =>
   Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${CELL_WIDTH}" height="20"><rect width="${text.length * 8.5 + 8}" height="20" fill="#fff" opacity=".85"/>` +
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${CELL_WIDTH}" height="${LABEL_HEIGHT}"><rect width="${text.length * 8.5 + 8}" height="${LABEL_HEIGHT}" fill="#fff" opacity=".85"/>` +
       `<text x="4" y="15" font-family="monospace" font-size="14">${text}</text></svg>`,
   );
 
@@ -20,7 +21,7 @@ export async function renderContactSheet(pictures) {
       const resizePicture = (width, height) => sharp(webp).resize(width, height).png().toBuffer();
       return [
         { input: await resizePicture(CELL_WIDTH, CELL_HEIGHT), left, top },
-        { input: await resizePicture(THUMBNAIL_SIZE, THUMBNAIL_SIZE), left, top: top + CELL_HEIGHT - THUMBNAIL_SIZE },
+        { input: await resizePicture(THUMBNAIL_SIZE, THUMBNAIL_SIZE), left, top: top + LABEL_HEIGHT },
         { input: createLabel(id), left, top },
       ];
     }),

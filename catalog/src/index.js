@@ -24,4 +24,4 @@ export {
   listIngredientTerms,
 } from './ingredients.js';
 export { describeItems, localizeDish, localizeItems } from './localize.js';
-export { searchDishes, searchOwnDishes } from './search/searchDishes.js';
+export { prepareSearch, searchDishes, searchOwnDishes } from './search/searchDishes.js';

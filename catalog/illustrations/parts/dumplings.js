@@ -1,7 +1,8 @@
-import { createClosedPath, createOpenPath, getPolarPoint, mapRange } from '../geometry.js';
+import { createClosedPath, createOpenPath, getPolarPoint, mapRange, TAU } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
 import { drawBrowning, drawSolid, drawSpeckles } from '../shading.js';
 import { fillPath, strokePath, translateGroup } from '../svg.js';
+import { drawBlob, drawDisc } from './shapes.js';
 
 export function drawDumpling(context) {
   const { random } = context;
@@ -56,4 +57,20 @@ export function drawDumpling(context) {
       strokePath('M-26 1q10 -5 20 -5', HIGHLIGHT_COLOR, 1.8, 0.55),
     ],
   });
+}
+
+/** A round bun from above. A steamed one is pleated; set `isPleated` to false and `ramp` to `crust` for a baked one. */
+export function drawBun(context, { radius = 36, ramp = 'ivory', isPleated = true }) {
+  const pleatPaths = mapRange(10, (index) =>
+    createOpenPath([0.1, 0.45, 0.72].map((distance) => getPolarPoint((index / 10) * TAU + distance * distance * 1.1, radius * distance))),
+  );
+  const [, , shade, outline] = getRamp(ramp);
+  return [
+    drawBlob(context, { radii: [radius], ramp, jitter: 0.03, elevation: 4, bevel: radius * 0.16, isGlossy: !isPleated }),
+    isPleated && [
+      strokePath(pleatPaths, shade, radius * 0.1, 0.8),
+      strokePath(pleatPaths, outline, 1),
+      drawDisc(context, { radii: [radius * 0.13], ramp, elevation: 1 }),
+    ],
+  ];
 }

@@ -2,6 +2,8 @@ import { createBlobPath, createClosedPath, createRectanglePath, getPolarPoint, m
 import { getRamp } from '../palette.js';
 import { drawSolid, drawSpeckles } from '../shading.js';
 import { strokePath } from '../svg.js';
+import { drawShreds } from './cuts.js';
+import { drawBlob } from './shapes.js';
 
 export function drawRuffledLeaf(context, { ramp = 'lettuce' }) {
   const points = mapRange(30, (index) => {
@@ -62,3 +64,19 @@ export function drawNori(context) {
     ],
   });
 }
+
+/** Half a head of bok choy with the leaves upward, about 50 by 96 units. */
+export const drawBokChoy = (context) => [
+  [-11, 11, 0].map((x) => context.transformGroup([x, -22, x * 2], (leafContext) => drawBlob(leafContext, { radii: [16, 26], ramp: 'herb', elevation: 2 }))),
+  drawSolid(context, 'M-14 -22L-5 2L0 -32L5 2L14 -22C9 8 22 44 0 46C-22 44 -9 8 -14 -22Z', 'cabbage', {
+    elevation: 1,
+    bevel: 3,
+    details: strokePath('M-5 2Q-7 26 -3 44M5 2Q7 26 3 44', getRamp('cabbage')[3], 1),
+  }),
+];
+
+/** A heap of shredded cabbage, about 130 by 100 units. */
+export const drawShreddedCabbage = (context) => [
+  context.transformGroup([0, 0, 90, 1.55], (leafContext) => drawRuffledLeaf(leafContext, { ramp: 'cabbage' })),
+  drawShreds(context, { ramp: 'cabbage', count: 90, spread: [48, 34], length: 42, width: 2.8, curl: 16, disorder: 1.1, layerCount: 4, shadowOpacity: 0.05 }),
+];

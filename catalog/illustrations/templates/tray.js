@@ -15,7 +15,7 @@ const WIDE_LAYOUTS = {
 };
 
 /** A set meal: the drawings of two to five `scenes` on a tray, the main dish first. `utensil` is a part name. */
-export function arrangeTray({ scenes, ramp = 'wood', utensil = 'chopsticks' }, layers, arrangeScene) {
+export function arrangeTray({ scenes, ramp = 'birch', utensil = 'chopsticks' }, layers, arrangeScene) {
   const { isWide } = arrangeScene(scenes[0]);
   const layout = (isWide ? WIDE_LAYOUTS : ROUND_LAYOUTS)[scenes.length];
   if (!layout) throw new Error(`A tray holds 2 to 5 scenes, not ${scenes.length}`);

@@ -3,7 +3,6 @@ coffee:
   category: drink
   slots: [breakfast, lunch, snack]
   serving: 1 cup
-  picture: covered-dish
   recipe: {coffee: 180}
 
 green-tea:
@@ -11,7 +10,6 @@ green-tea:
   category: drink
   slots: [breakfast, lunch, dinner, snack]
   serving: 1 cup
-  picture: covered-dish
   recipe: {green-tea: 150}
 
 milk:
@@ -19,7 +17,6 @@ milk:
   category: drink
   slots: [breakfast, snack]
   serving: 1 glass
-  picture: covered-dish
   recipe: {milk: 206}
 
 soy-milk:
@@ -27,7 +24,6 @@ soy-milk:
   category: drink
   slots: [breakfast, snack]
   serving: 1 glass
-  picture: covered-dish
   recipe: {soy-milk: 206}
 
 orange-juice:
@@ -35,7 +31,6 @@ orange-juice:
   category: drink
   slots: [breakfast, snack]
   serving: 1 glass
-  picture: covered-dish
   recipe: {orange-juice: 208}
 
 beer:
@@ -43,7 +38,6 @@ beer:
   category: drink
   slots: [dinner]
   serving: 1 glass
-  picture: covered-dish
   recipe: {beer: 353}
 
 red-wine:
@@ -51,5 +45,4 @@ red-wine:
   category: drink
   slots: [dinner]
   serving: 1 glass
-  picture: covered-dish
   recipe: {red-wine: 125}

@@ -4,7 +4,6 @@ rice:
   slots: [breakfast, lunch, dinner]
   serving: 1 rice-bowl
   isStaple: true
-  picture: covered-dish
   recipe: {rice: 150}
 
 toast:
@@ -14,7 +13,6 @@ toast:
   serving: 1 slice
   servedGrams: 60
   isStaple: true
-  picture: covered-dish
   recipe: {bread: 60, butter: 5}
 
 green-salad:
@@ -22,7 +20,6 @@ green-salad:
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 plate
-  picture: covered-dish
   recipe: {lettuce: 45, cucumber: 25, cherry-tomato: 30, french-dressing: 10}
 
 fried-egg:
@@ -31,7 +28,6 @@ fried-egg:
   slots: [breakfast, lunch, dinner]
   serving: 1 egg
   servedGrams: 46
-  picture: covered-dish
   recipe: {egg: 50, oil: 2, salt: 0.2}
 
 boiled-egg:
@@ -39,7 +35,6 @@ boiled-egg:
   category: side
   slots: [breakfast, lunch, snack]
   serving: 1 egg
-  picture: covered-dish
   recipe: {egg-boiled: 50}
 
 yogurt:
@@ -47,7 +42,6 @@ yogurt:
   category: side
   slots: [breakfast, snack]
   serving: 1 tub
-  picture: covered-dish
   recipe: {yogurt: 120}
 
 banana:
@@ -55,7 +49,6 @@ banana:
   category: side
   slots: [breakfast, snack]
   serving: 1 long-fruit
-  picture: covered-dish
   recipe: {banana: 100}
 
 apple:
@@ -63,7 +56,6 @@ apple:
   category: side
   slots: [breakfast, snack]
   serving: 1 fruit
-  picture: covered-dish
   recipe: {apple: 220}
 
 strawberries:
@@ -71,5 +63,4 @@ strawberries:
   category: side
   slots: [breakfast, snack]
   serving: 7 berry
-  picture: covered-dish
   recipe: {strawberry: 105}

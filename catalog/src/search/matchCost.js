@@ -8,6 +8,7 @@ const INFIX_COST = 30;
 
 const MAX_UNMATCHED_TEXT_COST = 8;
 const OMITTED_ACCENT_COST = 1;
+const REORDERED_WORDS_COST = 1;
 const ALIAS_COST = 0.5;
 const SEPARATE_TERMS_COST = 20;
 
@@ -49,7 +50,10 @@ function getTermCost(term, tokens) {
   }
   term.letterCount ??= term.loose.replaceAll(' ', '').length;
   const coverage = Math.min(1, matchedLength / term.letterCount);
-  if (coverage === 1 && positionCost === WORD_COST) return EXACT_COST + accentCost;
+  if (coverage === 1 && positionCost === WORD_COST) {
+    const isInOrder = term.loose.replaceAll(' ', '') === tokens.map(({ loose }) => loose).join('');
+    return EXACT_COST + accentCost + (isInOrder ? 0 : REORDERED_WORDS_COST);
+  }
   return positionCost + accentCost + (1 - coverage) * MAX_UNMATCHED_TEXT_COST;
 }
 

@@ -78,3 +78,8 @@ export function searchOwnDishes(dishes, query, language) {
     language,
   );
 }
+
+/** Builds the search documents now, so that the first keystroke does not have to. Optional. */
+export function prepareSearch() {
+  getCatalogDocuments();
+}

@@ -23,6 +23,9 @@ export function createToken(word) {
   };
 }
 
-/** Returns a token for each distinct word of `query`. */
+/** Returns a token for each word of `query`. */
 export const tokenizeQuery = (query) =>
-  [...new Set(foldWords(query).split(' '))].filter(Boolean).map(createToken);
+  foldWords(query.replace(/\p{Cc}/gu, ' '))
+    .split(' ')
+    .filter(Boolean)
+    .map(createToken);

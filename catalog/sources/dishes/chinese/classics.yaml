@@ -10,7 +10,6 @@ mapo-tofu-set:
   category: meal
   slots: [lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {mapo-tofu: 1, rice: 1}
 
 fried-rice:
@@ -19,7 +18,6 @@ fried-rice:
   slots: [lunch, dinner]
   serving: 1 plate
   servedGrams: 310
-  picture: covered-dish
   recipe: {rice: 220, egg: 50, char-siu: 20, scallion: 12, green-pea: 8, oil: 13, soy-sauce: 6, salt: 1.2}
 
 tomato-egg-stir-fry:
@@ -28,7 +26,6 @@ tomato-egg-stir-fry:
   slots: [lunch, dinner]
   serving: 1 plate
   servedGrams: 225
-  picture: covered-dish
   recipe: {tomato: 150, egg: 85, oil: 9, sugar: 3, salt: 1.2, scallion: 4}
 
 tomato-egg-set:
@@ -36,7 +33,6 @@ tomato-egg-set:
   category: meal
   slots: [lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {tomato-egg-stir-fry: 1, rice: 1}
 
 shrimp-broccoli-stir-fry:
@@ -44,7 +40,6 @@ shrimp-broccoli-stir-fry:
   category: side
   slots: [lunch, dinner]
   serving: 1 plate
-  picture: covered-dish
   recipe: {shrimp: 90, broccoli: 110, shiitake: 15, garlic: 4, oil: 8, starch: 3, salt: 1.2}
 
 xiaolongbao:
@@ -52,7 +47,6 @@ xiaolongbao:
   category: meal
   slots: [breakfast, lunch, dinner]
   serving: 6 piece
-  picture: covered-dish
   recipe: {flour: 42, water: 22, ground-pork: 75, lard: 4, chinese-stock: 36, gelatin: 1, scallion: 5, ginger: 3, soy-sauce: 7, sesame-oil: 2}
 
 beef-noodle-soup:
@@ -60,7 +54,6 @@ beef-noodle-soup:
   category: meal
   slots: [lunch, dinner]
   serving: 1 bowl
-  picture: covered-dish
   recipe: {wheat-noodles: 210, beef: 95, bok-choy: 45, carrot: 20, scallion: 6, beef-stock: 300, soy-sauce: 16, doubanjiang: 5, sugar: 3, oil: 4}
 
 century-egg-congee:
@@ -68,7 +61,6 @@ century-egg-congee:
   category: meal
   slots: [breakfast, lunch, dinner]
   serving: 1 bowl
-  picture: covered-dish
   recipe: {rice-porridge: 300, chicken-stock: 50, pork-lean: 35, century-egg: 30, scallion: 4, ginger: 3, salt: 1.2, sesame-oil: 1}
 
 pork-bun:
@@ -76,7 +68,6 @@ pork-bun:
   category: side
   slots: [breakfast, snack]
   serving: 1 piece
-  picture: covered-dish
   recipe: {flour: 40, water: 22, sugar: 3, ground-pork: 28, scallion: 6, soy-sauce: 5, sesame-oil: 2}
 
 pork-bun-set:
@@ -84,5 +75,4 @@ pork-bun-set:
   category: meal
   slots: [breakfast]
   serving: 1 set
-  picture: covered-dish
   setMeal: {pork-bun: 2, soy-milk: 1}

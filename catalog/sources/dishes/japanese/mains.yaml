@@ -4,7 +4,6 @@ grilled-salmon:
   slots: [breakfast, lunch, dinner]
   serving: 1 fillet
   servedGrams: 70
-  picture: covered-dish
   recipe: {salmon-salted: 80, lemon: 5}
 
 karaage:
@@ -29,7 +28,6 @@ tonkatsu:
   slots: [lunch, dinner]
   serving: 1 plate
   servedGrams: 185
-  picture: covered-dish
   recipe: {pork-loin: 100, flour: 6, egg: 10, breadcrumbs: 12, oil: 14, cabbage: 45, tonkatsu-sauce: 15}
 
 shrimp-fry:
@@ -38,7 +36,6 @@ shrimp-fry:
   slots: [lunch, dinner]
   serving: 3 shrimp
   servedGrams: 130
-  picture: covered-dish
   recipe: {shrimp: 65, flour: 5, egg: 9, breadcrumbs: 12, oil: 11, salt: 0.4, mayonnaise: 8, cabbage: 30}
 
 shrimp-tempura:
@@ -46,7 +43,6 @@ shrimp-tempura:
   category: side
   slots: [lunch, dinner]
   serving: 3 shrimp
-  picture: covered-dish
   recipe: {shrimp: 60, flour: 15, egg: 5, water: 8, oil: 11, mentsuyu: 20}
 
 hamburg-steak:
@@ -55,5 +51,4 @@ hamburg-steak:
   slots: [lunch, dinner]
   serving: 1 piece
   servedGrams: 205
-  picture: covered-dish
   recipe: {ground-beef: 60, ground-pork: 40, onion: 35, breadcrumbs: 7, egg: 10, milk: 10, salt: 0.8, oil: 3, demi-glace: 30, broccoli: 25, carrot: 20}

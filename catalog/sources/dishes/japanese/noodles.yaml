@@ -10,7 +10,6 @@ kitsune-udon:
   category: meal
   slots: [breakfast, lunch, dinner]
   serving: 1 bowl
-  picture: covered-dish
   recipe: {udon: 250, dashi: 300, light-soy-sauce: 18, mirin: 15, tofu-pouch-seasoned: 45, kamaboko: 10, scallion: 8}
 
 zaru-soba:
@@ -18,5 +17,4 @@ zaru-soba:
   category: meal
   slots: [lunch, dinner]
   serving: 1 plate
-  picture: covered-dish
   recipe: {soba: 240, mentsuyu: 80, leek: 10, nori: 1, wasabi: 2}

@@ -17,7 +17,6 @@ oyakodon:
   category: meal
   slots: [lunch, dinner]
   serving: 1 bowl
-  picture: covered-dish
   recipe: {rice: 200, chicken-thigh: 65, egg: 70, onion: 40, dashi: 50, soy-sauce: 16, mirin: 12, sugar: 2, mitsuba: 3}
 
 salmon-onigiri:
@@ -25,7 +24,6 @@ salmon-onigiri:
   category: side
   slots: [breakfast, lunch, snack]
   serving: 1 piece
-  picture: covered-dish
   recipe: {rice: 100, salmon-salted: 12, nori: 1, salt: 0.6}
 
 nigiri-sushi:
@@ -33,5 +31,4 @@ nigiri-sushi:
   category: meal
   slots: [lunch, dinner]
   serving: 8 sushi
-  picture: covered-dish
   recipe: {rice: 170, sushi-vinegar: 16, tuna: 28, salmon-sashimi: 28, shrimp-boiled: 18, sea-bream: 12, egg-rolled: 25, soy-sauce: 8, sushi-ginger: 10, wasabi: 2}

@@ -3,7 +3,6 @@ grilled-salmon-set:
   category: meal
   slots: [breakfast, lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {grilled-salmon: 1, rice: 1, miso-soup: 1}
 
 natto-breakfast-set:
@@ -11,15 +10,13 @@ natto-breakfast-set:
   category: meal
   slots: [breakfast]
   serving: 1 set
-  picture: covered-dish
-  setMeal: {tamagoyaki: 1, rice: 1, miso-soup: 1, natto: 1}
+  setMeal: {natto: 1, rice: 1, miso-soup: 1, tamagoyaki: 1}
 
 onigiri-set:
   names: [Rice balls and miso soup, おにぎりと味噌汁, 주먹밥과 미소 된장국, 饭团配味噌汤, 飯糰配味噌湯, Cơm nắm và súp miso]
   category: meal
   slots: [breakfast, lunch]
   serving: 1 set
-  picture: covered-dish
   setMeal: {salmon-onigiri: 2, miso-soup: 1}
 
 karaage-set:
@@ -27,7 +24,6 @@ karaage-set:
   category: meal
   slots: [lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {karaage: 1, rice: 1, miso-soup: 1}
 
 tonkatsu-set:
@@ -35,7 +31,6 @@ tonkatsu-set:
   category: meal
   slots: [lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {tonkatsu: 1, rice: 1, miso-soup: 1}
 
 shrimp-fry-set:
@@ -43,7 +38,6 @@ shrimp-fry-set:
   category: meal
   slots: [lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {shrimp-fry: 1, rice: 1, miso-soup: 1}
 
 hamburg-steak-set:
@@ -51,5 +45,4 @@ hamburg-steak-set:
   category: meal
   slots: [lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {hamburg-steak: 1, rice: 1, green-salad: 1}

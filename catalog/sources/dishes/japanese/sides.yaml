@@ -3,7 +3,6 @@ miso-soup:
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 bowl
-  picture: covered-dish
   recipe: {dashi: 150, miso: 11, silken-tofu: 30, wakame: 8, scallion: 3}
 
 natto:
@@ -11,7 +10,6 @@ natto:
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 pack
-  picture: covered-dish
   recipe: {natto: 45, mentsuyu: 6, scallion: 2}
 
 tamagoyaki:
@@ -20,5 +18,4 @@ tamagoyaki:
   slots: [breakfast, lunch, dinner]
   serving: 3 wedge
   servedGrams: 88
-  picture: covered-dish
   recipe: {egg: 75, dashi: 12, sugar: 4, light-soy-sauce: 3, oil: 2}

@@ -17,7 +17,6 @@ kimchi-stew-set:
   category: meal
   slots: [breakfast, lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {kimchi-stew: 1, rice: 1}
 
 bulgogi:
@@ -26,7 +25,6 @@ bulgogi:
   slots: [lunch, dinner]
   serving: 1 plate
   servedGrams: 195
-  picture: covered-dish
   recipe: {beef: 110, onion: 40, carrot: 12, leek: 12, pear: 15, soy-sauce: 15, sugar: 7, garlic: 4, sesame-oil: 3, sesame: 1}
 
 bulgogi-set:
@@ -34,7 +32,6 @@ bulgogi-set:
   category: meal
   slots: [lunch, dinner]
   serving: 1 set
-  picture: covered-dish
   setMeal: {bulgogi: 1, rice: 1, kimchi: 1}
 
 gimbap:
@@ -43,7 +40,6 @@ gimbap:
   slots: [breakfast, lunch, dinner]
   serving: 1 long-roll
   pieceCount: 10
-  picture: covered-dish
   recipe: {rice: 160, egg: 25, ham: 15, pickled-radish: 15, carrot: 15, spinach: 20, nori: 3, sesame-oil: 5, sesame: 1, salt: 0.8}
 
 tteokbokki:
@@ -51,7 +47,6 @@ tteokbokki:
   category: meal
   slots: [lunch, dinner, snack]
   serving: 1 plate
-  picture: covered-dish
   recipe: {rice-cake: 140, fish-cake: 35, egg-boiled: 25, leek: 15, gochujang: 25, sugar: 7, soy-sauce: 4, anchovy-stock: 70}
 
 seaweed-soup:
@@ -59,7 +54,6 @@ seaweed-soup:
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 bowl
-  picture: covered-dish
   recipe: {wakame: 45, beef-round: 25, sesame-oil: 3, light-soy-sauce: 7, garlic: 2, water: 240}
 
 seaweed-soup-set:
@@ -67,7 +61,6 @@ seaweed-soup-set:
   category: meal
   slots: [breakfast]
   serving: 1 set
-  picture: covered-dish
   setMeal: {seaweed-soup: 1, rice: 1, fried-egg: 1, kimchi: 1}
 
 kimchi:
@@ -75,5 +68,4 @@ kimchi:
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 small-dish
-  picture: covered-dish
   recipe: {kimchi: 40}

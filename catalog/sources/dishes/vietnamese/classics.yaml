@@ -10,7 +10,6 @@ banh-mi:
   category: meal
   slots: [breakfast, lunch]
   serving: 1 piece
-  picture: covered-dish
   recipe: {baguette: 85, pork-roll: 30, char-siu: 25, liver-pate: 15, mayonnaise: 7, cucumber: 20, carrot: 15, daikon: 15, cilantro: 3, sweet-vinegar: 6}
 
 com-tam:
@@ -19,7 +18,6 @@ com-tam:
   slots: [breakfast, lunch, dinner]
   serving: 1 plate
   servedGrams: 350
-  picture: covered-dish
   recipe: {rice: 190, pork-loin: 85, cucumber: 25, tomato: 25, scallion: 5, oil: 4, sugar: 4, garlic: 2, nuoc-cham: 30, fish-sauce: 4}
 
 bun-cha:
@@ -27,7 +25,6 @@ bun-cha:
   category: meal
   slots: [lunch, dinner]
   serving: 1 serving
-  picture: covered-dish
   recipe: {rice-vermicelli: 200, ground-pork: 55, pork-belly: 40, nuoc-cham: 100, green-papaya: 20, carrot: 10, leaf-lettuce: 30, shiso: 3, garlic: 3, sugar: 3}
 
 fresh-spring-rolls:
@@ -35,7 +32,6 @@ fresh-spring-rolls:
   category: side
   slots: [lunch, dinner, snack]
   serving: 3 roll
-  picture: covered-dish
   recipe: {rice-paper: 24, rice-vermicelli: 55, shrimp-boiled: 36, pork: 25, leaf-lettuce: 25, garlic-chives: 5, water: 15, nuoc-cham: 25}
 
 chicken-sticky-rice:
@@ -43,7 +39,6 @@ chicken-sticky-rice:
   category: meal
   slots: [breakfast, lunch]
   serving: 1 bowl
-  picture: covered-dish
   recipe: {sticky-rice: 160, chicken: 55, onion: 10, scallion: 4, oil: 4, fish-sauce: 5}
 
 grilled-pork-skewers:
@@ -52,7 +47,6 @@ grilled-pork-skewers:
   slots: [dinner, snack]
   serving: 3 skewer
   servedGrams: 100
-  picture: covered-dish
   recipe: {pork-shoulder: 105, fish-sauce: 6, honey: 7, garlic: 3, oil: 2, sesame: 1}
 
 vietnamese-iced-coffee:
@@ -60,5 +54,4 @@ vietnamese-iced-coffee:
   category: drink
   slots: [breakfast, snack]
   serving: 1 glass
-  picture: covered-dish
   recipe: {coffee: 80, condensed-milk: 35, water: 90}

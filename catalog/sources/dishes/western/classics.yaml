@@ -18,7 +18,6 @@ yogurt-banana-set:
   category: meal
   slots: [breakfast]
   serving: 1 set
-  picture: covered-dish
   setMeal: {yogurt: 1, banana: 1, coffee: 1}
 
 hamburger:
@@ -27,7 +26,6 @@ hamburger:
   slots: [lunch, dinner]
   serving: 1 piece
   servedGrams: 185
-  picture: covered-dish
   recipe: {burger-bun: 65, ground-beef: 85, lettuce: 10, tomato: 20, onion: 10, ketchup: 12, mayonnaise: 5, salt: 0.7}
 
 margherita-pizza:
@@ -37,7 +35,6 @@ margherita-pizza:
   serving: 1 plate
   servedGrams: 230
   pieceCount: 6
-  picture: covered-dish
   recipe: {pizza-crust: 120, mozzarella: 70, tomato-sauce: 55, olive-oil: 5, basil: 2}
 
 ham-sandwich:
@@ -45,7 +42,6 @@ ham-sandwich:
   category: meal
   slots: [breakfast, lunch]
   serving: 2 piece
-  picture: covered-dish
   recipe: {bread: 70, ham: 30, cheese: 18, lettuce: 15, tomato: 20, mayonnaise: 7}
 
 pancakes:
@@ -54,7 +50,6 @@ pancakes:
   slots: [breakfast, snack]
   serving: 3 sheet
   servedGrams: 180
-  picture: covered-dish
   recipe: {pancake-mix: 65, milk: 55, egg: 25, butter: 7, maple-syrup: 18, strawberry: 25}
 
 oatmeal:
@@ -62,7 +57,6 @@ oatmeal:
   category: meal
   slots: [breakfast]
   serving: 1 bowl
-  picture: covered-dish
   recipe: {oats: 40, milk: 150, water: 50, banana: 45, blueberry: 20, honey: 6}
 
 roast-chicken:
@@ -71,7 +65,6 @@ roast-chicken:
   slots: [lunch, dinner]
   serving: 1 plate
   servedGrams: 300
-  picture: covered-dish
   recipe: {chicken-thigh: 170, potato: 110, broccoli: 50, carrot: 30, olive-oil: 6, garlic: 3, salt: 1.8}
 
 beef-steak:
@@ -80,7 +73,6 @@ beef-steak:
   slots: [dinner]
   serving: 1 plate
   servedGrams: 245
-  picture: covered-dish
   recipe: {beef-steak: 170, french-fries: 70, broccoli: 40, butter: 5, salt: 1.8}
 
 strawberry-shortcake:
@@ -89,5 +81,4 @@ strawberry-shortcake:
   slots: [snack]
   serving: 1 wedge
   servedGrams: 108
-  picture: covered-dish
   recipe: {egg: 22, flour: 13, sugar: 17, butter: 3, cream: 35, strawberry: 25}

@@ -27,3 +27,47 @@ kimchi-stew:
     - [seasoning, {at: [54, 18], count: 26, spread: [22, 50], color: '#d13e16', length: 1.2}]
     - [rings, {at: [-8, -4], count: 14, spread: [26], radius: 6.5}]
     - [rings, {at: [-6, -6], count: 3, spread: [28], radius: 5.5, ramp: tomato}]
+
+bulgogi:
+  template: [plate, {style: celadon}]
+  utensil: steelChopsticks
+  layers:
+    - [ruffledLeaf, {at: [0, 0, 90, 1.2], ring: [3, 80, -170, 120]}]
+    - [sauce, {at: [4, 6], radii: [92, 84], ramp: shoyu}]
+    - [meatStrip, {at: [4, 6, 0, 1.1], scatter: [22, 76, 68], fatColor: '#d99a58'}]
+    - [onionSlice, {scatter: [8, 76]}]
+    - [slab, {scatter: [6, 72], size: [32, 8], cornerRadius: 2, ramp: carrot}]
+    - [rings, {count: 12, spread: [50], radius: 5.5}]
+    - [seasoning, {count: 36, spread: [60], color: '#fff1cc', width: 2.1, length: 1.8}]
+
+gimbap:
+  template: [platter, {ramp: celadon}]
+  utensil: steelChopsticks
+  layers:
+    - [rollSlice, {at: [-6, -38, 0, 1.18], row: [4, 72], fillings: [omelette, carrot, herb, ham, lemon]}]
+    - [rollSlice, {at: [6, 38, 40, 1.18], row: [4, 72], fillings: [omelette, carrot, herb, ham, lemon]}]
+
+tteokbokki:
+  template: [soupBowl, {style: white, broth: chili, oilColor: '#ffb347'}]
+  utensil: fork
+  layers:
+    - [chunk, {scatter: [6, 84], ramp: glazedTofu, radius: 26, sauce: chili}]
+    - [slab, {scatter: [19, 82], size: [62, 21], cornerRadius: 9, ramp: '#f8894a', isGlossy: true}]
+    - [boiledEgg, {at: [48, 40, 30, 1.15]}]
+    - [rings, {at: [-8, -8], count: 12, spread: [34], radius: 5.5}]
+    - [seasoning, {count: 30, spread: [70], color: '#fff1cc', width: 2, length: 1.8}]
+
+seaweed-soup:
+  template: [soupBowl, {style: china, broth: stock, submerged: [[blob, {scatter: [14, 84], radii: [28, 15], jitter: 0.3, vertexCount: 22, ramp: '#3f7a26', elevation: 1}]]}]
+  utensil: brassSpoon
+  layers:
+    - [blob, {scatter: [6, 46], radii: [30, 14], jitter: 0.3, vertexCount: 22, ramp: '#2f6a1c', elevation: 1.5, isGlossy: true}]
+    - [chunk, {scatter: [6, 66], ramp: beef, radius: 17}]
+    - [seasoning, {count: 22, spread: [44], color: '#fff1cc', width: 2.4, length: 2}]
+
+kimchi:
+  template: [smallBowl, {style: white}]
+  utensil: steelChopsticks
+  layers:
+    - [kimchi, {scatter: [11, 30]}]
+    - [rings, {count: 4, spread: [12], radius: 3}]

@@ -1,0 +1,41 @@
+import { expect, it } from 'vitest';
+import { createAvoidFilter, getDish } from './index.js';
+
+it.each([
+  ['えび', 'ja', 'shrimp-fry', true],
+  ['えび', 'ja', 'shrimp-tempura', true],
+  ['えび', 'en', 'shrimp-fry', true],
+  ['えび', 'en', 'shrimp-tempura', true],
+  ['Prawns', 'ko', 'fresh-spring-rolls', true],
+  ['pork', 'en', 'gyoza', true],
+  ['豚肉', 'ja', 'mapo-tofu-set', true],
+  ['fish', 'en', 'salmon-onigiri', true],
+  ['cá', 'vi', 'grilled-salmon', true],
+  ['cá', 'vi', 'coffee', false],
+  ['pho', 'vi', 'beef-pho', true],
+  ['bo', 'vi', 'gyudon', true],
+  ['bo', 'vi', 'oyakodon', false],
+  ['ham', 'en', 'gimbap', true],
+  ['ham', 'en', 'rough-stew', false],
+  ['ham', 'vi', 'rough-stew', true],
+  [' ', 'en', 'rice', false],
+])('with the term "%s" in %s, %s is avoided: %s', (term, language, id, expected) => {
+  expect(createAvoidFilter([term], language)(getDish(id, language))).toBe(expected);
+});
+
+it('matches the name of an own dish by substring, keeping voicing marks', () => {
+  const isAvoided = createAvoidFilter(['shrimp', 'パン'], 'en');
+  expect(['Shrimpy fry', 'あんぱん', 'ハンバーグ'].map((name) => isAvoided({ name }))).toEqual([
+    true,
+    true,
+    false,
+  ]);
+});
+
+it('checks the items of an own dish', () => {
+  const isAvoided = createAvoidFilter(['shrimp'], 'ja');
+  const createDish = (items) => ({ name: 'Friday', source: 'user', items });
+  expect(isAvoided(createDish(getDish('nigiri-sushi', 'ja').items))).toBe(true);
+  expect(isAvoided(createDish([{ name: 'Shrimp toast', kcal: 200 }]))).toBe(true);
+  expect(isAvoided(createDish(getDish('rice', 'ja').items))).toBe(false);
+});

@@ -1,0 +1,28 @@
+import { expect, it } from 'vitest';
+import { describeItems, getDish, localizeDish, localizeItems } from './index.js';
+
+const getItems = (id) => getDish(id, 'en').items;
+
+it('translates set meals and rough estimates', () => {
+  expect(localizeItems(getItems('karaage-set'), 'ja')).toEqual(getDish('karaage-set', 'ja').items);
+  expect(describeItems([...getItems('karaage-set'), ...getItems('rough-ramen')], 'ja')).toBe(
+    '唐揚げ定食、ラーメン',
+  );
+});
+
+it('keeps typed names and the names of own dishes', () => {
+  const items = [
+    { name: 'Half rice', kcal: 100, dishId: 'rice', hasCustomName: true },
+    { name: 'Stew', kcal: 300, dishId: 'own', parentDish: { id: 'own', name: 'Sunday lunch' } },
+  ];
+  expect(localizeItems(items, 'ja')).toEqual(items);
+});
+
+it('renames a frequent dish but not one that the user named', () => {
+  const dish = { name: 'Rice', items: getItems('rice') };
+  expect(localizeDish({ ...dish, source: 'frequent' }, 'ja').name).toBe('ご飯');
+  expect(localizeDish({ ...dish, source: 'user' }, 'ja')).toMatchObject({
+    name: 'Rice',
+    items: [{ name: 'ご飯' }],
+  });
+});
