@@ -1,0 +1,111 @@
+import { groupBy } from '@tsugimeshi/core';
+
+const SHARD_KEY_PREFIX = 'shard/';
+
+/** A dated record's shard is its month; other records spread by the first character of the id. */
+const getShardName = (id) => (/^\d{4}-\d{2}/.test(id) ? id.slice(0, 7) : id[0]);
+const getShardKey = (type, shardName) => `${SHARD_KEY_PREFIX}${type}/${shardName}`;
+const getShardKeyOfRecord = ({ type, id }) => getShardKey(type, getShardName(id));
+
+/**
+ * Opens the record shards: one storage value for each type and month, holding the latest change of
+ * each record. Only loaded shards stay in memory. The caller serializes the async methods.
+ * @param {string[]} options.keys The keys of `userStorage`.
+ * @param {(type: string) => Promise<void>} options.onUnreadableShard Awaited before the shard is
+ *   treated as empty.
+ */
+export function openShardStore({ userStorage, keys, onUnreadableShard }) {
+  const loadedShards = new Map();
+  const unsavedShards = new Map();
+  const recordsByChange = new WeakMap();
+  let shardNames = {};
+  let records = {};
+
+  function registerShard(key) {
+    const [, type, name] = key.split('/');
+    if (shardNames[type]?.includes(name)) return;
+    shardNames = { ...shardNames, [type]: [...(shardNames[type] ?? []), name].sort() };
+  }
+
+  // A record keeps its identity until it changes, so memoized components skip it.
+  function toRecord(change) {
+    if (!recordsByChange.has(change))
+      recordsByChange.set(change, { ...change.data, id: change.id });
+    return recordsByChange.get(change);
+  }
+
+  function retainShard(key, shard) {
+    const [, type, name] = key.split('/');
+    const liveRecords = [...shard.values()].filter((change) => !change.isDeleted).map(toRecord);
+    loadedShards.set(key, shard);
+    records = { ...records, [type]: { ...records[type], [name]: liveRecords } };
+  }
+
+  async function readShard(key) {
+    const shard = loadedShards.get(key) ?? unsavedShards.get(key);
+    if (shard) return shard;
+    try {
+      return new Map(((await userStorage.read(key)) ?? []).map((change) => [change.id, change]));
+    } catch {
+      await onUnreadableShard(key.split('/')[1]);
+      return unsavedShards.set(key, new Map()).get(key);
+    }
+  }
+
+  async function loadKeys(shardKeys) {
+    for (const key of shardKeys) {
+      if (!loadedShards.has(key)) retainShard(key, await readShard(key));
+    }
+  }
+
+  const shardKeys = keys.filter((key) => key.startsWith(SHARD_KEY_PREFIX)).sort();
+  for (const [type, typeKeys] of groupBy(shardKeys, (key) => key.split('/')[1])) {
+    shardNames[type] = typeKeys.map((key) => key.split('/')[2]);
+  }
+
+  return {
+    /** Returns the sorted shard names of each type, and the live records of each loaded shard. */
+    getSnapshot: () => ({ shardNames, records }),
+
+    loadShards: (type, names) => loadKeys(names.map((name) => getShardKey(type, name))),
+
+    /** Returns the changes of one shard, tombstones included, without keeping it in memory. */
+    readChanges: async (type, name) => [...(await readShard(getShardKey(type, name))).values()],
+
+    /** Loads the shard of each `{type, id}`. */
+    loadRecords: (references) => loadKeys(references.map(getShardKeyOfRecord)),
+
+    /** Returns the latest change, possibly a tombstone, of a `{type, id}` whose shard is loaded. */
+    getChange: (reference) => loadedShards.get(getShardKeyOfRecord(reference)).get(reference.id),
+
+    /**
+     * Replaces the stored change of each record with `resolveChange(change, storedChange)`, in
+     * memory. A result of undefined removes the record without a tombstone.
+     */
+    async applyChanges(changes, resolveChange = (change) => change) {
+      for (const [key, shardChanges] of groupBy(changes, getShardKeyOfRecord)) {
+        const shard = await readShard(key);
+        let isModified = false;
+        for (const change of shardChanges) {
+          const resolvedChange = resolveChange(change, shard.get(change.id));
+          if (resolvedChange === shard.get(change.id)) continue;
+          if (resolvedChange) shard.set(change.id, resolvedChange);
+          else shard.delete(change.id);
+          isModified = true;
+        }
+        if (!isModified) continue;
+        registerShard(key);
+        unsavedShards.set(key, shard);
+        if (loadedShards.has(key)) retainShard(key, shard);
+      }
+    },
+
+    /** Writes the modified shards. One that fails stays in memory for the next call. */
+    async saveShards() {
+      for (const [key, shard] of unsavedShards) {
+        await userStorage.write(key, [...shard.values()]);
+        unsavedShards.delete(key);
+      }
+    },
+  };
+}
