@@ -1,0 +1,45 @@
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { THEMES } from './constants/theme.js';
+import { RuntimeContext } from './hooks/useRuntime.js';
+import { ThemeContext } from './hooks/useTheme.js';
+import { TranslatorContext } from './hooks/useTranslation.js';
+import { getTranslator } from './i18n/translator.js';
+
+const FONTS = {
+  ...Ionicons.font,
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_700Bold,
+  PlusJakartaSans_800ExtraBold,
+};
+
+/** Provides the `runtime`, theme, translator, fonts, gestures and safe areas. */
+export function AppProviders({ runtime, children }) {
+  const { language, appearance } = useStore(runtime.preferences.store);
+  const systemScheme = useColorScheme();
+  const theme = THEMES[appearance === 'system' ? systemScheme : appearance] ?? THEMES.light;
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <ThemeContext value={theme}>
+        <TranslatorContext value={getTranslator(language)}>
+          <GestureHandlerRootView lang={language}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+              {(areFontsLoaded || fontError) && children}
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </TranslatorContext>
+      </ThemeContext>
+    </RuntimeContext>
+  );
+}

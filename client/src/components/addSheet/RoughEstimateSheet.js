@@ -1,0 +1,58 @@
+import { listRoughEstimates } from '@tsugimeshi/catalog';
+import { AMOUNTS, resizeItem, sumKcal } from '@tsugimeshi/core';
+import { useState } from 'react';
+import { useLogAndClose } from '../../hooks/useLogAndClose.js';
+import { useMealLabel } from '../../hooks/useMealLabel.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { AppText } from '../common/AppText.js';
+import { Button } from '../common/Button.js';
+import { Grid } from '../common/Grid.js';
+import { DishTile } from '../dish/DishTile.js';
+import { SheetLayout } from '../overlay/SheetLayout.js';
+
+/** "Roughly": logs an unknown meal at `target` by its type and the amount eaten. */
+export function RoughEstimateSheet({ target }) {
+  const { t, language, formatKcal } = useTranslation();
+  const logAndClose = useLogAndClose();
+  const [estimate, setEstimate] = useState(null);
+
+  function renderAmountButton(amount) {
+    const items = estimate?.items.map((item) => resizeItem(item, { amount }));
+    const lines = [t(`common.amount.${amount}`), items && formatKcal(sumKcal(items))];
+    return (
+      <Button
+        key={amount}
+        isCompact
+        label={lines.filter(Boolean).join('\n')}
+        isDisabled={!items}
+        onPress={() => logAndClose(target, { method: 'rough', items })}
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      <AppText variant="captionStrong" color="textSecondary" align="center" aria-live="polite">
+        {estimate ? t('addSheet.roughAmount', { name: estimate.name }) : t('addSheet.roughType')}
+      </AppText>
+      <Grid columnCount={AMOUNTS.length}>{AMOUNTS.map(renderAmountButton)}</Grid>
+    </>
+  );
+
+  return (
+    <SheetLayout title={t('addSheet.rough')} subtitle={useMealLabel(target)} footer={footer}>
+      <Grid role="radiogroup" aria-label={t('addSheet.roughType')} columnCount={3}>
+        {listRoughEstimates(language).map((dish) => (
+          <DishTile
+            key={dish.id}
+            role="radio"
+            aria-checked={dish === estimate}
+            dish={dish}
+            isSelected={dish === estimate}
+            onPress={() => setEstimate(dish)}
+          />
+        ))}
+      </Grid>
+    </SheetLayout>
+  );
+}

@@ -1,0 +1,15 @@
+import { Text } from 'react-native';
+import { useTextStyles } from '../../hooks/useTextStyles.js';
+import { useTheme } from '../../hooks/useTheme.js';
+
+/** Text in a `variant` of `TEXT_VARIANTS`; `color` is a key of the theme's colours. */
+export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }) {
+  const { colors } = useTheme();
+  const textStyles = useTextStyles();
+  return (
+    <Text
+      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { ActivityIndicator } from 'react-native';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
+import { createStylesHook, useTheme } from '../../hooks/useTheme.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+const CONTENT_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'primary',
+  tonal: 'primary',
+  plain: 'primaryOnBackground',
+  caution: 'orange',
+};
+
+/** A labelled button. `variant` is `primary`, `secondary`, `tonal`, `plain` or `caution`. */
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isCompact,
+  isLoading,
+  isDisabled,
+  style,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = CONTENT_COLORS[variant];
+  return (
+    <Touchable
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      {...touchableProps}
+    >
+      {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
+      {!isLoading && Boolean(icon) && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+      <AppText
+        variant={isCompact ? 'captionStrong' : 'section'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  button: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.sm,
+  },
+  compact: { minHeight: SIZES.touchTarget, gap: 6, paddingHorizontal: SPACING.ms },
+  primary: { backgroundColor: colors.primary },
+  secondary: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.primary },
+  tonal: { backgroundColor: colors.primaryTint },
+  plain: {},
+  caution: { backgroundColor: colors.orangeTint },
+  label: { flexShrink: 1 },
+}));

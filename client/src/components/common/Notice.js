@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import { AppText } from './AppText.js';
+import { Fill } from './Fill.js';
+import { Icon } from './Icon.js';
+import { Row } from './Row.js';
+
+/** A tinted message that screen readers announce. `children` are its actions. */
+export function Notice({ message, icon = 'information-circle', accent = 'orange', children }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[`${accent}Tint`] }]}>
+      <Row>
+        <Icon name={icon} size={20} color={accent} />
+        <Fill>
+          <AppText role="alert" aria-live="polite" variant="caption">
+            {message}
+          </AppText>
+        </Fill>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: SPACING.sm, padding: SPACING.ms, borderRadius: RADIUS.md },
+});

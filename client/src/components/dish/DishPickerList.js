@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useDishSearch } from '../../hooks/useDishSearch.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { Icon } from '../common/Icon.js';
+import { SectionHeader } from '../common/SectionHeader.js';
+import { DishRow } from './DishRow.js';
+
+const isHeader = (entry) => typeof entry === 'string';
+const withHeader = (title, dishes) => (dishes.length > 0 ? [title, ...dishes] : []);
+
+/** The checkable search results of the dish picker: the user's dishes first. */
+export const DishPickerList = memo(function DishPickerList(props) {
+  const { query, slot, isStandardOnly, selectedDishes, onToggle } = props;
+  const { t } = useTranslation();
+  const listRef = useRef(null);
+  const { ownDishes, standardDishes } = useDishSearch({ query, slot, isStandardOnly });
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function renderEntry({ item: entry }) {
+    if (isHeader(entry)) {
+      return (
+        <View style={styles.header}>
+          <SectionHeader title={entry} />
+        </View>
+      );
+    }
+    const isSelected = selectedDishes.some((dish) => dish.id === entry.id);
+    return (
+      <DishRow
+        dish={entry}
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={() => onToggle(entry)}
+        trailing={
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'add-circle-outline'}
+            size={28}
+            color={isSelected ? 'primary' : 'textMuted'}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={[
+        ...withHeader(t('picker.ownDishes'), ownDishes),
+        ...withHeader(t('picker.standardDishes'), standardDishes),
+      ]}
+      keyExtractor={(entry) => entry.id ?? entry}
+      getItemType={(entry) => (isHeader(entry) ? 'header' : 'dish')}
+      renderItem={renderEntry}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        <EmptyState icon="search" title={t('picker.noMatch')} message={t('picker.noMatchHint')} />
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeItems } from '@tsugimeshi/catalog';
+import { sumKcal } from '@tsugimeshi/core';
+import { useMealActions } from '../../hooks/useMealActions.js';
+import { useToday } from '../../hooks/useRuntime.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { Button } from '../common/Button.js';
+import { Fill } from '../common/Fill.js';
+import { Row } from '../common/Row.js';
+import { DishCard } from '../dish/DishCard.js';
+
+/** The planned dishes of `meal` as one card, with "Ate" and "Change". */
+export function PlanCard({ meal, pictureHeight, onChange }) {
+  const { t, language } = useTranslation();
+  const navigation = useNavigation();
+  const { eatPlan } = useMealActions();
+  const today = useToday();
+  const { date, slot, plan } = meal;
+  const { items } = plan;
+
+  return (
+    <DishCard
+      dish={{ name: describeItems(items, language), kcal: sumKcal(items), items }}
+      badge={t(plan.origin === 'treat' ? 'navigation.treatDay' : 'meal.status.planned')}
+      pictureHeight={pictureHeight}
+      onPress={() => navigation.navigate('MealDetail', { date, slot })}
+    >
+      <Row>
+        <Fill>
+          <Button variant="secondary" label={t('home.change')} onPress={onChange} />
+        </Fill>
+        {date <= today && (
+          <Fill>
+            <Button icon="checkmark" label={t('meal.ate')} onPress={() => eatPlan(meal)} />
+          </Fill>
+        )}
+      </Row>
+    </DishCard>
+  );
+}

@@ -1,0 +1,28 @@
+import { describeItems } from '@tsugimeshi/catalog';
+import { View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { createStylesHook } from '../../hooks/useTheme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { AppText } from '../common/AppText.js';
+import { DishPicture } from '../dish/DishPicture.js';
+
+/** The large picture and the dish names at the top of Meal detail. */
+export function MealHero({ items }) {
+  const styles = useStyles();
+  const { language } = useTranslation();
+  if (items.length === 0) return null;
+  return (
+    <View style={styles.hero}>
+      <DishPicture items={items} style={styles.picture} />
+      <AppText variant="heading" numberOfLines={3} style={styles.name}>
+        {describeItems(items, language)}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  hero: { overflow: 'hidden', borderRadius: RADIUS.xl, backgroundColor: colors.card },
+  picture: { aspectRatio: 5 / 3 },
+  name: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.ms },
+}));

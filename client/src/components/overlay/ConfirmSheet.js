@@ -1,0 +1,22 @@
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { AppText } from '../common/AppText.js';
+import { Button } from '../common/Button.js';
+import { SheetLayout } from './SheetLayout.js';
+
+/** Asks before an action that cannot be undone. Actions on the daily path offer Undo instead. */
+export function ConfirmSheet({ title, message, confirmLabel, cancelLabel, onConfirm, onClose }) {
+  const { t } = useTranslation();
+
+  async function handleConfirm() {
+    await onConfirm();
+    onClose();
+  }
+
+  return (
+    <SheetLayout title={title}>
+      <AppText color="textSecondary">{message}</AppText>
+      <Button variant="caution" label={confirmLabel} onPress={handleConfirm} />
+      <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+    </SheetLayout>
+  );
+}

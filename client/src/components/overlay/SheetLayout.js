@@ -1,0 +1,74 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../constants/theme.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { createStylesHook } from '../../hooks/useTheme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { AppText } from '../common/AppText.js';
+import { Fill } from '../common/Fill.js';
+import { IconButton } from '../common/IconButton.js';
+import { Row } from '../common/Row.js';
+
+/**
+ * The frame of a sheet's content: `title`, `subtitle`, Close button, scrolling body and a fixed
+ * `footer`. With `isFullHeight`, `children` fill the sheet and bring their own list.
+ */
+export function SheetLayout({ title, subtitle, footer, isFullHeight, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { maxHeight, requestClose } = useSheet();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={requestClose}
+      style={[{ maxHeight, paddingBottom: insets.bottom }, isFullHeight && { height: maxHeight }]}
+    >
+      <Row style={styles.header}>
+        <Fill>
+          <AppText role="heading" variant="heading" numberOfLines={3}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </Fill>
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={t('common.close')}
+          onPress={requestClose}
+        />
+      </Row>
+      {isFullHeight ? (
+        <Fill style={styles.body}>{children}</Fill>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.body, styles.scrollContent]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  header: { paddingLeft: 20, paddingRight: SPACING.ms, paddingBottom: SPACING.sm },
+  body: { gap: SPACING.ms, paddingHorizontal: SPACING.md },
+  scrollContent: { paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.ms,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

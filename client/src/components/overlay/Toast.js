@@ -1,0 +1,89 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
+import { useOverlay } from '../../hooks/useRuntime.js';
+import { createStylesHook } from '../../hooks/useTheme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { AppText } from '../common/AppText.js';
+import { FadeIn } from '../common/FadeIn.js';
+import { Icon } from '../common/Icon.js';
+import { Touchable } from '../common/Touchable.js';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+/** The pill at the top of the window, between the top bar's buttons. Mounted once, at the root. */
+export function Toast() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { store, hideToast } = useOverlay();
+  const toast = useStore(store, (state) => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.onUndo || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  function handleUndo() {
+    hideToast();
+    return toast.onUndo();
+  }
+
+  return (
+    <View role="status" style={[styles.container, { top: insets.top + 6 }]}>
+      {toast && (
+        <FadeIn key={toast.id} style={styles.pill}>
+          <Icon
+            name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
+            size={18}
+            color={toast.isError ? 'toastWarning' : 'toastAction'}
+          />
+          <AppText variant="captionStrong" color="onToast" style={styles.message}>
+            {toast.message}
+          </AppText>
+          {toast.onUndo && (
+            <Touchable onPress={handleUndo} style={styles.undoButton}>
+              <AppText variant="captionStrong" color="toastAction">
+                {t('common.undo')}
+              </AppText>
+            </Touchable>
+          )}
+        </FadeIn>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  container: {
+    position: 'absolute',
+    left: SIZES.button,
+    right: SIZES.button,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.xl,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.raised,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.xs },
+  undoButton: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

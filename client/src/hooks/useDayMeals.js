@@ -1,0 +1,22 @@
+import { addDays, buildDayMeals, listDates } from '@tsugimeshi/core';
+import { useMemo } from 'react';
+import { useRecords } from './useRecords.js';
+
+/** Returns `{days, isLoading}`: the result of `buildDayMeals` for `dayCount` dates from `startDate`. */
+export function useMealsOfDays(startDate, dayCount) {
+  const query = { from: startDate, to: addDays(startDate, dayCount - 1) };
+  const { records: mealLogs, isLoading: areLogsLoading } = useRecords('mealLog', query);
+  const { records: planEntries, isLoading: arePlansLoading } = useRecords('planEntry', query);
+  const days = useMemo(
+    () =>
+      listDates(startDate, dayCount).map((date) => buildDayMeals({ date, mealLogs, planEntries })),
+    [startDate, dayCount, mealLogs, planEntries],
+  );
+  return { days, isLoading: areLogsLoading || arePlansLoading };
+}
+
+/** Returns `{dayMeals, isLoading}`: the meal of each slot of `date`. */
+export function useDayMeals(date) {
+  const { days, isLoading } = useMealsOfDays(date, 1);
+  return { dayMeals: days[0], isLoading };
+}

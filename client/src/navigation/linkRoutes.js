@@ -1,0 +1,2 @@
+export const DIETER_LINK_ROUTES = {};
+export const PRO_ROUTES = {};

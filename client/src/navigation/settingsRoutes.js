@@ -1,0 +1,2 @@
+export const COMMON_SETTINGS_ROUTES = {};
+export const DIETER_SETTINGS_ROUTES = {};

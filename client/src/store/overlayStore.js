@@ -1,0 +1,40 @@
+import { createStore } from 'zustand/vanilla';
+
+/** Returns the store and actions of what the root draws above the screens: sheets, panel, toast. */
+export function createOverlayStore() {
+  const store = createStore(() => ({ sheets: [], isSidePanelOpen: false, toast: null }));
+  let lastId = 0;
+
+  const updateSheets = (isSelected, fields) =>
+    store.setState(({ sheets }) => ({
+      sheets: sheets.map((sheet) => (isSelected(sheet) ? { ...sheet, ...fields } : sheet)),
+    }));
+
+  return {
+    store,
+
+    /** Opens `Component` in a sheet above any open one. It receives `props` and `onClose`. */
+    openSheet(Component, props) {
+      const sheet = { id: (lastId += 1), Component, props, isClosing: false };
+      store.setState(({ sheets }) => {
+        // A double tap opens one sheet.
+        const isOpen = sheets.some((other) => other.Component === Component && !other.isClosing);
+        return { sheets: isOpen ? sheets : [...sheets, sheet] };
+      });
+    },
+    closeSheet: (id) => updateSheets((sheet) => sheet.id === id, { isClosing: true }),
+    closeAllSheets: () => updateSheets(() => true, { isClosing: true }),
+    removeSheet: (id) =>
+      store.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.id !== id) })),
+
+    openSidePanel: () => store.setState({ isSidePanelOpen: true }),
+    closeSidePanel: () => store.setState({ isSidePanelOpen: false }),
+
+    /** Shows `message`. `options` is `{onUndo, isError}`. */
+    showToast: (message, options) =>
+      store.setState({ toast: { id: (lastId += 1), message, ...options } }),
+    hideToast: () => store.setState({ toast: null }),
+
+    resetOverlays: () => store.setState(store.getInitialState()),
+  };
+}

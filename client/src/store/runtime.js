@@ -1,0 +1,59 @@
+import { createHttpClient } from '../services/api/httpClient.js';
+import { createDeviceStore } from './deviceStore.js';
+import { createOverlayStore } from './overlayStore.js';
+import { createPreferencesStore } from './preferencesStore.js';
+import { createSessionStore } from './sessionStore.js';
+
+/**
+ * Builds the app's stores on the `services` that the entry point hands in.
+ * `start(onError)` restores the saved state and returns a function that stops all background work.
+ */
+export function createRuntime(services) {
+  const device = createDeviceStore(services);
+  const preferences = createPreferencesStore(services);
+  const overlay = createOverlayStore();
+  const http = createHttpClient({
+    apiUrl: services.apiUrl,
+    getToken: () => session.store.getState().token,
+    onUnauthorized: ({ code }) =>
+      session.endSession(code === 'account_deleted' ? code : 'unauthorized'),
+  });
+  const session = createSessionStore({ services, device, http });
+
+  /** Refreshes the account and reports the phone's language and time zone if they changed. */
+  function syncAccount() {
+    const user = session.store.getState().account?.user;
+    const { isOnline, timeZone } = device.store.getState();
+    const { language } = preferences.store.getState();
+    if (!user || !isOnline) return;
+    const isCurrent = user.language === language && user.timeZone === (timeZone ?? user.timeZone);
+    const request = isCurrent
+      ? session.refreshAccount()
+      : session.updateAccount({ language, timeZone });
+    // The last known account applies until a later attempt succeeds.
+    request.catch(() => {});
+  }
+
+  function start(onError) {
+    const unsubscribers = [
+      device.start(),
+      device.subscribeToResume(syncAccount),
+      preferences.store.subscribe((state, previousState) => {
+        if (state.language !== previousState.language) syncAccount();
+      }),
+      session.store.subscribe((state, previousState) => {
+        if (state.status === previousState.status) return;
+        overlay.resetOverlays();
+        syncAccount();
+      }),
+    ];
+    preferences.restorePreferences().then(session.restoreSession).catch(onError);
+
+    return () => {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      session.suspendSession();
+    };
+  }
+
+  return { services, http, device, preferences, overlay, session, start };
+}
