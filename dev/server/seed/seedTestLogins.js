@@ -1,11 +1,19 @@
+import { toWallClock } from '@tsugimeshi/core';
 import { signIn } from '../signIn.js';
+import { TEST_LOGINS } from './testLogins.js';
 
-export const TEST_LOGINS = [{ email: 'new@example.com', description: 'A new dieter' }];
+export { TEST_LOGINS };
 
-/** Creates the accounts of `TEST_LOGINS` on `backend`. Existing accounts stay as they are. */
+/** Creates the accounts of `TEST_LOGINS` on `backend` and extends their histories up to today. */
 export async function seedTestLogins(backend) {
-  for (const { email } of TEST_LOGINS) {
-    const { request } = await signIn(backend, { email });
-    await request('DELETE', '/auth/session');
+  const now = toWallClock(Date.now());
+  for (const { email, role, displayName, isRelativeToToday, seed } of TEST_LOGINS) {
+    let account = await signIn(backend, { email, role, displayName });
+    if (isRelativeToToday && toWallClock(account.user.createdAt).date !== now.date) {
+      await account.request('DELETE', '/account');
+      account = await signIn(backend, { email, role, displayName });
+    }
+    await seed?.({ backend, account, now });
+    await account.request('DELETE', '/auth/session');
   }
 }

@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+import { App } from '@tsugimeshi/client/src/App.js';
+import { registerRootComponent } from 'expo';
+import { createDevServices } from './createDevServices.js';
+import { createPanelStore } from './panel/panelStore.js';
+import { DevPanel } from './panel/DevPanel.js';
+
+// Tests and screenshots load one web export with `?apiUrl=…&panel=off`.
+const urlParameters = new URLSearchParams(globalThis.location?.search);
+const apiUrl = urlParameters.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
+const panelStore = createPanelStore();
+const services = createDevServices({ apiUrl, panelStore });
+
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    {urlParameters.get('panel') !== 'off' && <DevPanel apiUrl={apiUrl} store={panelStore} />}
+  </>
+));

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@tsugimeshi/client/createMetroConfig.cjs');
+
+module.exports = createMetroConfig(__dirname);
