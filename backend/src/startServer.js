@@ -47,6 +47,8 @@ export async function startServer({ settings, services, extendApp }) {
 
   const httpServer = createAdaptorServer({
     fetch: app.fetch,
+    // The cleanup resets a refused upload after 500 ms, before its sender has read the error.
+    autoCleanupIncoming: false,
     serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
   });
   realtime.attachServer(httpServer);

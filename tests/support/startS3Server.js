@@ -16,6 +16,8 @@ const BUCKET = 'photos';
 const ACCESS_KEY = 'test-access-key';
 const SECRET_KEY = 'test-secret-key';
 const STARTUP_TIMEOUT_MS = 120_000;
+// For this long after its election, the master lets writes wait for volume servers to join.
+const VOLUME_JOIN_PERIOD_MS = 15_000;
 const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((name) => [
   `-${name}.port`,
   `-${name}.port.grpc`,
@@ -65,7 +67,6 @@ export async function startS3Server() {
     '-ip=127.0.0.1',
     '-ip.bind=127.0.0.1',
     '-master.telemetry=false',
-    '-master.volumeSizeLimitMB=16',
     '-volume.max=32',
     `-filer.localSocket=${join(directory, 'filer.sock')}`,
     '-s3',
@@ -85,7 +86,7 @@ export async function startS3Server() {
   try {
     await once(child, 'spawn');
     await sendWithRetries(client, new CreateBucketCommand({ Bucket: BUCKET }));
-    // The gateway answers before the volume server has joined, so a write is the readiness check.
+    await delay(VOLUME_JOIN_PERIOD_MS);
     await sendWithRetries(
       client,
       new PutObjectCommand({ Bucket: BUCKET, Key: 'ready', Body: 'ready' }),

@@ -68,8 +68,8 @@ async function receiveParts(request, directory, maxFileCount) {
       });
     });
   } finally {
-    // Unlike `pipeline`, this leaves the socket open for the error reply.
-    request.unpipe(parser);
+    // Unlike `pipeline`, this discards the rest and leaves the socket open for the error reply.
+    request.unpipe(parser).resume();
     parser.destroy();
     await Promise.all(fileWrites);
   }
