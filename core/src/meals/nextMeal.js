@@ -42,7 +42,8 @@ export function calculateMaxCardKcal({ guideKcal, dayMeals, slot, now, mealTimes
 export const isCardCandidate = (dish, slot) =>
   dish.slots.includes(slot) && (slot === 'snack' || (dish.category ?? 'meal') === 'meal');
 
-const getDishKey = (dish) => getItemKey(findIdentifyingItem(createItemsFromDish(dish)));
+/** Returns a key that is equal for dishes with the same identifying item. */
+export const getDishKey = (dish) => getItemKey(findIdentifyingItem(createItemsFromDish(dish)));
 
 /** Orders `dishes` with `cuisine` first, and within each group by a shuffle that `seed` fixes. */
 export function rotateStandardDishes(dishes, { cuisine, seed }) {

@@ -12,7 +12,7 @@ import {
   joinItemNames,
 } from './items.js';
 
-const MIN_FREQUENT_USE_COUNT = 2;
+export const MIN_FREQUENT_USE_COUNT = 2;
 
 /** Use counts cover the logs of this many most recent months that hold any. */
 export const USAGE_MONTH_COUNT = 6;
@@ -46,8 +46,11 @@ function indexLogsByContent(sortedLogs) {
   return logsByKey;
 }
 
+/** Returns the id of the frequent dish of `slot` whose identifying item has the item key `key`. */
+export const getFrequentDishId = (slot, key) => deriveUuid(`frequent:${slot}:${key}`);
+
 const createFrequentDish = ({ slot, key, items, logs, photoKey }) => ({
-  id: deriveUuid(`frequent:${slot}:${key}`),
+  id: getFrequentDishId(slot, key),
   name: joinItemNames(items),
   kcal: sumKcal(items),
   photoKey,

@@ -1,1 +1,5 @@
-export {};
+export * from './generatePlan.js';
+export * from './lastWeek.js';
+export * from './mealContent.js';
+export { REPEAT_WINDOW_DAYS } from './planCosts.js';
+export * from './planMutations.js';
