@@ -8,13 +8,27 @@ function rejectLargeBody() {
   throw new ApiError('body_too_large', `The limit of a JSON body is ${MAX_JSON_BODY_BYTES} bytes`);
 }
 
-const limitChunkedBody = bodyLimit({ maxSize: MAX_JSON_BODY_BYTES, onError: rejectLargeBody });
+function rejectIncompleteBody(error) {
+  if (error instanceof ApiError) throw error;
+  throw new ApiError('malformed_body', 'The request body is incomplete');
+}
+
+const limitChunkedBody = bodyLimit({
+  maxSize: MAX_JSON_BODY_BYTES,
+  onError(context) {
+    // The abandoned web stream would keep the connection paused; this discards the rest instead.
+    context.env.incoming.removeAllListeners('data').resume();
+    rejectLargeBody();
+  },
+});
 
 /** Middleware that throws `body_too_large` before the body is buffered. */
 export function limitJsonSize(context, next) {
   // Hono's middleware opens a web stream on each request, which only a chunked body needs.
   const contentLength = context.req.header('content-length');
-  if (contentLength === undefined) return limitChunkedBody(context, next);
+  if (contentLength === undefined) {
+    return limitChunkedBody(context, next).catch(rejectIncompleteBody);
+  }
   return Number(contentLength) > MAX_JSON_BODY_BYTES ? rejectLargeBody() : next();
 }
 
@@ -33,9 +47,7 @@ function exceedsMaxDepth(json) {
 
 /** Middleware that throws `nesting_too_deep` before the body is parsed. */
 export async function limitJsonDepth(context, next) {
-  const json = await context.req.text().catch((cause) => {
-    throw new ApiError('malformed_body', 'The request body is incomplete', { cause });
-  });
+  const json = await context.req.text().catch(rejectIncompleteBody);
   if (exceedsMaxDepth(json)) {
     throw new ApiError('nesting_too_deep', `The limit of JSON nesting is ${MAX_JSON_DEPTH} levels`);
   }
