@@ -2,6 +2,7 @@ import { createHttpClient } from '../services/api/httpClient.js';
 import { createDeviceStore } from './deviceStore.js';
 import { createOverlayStore } from './overlayStore.js';
 import { createPreferencesStore } from './preferencesStore.js';
+import { createReminderStore } from './reminderStore.js';
 import { createSessionStore } from './sessionStore.js';
 
 /**
@@ -12,6 +13,7 @@ export function createRuntime(services) {
   const device = createDeviceStore(services);
   const preferences = createPreferencesStore(services);
   const overlay = createOverlayStore();
+  const reminders = createReminderStore(services);
   const http = createHttpClient({
     apiUrl: services.apiUrl,
     getToken: () => session.store.getState().token,
@@ -44,6 +46,7 @@ export function createRuntime(services) {
       session.store.subscribe((state, previousState) => {
         if (state.status === previousState.status) return;
         overlay.resetOverlays();
+        if (state.status === 'signedOut') reminders.cancelAll();
         syncAccount();
       }),
     ];
@@ -55,5 +58,5 @@ export function createRuntime(services) {
     };
   }
 
-  return { services, http, device, preferences, overlay, session, start };
+  return { services, http, device, preferences, overlay, reminders, session, start };
 }

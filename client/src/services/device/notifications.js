@@ -85,8 +85,9 @@ export function createNotifications() {
 
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
-    /** Removes every scheduled and every delivered notification. */
+    /** Removes every scheduled and every delivered notification, and any unhandled press. */
     async cancelAll() {
+      Notifications.clearLastNotificationResponse();
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
     },
