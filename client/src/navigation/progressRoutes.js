@@ -1,1 +1,5 @@
-export const PROGRESS_ROUTES = {};
+import { GoalScreen } from '../screens/GoalScreen.js';
+
+export const PROGRESS_ROUTES = {
+  Goal: () => GoalScreen,
+};

@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { calculateMinimumWeight, suggestTargetDate } from './targetWeight.js';
+import {
+  answerKeepOffer,
+  calculateMinimumWeight,
+  isKeepOfferDue,
+  suggestTargetDate,
+} from './targetWeight.js';
 
 it.each([
   [150, 41.7],
@@ -15,4 +20,15 @@ it('accepts exactly 0.5 kg a week and suggests that date for a faster pace', () 
   const goal = { weightKg: 64.4, targetWeightKg: 59.4, today: '2027-01-07' };
   expect(suggestTargetDate({ ...goal, targetDate: '2027-03-18' })).toBeNull();
   expect(suggestTargetDate({ ...goal, targetDate: '2027-03-17' })).toBe('2027-03-18');
+});
+
+it('offers "keep" once for each target that is reached', () => {
+  const profile = { goal: 'lose', targetWeightKg: 57, targetDate: '2027-06-01' };
+  expect(isKeepOfferDue(profile, 57.1)).toBe(false);
+  expect(isKeepOfferDue(profile, 57)).toBe(true);
+  expect(answerKeepOffer(profile, true)).toMatchObject({ goal: 'keep', targetWeightKg: null });
+
+  const declinedProfile = answerKeepOffer(profile, false);
+  expect(isKeepOfferDue(declinedProfile, 56)).toBe(false);
+  expect(isKeepOfferDue({ ...declinedProfile, targetWeightKg: 56 }, 56)).toBe(true);
 });

@@ -2,7 +2,7 @@ import { ceilTo, roundTo } from '../numbers.js';
 
 const KG_PER_LB = 0.45359237;
 const CM_PER_INCH = 2.54;
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 const getKgPerUnit = (units) => (units === 'imperial' ? KG_PER_LB : 1);
 

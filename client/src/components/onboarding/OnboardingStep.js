@@ -1,0 +1,43 @@
+import { useBackHandler } from '../../hooks/useBackHandler.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { AppText } from '../common/AppText.js';
+import { BlurCard } from '../common/BlurCard.js';
+import { Button } from '../common/Button.js';
+import { Screen } from '../common/Screen.js';
+import { useGoalForm } from '../goal/useGoalForm.js';
+import { AccountActions } from './AccountActions.js';
+import { StepHeader } from './StepHeader.js';
+
+/**
+ * One step of onboarding, as a form of its own that starts from `values`. `onContinue` and
+ * `onBack` receive the edited values; the first step has no `onBack`.
+ */
+export function OnboardingStep({ step, stepNumber, stepCount, values, onContinue, onBack }) {
+  const { name, Content, validatedNames = [], canContinue, buttonKey = 'common.continue' } = step;
+  const { t } = useTranslation();
+  const form = useGoalForm({ defaultValues: values, validatedNames });
+  const handleBack = onBack && (() => onBack(form.getValues()));
+  useBackHandler(Boolean(onBack), handleBack);
+
+  return (
+    <Screen
+      header={<StepHeader stepNumber={stepNumber} stepCount={stepCount} onBack={handleBack} />}
+      footer={
+        <Button
+          label={t(buttonKey)}
+          isDisabled={canContinue?.(form.values) === false}
+          onPress={form.handleSubmit(onContinue)}
+        />
+      }
+    >
+      <BlurCard>
+        <AppText role="heading" variant="title">
+          {t(`onboarding.title.${name}`)}
+        </AppText>
+        <AppText color="textSecondary">{t(`onboarding.intro.${name}`)}</AppText>
+        <Content form={form} />
+      </BlurCard>
+      {!onBack && <AccountActions />}
+    </Screen>
+  );
+}
