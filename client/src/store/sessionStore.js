@@ -16,7 +16,7 @@ const NO_SESSION = { token: null, signInId: null, account: null, userStorage: nu
  * known reply of GET /account; `diary` exists for a dieter only.
  */
 export function createSessionStore({ services, device, http }) {
-  const { storage, tokenStore, createUuid, getTimeZone } = services;
+  const { storage, fileStore, tokenStore, createUuid, getTimeZone } = services;
   const authApi = createAuthApi(http);
   const accountApi = createAccountApi(http);
   const store = createStore(() => ({ ...NO_SESSION, status: 'restoring', endReason: null }));
@@ -28,25 +28,33 @@ export function createSessionStore({ services, device, http }) {
   /** Publishes the session, opening or closing the diary if the role requires it. */
   async function activateSession({ token, signInId, account }) {
     const { diary: openedDiary, userStorage: openedStorage } = store.getState();
-    const userStorage = openedStorage ?? createUserStorage(storage, account.user.id);
+    const userId = account.user.id;
+    const userStorage = openedStorage ?? createUserStorage(storage, userId);
     store.setState({ token });
     const diary =
       account.user.role === 'dieter'
-        ? (openedDiary ?? (await openDiary({ services, device, http, userStorage, signInId })))
+        ? (openedDiary ??
+          (await openDiary({ services, device, http, userId, userStorage, signInId })))
         : null;
     store.setState({ status: 'signedIn', endReason: null, signInId, account, userStorage, diary });
     if (!diary) await openedDiary?.close();
   }
 
+  async function eraseUserData({ account, userStorage }) {
+    await userStorage.clear();
+    await fileStore.openPhotoDirectory(account.user.id).deleteAllFiles();
+    await fileStore.clearCaches();
+  }
+
   /** Ends the session. The user's records and queue stay, unless the account was deleted. */
   const endSession = (endReason) =>
     runExclusive(async () => {
-      const { status, diary, userStorage } = store.getState();
+      const { status, account, diary, userStorage } = store.getState();
       if (status !== 'signedIn') return;
       store.setState({ ...NO_SESSION, status: 'signedOut', endReason });
       await diary?.close();
       // Erased before the session is forgotten, so that an interrupted erasure is repeated.
-      if (endReason === 'account_deleted') await userStorage.clear();
+      if (endReason === 'account_deleted') await eraseUserData({ account, userStorage });
       await storage.removeItem(SESSION_KEY);
       await tokenStore.deleteToken();
     });

@@ -1,1 +1,3 @@
-export {};
+export * from './captureTime.js';
+export * from './diaryDays.js';
+export * from './photoMutations.js';

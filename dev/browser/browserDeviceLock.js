@@ -1,0 +1,5 @@
+/** Stands in for the phone's screen lock with the browser's confirmation dialog. */
+export const browserDeviceLock = {
+  authenticate: async ({ promptMessage }) =>
+    window.confirm(promptMessage) ? 'authenticated' : 'refused',
+};
