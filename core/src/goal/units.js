@@ -12,12 +12,15 @@ export const getWeightUnit = (units) => (units === 'imperial' ? 'lb' : 'kg');
 /** Converts a weight in the unit of `units` to the stored form: kg, rounded to 0.01. */
 export const toStoredWeight = (weight, units) => roundTo(weight * getKgPerUnit(units), 2);
 
+/** Converts `kg` to the unit of `units`, without rounding. */
+export const convertWeight = (kg, units) => kg / getKgPerUnit(units);
+
 /** Converts `kg` to the displayed weight: kg to 0.01, or lb to 0.1. */
 export const toDisplayWeight = (kg, units) =>
-  roundTo(kg / getKgPerUnit(units), units === 'imperial' ? 1 : 2);
+  roundTo(convertWeight(kg, units), units === 'imperial' ? 1 : 2);
 
 /** Converts a lower bound in kg to the unit of `units`, rounded up to 0.1 so that it is accepted. */
-export const toDisplayMinimumWeight = (kg, units) => ceilTo(kg / getKgPerUnit(units), 1);
+export const toDisplayMinimumWeight = (kg, units) => ceilTo(convertWeight(kg, units), 1);
 
 /** Converts feet and inches to cm, rounded to 0.1. */
 export const toCentimeters = ({ feet, inches }) =>

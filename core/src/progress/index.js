@@ -1,1 +1,4 @@
+export * from './exerciseLogs.js';
+export * from './searchExercises.js';
+export * from './weightGraph.js';
 export * from './weightLogs.js';

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import { EXERCISE_CATEGORIES, listExercises } from '@tsugimeshi/catalog';
+import { searchExercises } from '@tsugimeshi/core';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { Chip } from '../common/Chip.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { ListRow } from '../common/ListRow.js';
+import { Row } from '../common/Row.js';
+import { SearchField } from '../common/SearchField.js';
+import { SectionHeader } from '../common/SectionHeader.js';
+import { SheetLayout } from '../overlay/SheetLayout.js';
+import { getExerciseAppearance } from './exerciseAppearances.js';
+import { useRecentExercises } from './useRecentExercises.js';
+
+/** Returns the list entries of one section: its header, then its exercises. */
+const listSectionEntries = (title, exercises) =>
+  exercises.length === 0
+    ? []
+    : [
+        { key: title, title },
+        ...exercises.map((exercise) => ({ key: `${title}:${exercise.id}`, exercise })),
+      ];
+
+/** Lists the exercise types, recent ones first. It closes and then calls `onSelect(exercise)`. */
+export function ExercisePickerSheet({ onSelect, onClose }) {
+  const { t, language } = useTranslation();
+  const recentExercises = useRecentExercises();
+  // A search covers every category, and choosing a category ends the search.
+  const [{ query = '', category = 'all' }, setFilter] = useState({});
+  const getCategoryName = (name) => t(`exercise.category.${name}`);
+
+  const matches = searchExercises(listExercises(language), query, getCategoryName);
+  const isUnfiltered = category === 'all' && query.trim() === '';
+  const entries = [
+    ...listSectionEntries(t('exercise.recent'), isUnfiltered ? recentExercises : []),
+    ...(category === 'all' ? EXERCISE_CATEGORIES : [category]).flatMap((name) =>
+      listSectionEntries(
+        getCategoryName(name),
+        matches.filter((exercise) => exercise.category === name),
+      ),
+    ),
+  ];
+
+  function handleSelect(exercise) {
+    onClose();
+    onSelect(exercise);
+  }
+
+  const renderEntry = ({ item: { title, exercise } }) =>
+    exercise ? (
+      <ListRow
+        {...getExerciseAppearance(exercise.category)}
+        title={exercise.name}
+        onPress={() => handleSelect(exercise)}
+      />
+    ) : (
+      <View style={styles.header}>
+        <SectionHeader title={title} />
+      </View>
+    );
+
+  return (
+    <SheetLayout title={t('exercise.choose')} isFullHeight>
+      <SearchField
+        label={t('exercise.search')}
+        value={query}
+        onChangeText={(text) => setFilter({ query: text })}
+      />
+      <View>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+        >
+          <Row role="radiogroup" aria-label={t('exercise.category')}>
+            {['all', ...EXERCISE_CATEGORIES].map((name) => (
+              <Chip
+                key={name}
+                label={getCategoryName(name)}
+                isSelected={name === category}
+                onPress={() => setFilter({ category: name })}
+              />
+            ))}
+          </Row>
+        </ScrollView>
+      </View>
+      <FlashList
+        key={`${category}:${query}`}
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => (entry.exercise ? 'exercise' : 'header')}
+        renderItem={renderEntry}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t('exercise.noMatch')}
+            message={t('exercise.noMatchHint')}
+          />
+        }
+      />
+    </SheetLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.ms, paddingBottom: SPACING.xs },
+});

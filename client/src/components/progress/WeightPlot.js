@@ -1,0 +1,60 @@
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
+import { useTheme } from '../../hooks/useTheme.js';
+
+export const PLOT_HEIGHT = 200;
+export const PLOT_INSET = { x: 6, y: 10 };
+const MAX_LARGE_DOT_COUNT = 40;
+
+/** The grid, target, weigh-ins and trend line of a `graph` from `buildWeightGraph`. */
+export function WeightPlot({ graph: { points, ticks, target, dayCount }, width }) {
+  const { colors } = useTheme();
+  const toX = (day) => PLOT_INSET.x + (day / dayCount) * (width - 2 * PLOT_INSET.x);
+  const toY = (value) =>
+    PLOT_INSET.y +
+    ((ticks.at(-1) - value) / (ticks.at(-1) - ticks[0])) * (PLOT_HEIGHT - 2 * PLOT_INSET.y);
+  const getRuleProps = (value) => ({ x1: 0, x2: width, y1: toY(value), y2: toY(value) });
+  const trendLine = points.map(({ day, trend }) => `${toX(day)},${toY(trend)}`).join(' ');
+  const baseline = [points.at(-1), points[0]].map(({ day }) => `${toX(day)},${toY(ticks[0])}`);
+
+  return (
+    <Svg width={width} height={PLOT_HEIGHT}>
+      {ticks.map((tick) => (
+        <Line key={tick} {...getRuleProps(tick)} stroke={colors.divider} />
+      ))}
+      <Polygon points={[trendLine, ...baseline].join(' ')} fill={colors.decoration} opacity={0.1} />
+      {target !== null && (
+        <Line
+          {...getRuleProps(target)}
+          stroke={colors.blue}
+          strokeWidth={2}
+          strokeDasharray="6 5"
+        />
+      )}
+      {points.map(({ day, value }) => (
+        <Circle
+          key={day}
+          cx={toX(day)}
+          cy={toY(value)}
+          r={points.length > MAX_LARGE_DOT_COUNT ? 1.8 : 3}
+          fill={colors.inputBorder}
+        />
+      ))}
+      <Polyline
+        points={trendLine}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={3}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Circle
+        cx={toX(points.at(-1).day)}
+        cy={toY(points.at(-1).trend)}
+        r={4.5}
+        fill={colors.card}
+        stroke={colors.primary}
+        strokeWidth={3}
+      />
+    </Svg>
+  );
+}
