@@ -23,7 +23,7 @@ export function ExerciseDayCard({ date, onDateChange, onEdit }) {
     return (
       <ListRow
         key={log.id}
-        {...getExerciseAppearance(exercise.category)}
+        {...getExerciseAppearance(exercise)}
         title={exercise.name}
         subtitle={`${t('exercise.minutes', { minutes })} · ${formatKcal(log.kcal)}`}
         onPress={() => onEdit(exercise, log)}

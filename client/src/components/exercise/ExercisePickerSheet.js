@@ -52,7 +52,7 @@ export function ExercisePickerSheet({ onSelect, onClose }) {
   const renderEntry = ({ item: { title, exercise } }) =>
     exercise ? (
       <ListRow
-        {...getExerciseAppearance(exercise.category)}
+        {...getExerciseAppearance(exercise)}
         title={exercise.name}
         onPress={() => handleSelect(exercise)}
       />

@@ -70,7 +70,7 @@ export function ExerciseSheet({ initialExercise, initialDate, editedLog, onSaved
       footer={<EditorButtons onSave={handleSave} onDelete={editedLog && handleDelete} />}
     >
       <ListRow
-        {...getExerciseAppearance(exercise.category)}
+        {...getExerciseAppearance(exercise)}
         title={exercise.name}
         accessibilityHint={t('exercise.choose')}
         onPress={() => openSheet(ExercisePickerSheet, { onSelect: setExercise })}

@@ -30,7 +30,7 @@ export function ExerciseShortcutsCard({ onSelect }) {
         {exercises.map((exercise) => (
           <Tile
             key={exercise.id}
-            {...getExerciseAppearance(exercise.category)}
+            {...getExerciseAppearance(exercise)}
             title={exercise.name}
             onPress={() => onSelect(exercise)}
           />

@@ -2,7 +2,7 @@ import { convertGoalValues, SEXES, UNIT_SYSTEMS } from '@tsugimeshi/core';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { FieldFrame } from '../common/FieldFrame.js';
 import { FormTextField } from '../common/FormTextField.js';
-import { SegmentedControl } from '../common/SegmentedControl.js';
+import { ChipGroup } from './ChipGroup.js';
 import { ChoiceField } from './ChoiceField.js';
 import { HeightField } from './HeightField.js';
 import { WeightField } from './WeightField.js';
@@ -22,7 +22,7 @@ export function BodyFields({ form }) {
   return (
     <>
       <ChoiceField
-        Control={SegmentedControl}
+        Control={ChipGroup}
         control={control}
         name="sex"
         label={t('goal.sex')}
@@ -36,7 +36,7 @@ export function BodyFields({ form }) {
         autoComplete="birthdate-year"
       />
       <FieldFrame label={t('goal.units')}>
-        <SegmentedControl
+        <ChipGroup
           label={t('goal.units')}
           options={UNIT_SYSTEMS.map((value) => ({ value, label: UNIT_SYMBOLS[value] }))}
           value={values.units}

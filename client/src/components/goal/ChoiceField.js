@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { FieldFrame } from '../common/FieldFrame.js';
 
-/** Binds `Control`, an `OptionList` or a `SegmentedControl`, to the form field `name`. */
+/** Binds `Control`, an `OptionList` or a `ChipGroup`, to the form field `name`. */
 export function ChoiceField({ Control, control, name, label, isLabelHidden, options }) {
   const { field, fieldState } = useController({ control, name });
   return (

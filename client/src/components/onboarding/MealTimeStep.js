@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { FieldFrame } from '../common/FieldFrame.js';
 import { Notice } from '../common/Notice.js';
-import { SegmentedControl } from '../common/SegmentedControl.js';
+import { ChipGroup } from '../goal/ChipGroup.js';
 import { MealTimeFields } from './MealTimeFields.js';
 
 /** Meal times, and the choice of reminders, which asks for the system's permission. */
@@ -31,7 +31,7 @@ export function MealTimeStep({ form }) {
         onChange={(newMealTimes) => form.setValue('mealTimes', newMealTimes)}
       />
       <FieldFrame label={t('onboarding.reminders')} hint={t('onboarding.remindersHint')}>
-        <SegmentedControl
+        <ChipGroup
           label={t('onboarding.reminders')}
           options={[
             { value: true, label: t('onboarding.remindersOn') },

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
@@ -31,13 +33,17 @@ export function OnboardingStep({ step, stepNumber, stepCount, values, onContinue
       }
     >
       <BlurCard>
-        <AppText role="heading" variant="title">
-          {t(`onboarding.title.${name}`)}
-        </AppText>
-        <AppText color="textSecondary">{t(`onboarding.intro.${name}`)}</AppText>
+        <View style={styles.heading}>
+          <AppText role="heading" variant="title">
+            {t(`onboarding.title.${name}`)}
+          </AppText>
+          <AppText color="textSecondary">{t(`onboarding.intro.${name}`)}</AppText>
+        </View>
         <Content form={form} />
       </BlurCard>
       {!onBack && <AccountActions />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: SPACING.xs } });

@@ -1,0 +1,18 @@
+import { Chip } from '../common/Chip.js';
+import { Row } from '../common/Row.js';
+
+/** A single choice among `options` (`{value, label}`) as wrapping chips; `label` names the group. */
+export function ChipGroup({ label, options, value, onChange }) {
+  return (
+    <Row role="radiogroup" aria-label={label} isWrapping>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
