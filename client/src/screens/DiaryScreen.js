@@ -1,7 +1,84 @@
+import { useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../components/common/Button.js';
+import { Fill } from '../components/common/Fill.js';
+import { IconButton } from '../components/common/IconButton.js';
+import { Row } from '../components/common/Row.js';
 import { Screen } from '../components/common/Screen.js';
+import { SearchField } from '../components/common/SearchField.js';
+import { DiarySearchResults } from '../components/diary/DiarySearchResults.js';
+import { DiaryTimeline } from '../components/diary/DiaryTimeline.js';
+import { WeekSelector } from '../components/diary/WeekSelector.js';
+import { RADIUS, SPACING } from '../constants/theme.js';
+import { useToday } from '../hooks/useRuntime.js';
+import { createStylesHook } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
+/** The logged days from a chosen date backwards, or the meals that match a search. */
 export function DiaryScreen() {
+  const styles = useStyles();
   const { t } = useTranslation();
-  return <Screen title={t('navigation.diary')} isTab />;
+  const today = useToday();
+  // Null follows today across midnight.
+  const [pastDate, setPastDate] = useState(null);
+  const [query, setQuery] = useState(null);
+  const searchText = useDeferredValue(query?.trim());
+  const date = pastDate && pastDate < today ? pastDate : today;
+
+  return (
+    <Screen title={t('navigation.diary')} isTab isScrollable={false}>
+      <View style={styles.toolbar}>
+        {query === null ? (
+          <WeekSelector
+            value={date}
+            onChange={(newDate) => setPastDate(newDate < today ? newDate : null)}
+            action={
+              <IconButton
+                icon="search"
+                size={20}
+                label={t('diary.search')}
+                onPress={() => setQuery('')}
+              />
+            }
+          />
+        ) : (
+          <Row gap="xs" style={styles.search}>
+            <Fill>
+              <SearchField
+                autoFocus
+                label={t('diary.search')}
+                value={query}
+                onChangeText={setQuery}
+              />
+            </Fill>
+            <Button
+              variant="plain"
+              isCompact
+              label={t('common.cancel')}
+              onPress={() => setQuery(null)}
+            />
+          </Row>
+        )}
+      </View>
+      {searchText ? (
+        <DiarySearchResults query={searchText} />
+      ) : (
+        <DiaryTimeline key={date} date={date} />
+      )}
+    </Screen>
+  );
 }
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  toolbar: {
+    zIndex: 1,
+    // Leaves each of the seven days 44 px on a 320 px screen.
+    paddingHorizontal: 6,
+    paddingBottom: SPACING.sm,
+    borderBottomLeftRadius: RADIUS.xl,
+    borderBottomRightRadius: RADIUS.xl,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  search: { paddingLeft: 10, paddingTop: SPACING.sm },
+}));

@@ -8,6 +8,7 @@ import { EmptyMealCard } from '../components/meal/EmptyMealCard.js';
 import { ItemsCard } from '../components/meal/ItemsCard.js';
 import { MealActionsCard } from '../components/meal/MealActionsCard.js';
 import { MealHero } from '../components/meal/MealHero.js';
+import { MealPhotosCard } from '../components/photos/MealPhotosCard.js';
 import { useDayMeals } from '../hooks/useDayMeals.js';
 import { useMealActions } from '../hooks/useMealActions.js';
 import { useMealLabel } from '../hooks/useMealLabel.js';
@@ -46,7 +47,10 @@ export function MealDetailScreen({ navigation, route }) {
 
   return (
     <Screen title={title} footer={!isFuture && footer}>
-      <MealHero items={canEatPlan(meal) ? meal.plan.items : meal.loggedItems} />
+      <MealHero
+        items={canEatPlan(meal) ? meal.plan.items : meal.loggedItems}
+        photoKey={meal.photoKeys[0]}
+      />
       {isPlanned && (
         <ItemsCard
           title={t('meal.status.planned')}
@@ -69,6 +73,7 @@ export function MealDetailScreen({ navigation, route }) {
         />
       ))}
       {!isPlanned && meal.logs.length === 0 && <EmptyMealCard meal={meal} />}
+      {!isFuture && <MealPhotosCard meal={meal} />}
       <MealActionsCard meal={meal} onMoved={navigation.setParams} />
     </Screen>
   );

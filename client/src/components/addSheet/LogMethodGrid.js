@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useLogAndClose } from '../../hooks/useLogAndClose.js';
 import { useMealLabel } from '../../hooks/useMealLabel.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
@@ -11,7 +12,8 @@ import { RoughEstimateSheet } from './RoughEstimateSheet.js';
 /** The Add sheet's tiles, one for each way to log a meal at `target`. */
 export function LogMethodGrid({ target }) {
   const { t } = useTranslation();
-  const { openSheet } = useOverlay();
+  const navigation = useNavigation();
+  const { openSheet, closeAllSheets } = useOverlay();
   const logAndClose = useLogAndClose();
   const mealLabel = useMealLabel(target);
 
@@ -24,6 +26,11 @@ export function LogMethodGrid({ target }) {
       onConfirm: (items) => logAndClose(target, { method: 'pick', items }),
     });
 
+  function handlePhoto() {
+    closeAllSheets();
+    navigation.navigate('AddPhotos', target);
+  }
+
   return (
     <Grid columnCount={2}>
       <Tile
@@ -33,6 +40,7 @@ export function LogMethodGrid({ target }) {
         onPress={() => openSheet(PreviousMealSheet, { date: target.date })}
       />
       <Tile icon="search" accent="orange" title={t('addSheet.pick')} onPress={handlePick} />
+      <Tile icon="camera" accent="blue" title={t('photos.photo')} onPress={handlePhoto} />
       <Tile
         icon="restaurant"
         accent="purple"

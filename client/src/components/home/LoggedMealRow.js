@@ -9,7 +9,7 @@ import { ListRow } from '../common/ListRow.js';
 import { DishPicture } from '../dish/DishPicture.js';
 
 /** What is already logged in the displayed `meal`; pressing it opens Meal detail. */
-export function LoggedMealRow({ meal: { date, slot, loggedItems } }) {
+export function LoggedMealRow({ meal: { date, slot, loggedItems, photoKeys } }) {
   const { t, language, formatKcal } = useTranslation();
   const navigation = useNavigation();
   const hasItems = loggedItems.length > 0;
@@ -17,7 +17,7 @@ export function LoggedMealRow({ meal: { date, slot, loggedItems } }) {
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<DishPicture items={loggedItems} size={44} />}
+        leading={<DishPicture items={loggedItems} photoKey={photoKeys[0]} size={44} />}
         title={hasItems ? describeItems(loggedItems, language) : statusLabel}
         subtitle={hasItems && `${statusLabel} · ${formatKcal(sumKcal(loggedItems))}`}
         onPress={() => navigation.navigate('MealDetail', { date, slot })}

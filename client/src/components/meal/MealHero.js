@@ -6,17 +6,19 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { DishPicture } from '../dish/DishPicture.js';
 
-/** The large picture and the dish names at the top of Meal detail. */
-export function MealHero({ items }) {
+/** The large photo or picture, and the names of `items`, at the top of Meal detail. */
+export function MealHero({ items, photoKey }) {
   const styles = useStyles();
   const { language } = useTranslation();
-  if (items.length === 0) return null;
+  if (items.length === 0 && !photoKey) return null;
   return (
     <View style={styles.hero}>
-      <DishPicture items={items} style={styles.picture} />
-      <AppText variant="heading" numberOfLines={3} style={styles.name}>
-        {describeItems(items, language)}
-      </AppText>
+      <DishPicture items={items} photoKey={photoKey} photoSize="full" style={styles.picture} />
+      {items.length > 0 && (
+        <AppText variant="heading" numberOfLines={3} style={styles.name}>
+          {describeItems(items, language)}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,19 +1,17 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture.js';
 import { useDiary } from '../../hooks/useSession.js';
-import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { IconButton } from '../common/IconButton.js';
 import { Photo } from './Photo.js';
 import { PhotoCaptureControls } from './PhotoCaptureControls.js';
+import { PhotoRemoveButton } from './PhotoRemoveButton.js';
 
 /**
  * Takes, chooses or removes the one photo of a form. A new photo is stored at once with `purpose`
  * (`meal`, `dish` or `body`); `onChange` receives its key, or null on removal.
  */
 export function PhotoField({ photoKey, purpose, onChange }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { photoStore } = useDiary();
   const capture = usePhotoCapture({
@@ -32,14 +30,7 @@ export function PhotoField({ photoKey, purpose, onChange }) {
             isPrivate={purpose === 'body'}
             style={styles.photo}
           />
-          <IconButton
-            icon="trash-outline"
-            size={20}
-            color="onMedia"
-            label={t('photos.remove')}
-            onPress={() => onChange(null)}
-            style={styles.removeButton}
-          />
+          <PhotoRemoveButton onPress={() => onChange(null)} />
         </View>
       )}
       <PhotoCaptureControls capture={capture} isCompact />
@@ -47,13 +38,7 @@ export function PhotoField({ photoKey, purpose, onChange }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   photo: { aspectRatio: 5 / 3, borderRadius: RADIUS.md },
-  removeButton: {
-    position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.sm,
-    backgroundColor: colors.mediaScrim,
-  },
-}));
+});

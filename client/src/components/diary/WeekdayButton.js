@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { RADIUS } from '../../constants/theme.js';
+import { createStylesHook } from '../../hooks/useTheme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { AppText } from '../common/AppText.js';
+import { Touchable } from '../common/Touchable.js';
+
+/** One `date` of the week selector, with a dot if it `hasRecords`. */
+export function WeekdayButton({ date, isSelected, hasRecords, onPress }) {
+  const styles = useStyles();
+  const { formatDate } = useTranslation();
+  const dotStyle = isSelected ? styles.selectedDot : styles.filledDot;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={formatDate(date)}
+      onPress={onPress}
+      style={[styles.button, isSelected && styles.selected]}
+    >
+      <AppText
+        variant="tiny"
+        color={isSelected ? 'onPrimary' : 'textSecondary'}
+        maxFontSizeMultiplier={1.2}
+      >
+        {formatDate(date, 'weekday')}
+      </AppText>
+      <AppText
+        variant="section"
+        color={isSelected ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={1.5}
+      >
+        {Number(date.slice(8))}
+      </AppText>
+      <View style={[styles.dot, hasRecords && dotStyle]} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  button: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.md },
+  selected: { backgroundColor: colors.primary },
+  dot: { width: 5, height: 5, borderRadius: RADIUS.pill },
+  filledDot: { backgroundColor: colors.decoration },
+  selectedDot: { backgroundColor: colors.onPrimary },
+}));
