@@ -1,3 +1,4 @@
+export * from './avoidTermInput.js';
 export * from './dishMutations.js';
 export * from './generatePlan.js';
 export * from './lastWeek.js';

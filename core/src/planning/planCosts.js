@@ -13,7 +13,7 @@ const SQUARED_GUIDE_DEVIATION_WEIGHT = 10;
 const SQUARED_SHARE_DEVIATION_WEIGHT = 2;
 const SCORE_WEIGHT = 0.1;
 const RANK_WEIGHT = 0.01;
-const REUSE_COST = 0.015;
+const REUSE_COST = 0.025;
 const SAME_DAY_REUSE_COST = 0.3;
 
 /** Returns the cost of a day whose total differs from `guideKcal` by `differenceKcal`. */

@@ -1,0 +1,81 @@
+import { beforeEach, expect, it } from 'vitest';
+import { createMemoryDiary } from '../../../tests/support/createMemoryDiary.js';
+import {
+  addStandardDishes,
+  buildSlotDishes,
+  createDish,
+  createItemsFromDish,
+  deleteDish,
+  logMeal,
+  putAvoidTerm,
+  splitAvoidTerms,
+  updateDish,
+} from '../index.js';
+
+const curry = { name: 'Curry', kcal: 700 };
+
+let diary;
+beforeEach(() => {
+  diary = createMemoryDiary({ date: '2027-01-07' });
+});
+
+const getSlotDishes = () =>
+  buildSlotDishes({
+    mealLogs: diary.listRecords('mealLog'),
+    storedDishes: diary.listRecords('dish'),
+  });
+
+function logLunchTwice(items) {
+  for (const date of ['2027-01-05', '2027-01-06']) {
+    diary.apply(logMeal(diary.getMeal(date, 'lunch'), { method: 'pick', items }, diary.context));
+  }
+}
+
+it('does not derive a deleted frequent dish again', () => {
+  logLunchTwice([curry]);
+  diary.apply(deleteDish(getSlotDishes().lunch[0]));
+  logLunchTwice([curry]);
+  expect(getSlotDishes().lunch).toEqual([]);
+});
+
+it('stores an edited frequent dish under its derived id, without usage counters', () => {
+  logLunchTwice([curry]);
+  const [dish] = getSlotDishes().lunch;
+  const mutations = updateDish(dish, { name: 'Friday curry' });
+  diary.apply(mutations);
+  expect(mutations[0].data).not.toHaveProperty('useCount');
+  expect(getSlotDishes().lunch).toMatchObject([
+    { id: dish.id, name: 'Friday curry', hasCustomName: true, useCount: 2 },
+  ]);
+});
+
+it('leaves past logs unchanged when an own dish is edited, moved and deleted', () => {
+  diary.apply(createDish({ ...curry, slots: ['lunch'] }, diary.context));
+  logLunchTwice(createItemsFromDish(getSlotDishes().lunch[0]));
+  diary.apply(updateDish(getSlotDishes().lunch[0], { kcal: 500, slots: ['dinner'] }));
+  expect(getSlotDishes()).toMatchObject({ lunch: [], dinner: [{ kcal: 500 }] });
+  diary.apply(deleteDish(getSlotDishes().dinner[0]));
+  expect(getSlotDishes()).toMatchObject({ lunch: [], dinner: [] });
+  expect(diary.listRecords('mealLog')).toMatchObject([{ items: [curry] }, { items: [curry] }]);
+});
+
+it('keeps one dish when a standard dish is added to two slots', () => {
+  const standardDishes = [{ ...curry, id: 'curry', items: [{ ...curry, dishId: 'curry' }] }];
+  for (const slot of ['dinner', 'lunch', 'lunch']) {
+    diary.apply(
+      addStandardDishes({ standardDishes, slot, storedDishes: diary.listRecords('dish') }),
+    );
+  }
+  expect(diary.listRecords('dish')).toMatchObject([
+    { source: 'standard', slots: ['lunch', 'dinner'] },
+  ]);
+});
+
+it('splits typed avoid terms at commas and gives one term one id', () => {
+  expect(splitAvoidTerms(' shrimp, blue cheese、えび，, ')).toEqual([
+    'shrimp',
+    'blue cheese',
+    'えび',
+  ]);
+  expect(putAvoidTerm('ｴﾋﾞ').id).toBe(putAvoidTerm('えび').id);
+});
