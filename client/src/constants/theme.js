@@ -122,6 +122,7 @@ const createTheme = (colors, isDark) => ({
     card: '0 2px 8px #0000000F',
     raised: '0 8px 24px #0000001F',
     primary: '0 4px 12px #4CAF5040',
+    glow: '0 0 8px #FF980099',
     outlined: `4px 4px 0 ${colors.outline}`,
   },
 });

@@ -4,12 +4,14 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../common/Card.js';
 import { ListRow } from '../common/ListRow.js';
 import { MealTargetSheet } from './MealTargetSheet.js';
+import { useRepeatActions } from './useRepeatActions.js';
 
 /** The actions on a whole `meal`. `onMoved` receives its new `{date, slot}`. */
 export function MealActionsCard({ meal, onMoved }) {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
   const { moveMeal, skipMeal, clearPlan, deleteMealLogs } = useMealActions();
+  const repeatActions = useRepeatActions(meal);
   const today = useToday();
   const hasLogs = meal.logs.length > 0;
   const isPlanned = meal.status === 'planned';
@@ -21,6 +23,7 @@ export function MealActionsCard({ meal, onMoved }) {
   }
 
   const actions = [
+    ...repeatActions,
     (hasLogs || isPlanned) && {
       title: t('meal.move'),
       icon: 'swap-horizontal',

@@ -1,0 +1,34 @@
+import { localizeItems } from '@tsugimeshi/catalog';
+import { groupItemsByDish } from '@tsugimeshi/core';
+import { View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { IconButton } from '../common/IconButton.js';
+import { DishRow } from '../dish/DishRow.js';
+
+/** Lists `items` as the dishes that they were added as. With `onChange`, each can be removed. */
+export function SlotDishList({ items, onChange }) {
+  const { t, language } = useTranslation();
+  const dishes = groupItemsByDish(localizeItems(items, language));
+
+  const renderRemoveButton = (dish) => (
+    <IconButton
+      icon="trash-outline"
+      size={20}
+      color="textSecondary"
+      label={t('common.removeNamed', { name: dish.name })}
+      onPress={() => onChange(dishes.flatMap((other) => (other === dish ? [] : other.items)))}
+    />
+  );
+
+  return (
+    <View>
+      {dishes.map((dish) => (
+        <DishRow
+          key={`${dish.id}:${dish.name}`}
+          dish={dish}
+          trailing={onChange && renderRemoveButton(dish)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { addDays, DAYS_PER_WEEK } from '@tsugimeshi/core';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { AppText } from '../common/AppText.js';
+import { Chip } from '../common/Chip.js';
+import { Fill } from '../common/Fill.js';
+import { IconButton } from '../common/IconButton.js';
+import { Row } from '../common/Row.js';
+
+/** Pages the seven days from `startDate`, with a way back to `today`. `onChange` gets the new start. */
+export function WeekSelector({ startDate, today, isPastDisabled, onChange }) {
+  const { t, formatDate } = useTranslation();
+  const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+  const formatBound = (date) =>
+    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'medium');
+
+  return (
+    <Row gap="xs" style={styles.row}>
+      <IconButton
+        icon="chevron-back"
+        size={22}
+        label={t('ahead.previousWeek')}
+        isDisabled={isPastDisabled && startDate <= today}
+        onPress={() => onChange(addDays(startDate, -DAYS_PER_WEEK))}
+      />
+      <Fill>
+        <AppText role="heading" aria-level={2} aria-live="polite" variant="section" align="center">
+          {`${formatBound(startDate)} – ${formatBound(endDate)}`}
+        </AppText>
+      </Fill>
+      {startDate !== today && (
+        <Chip role="button" label={t('common.today')} onPress={() => onChange(today)} />
+      )}
+      <IconButton
+        icon="chevron-forward"
+        size={22}
+        label={t('ahead.nextWeek')}
+        onPress={() => onChange(addDays(startDate, DAYS_PER_WEEK))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACING.sm, marginVertical: -SPACING.sm },
+});

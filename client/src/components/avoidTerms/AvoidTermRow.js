@@ -1,0 +1,48 @@
+import { useAvoidedDishes } from '../../hooks/useAvoidTerms.js';
+import { useOverlay } from '../../hooks/useRuntime.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { Fill } from '../common/Fill.js';
+import { IconBadge } from '../common/IconBadge.js';
+import { IconButton } from '../common/IconButton.js';
+import { ListRow } from '../common/ListRow.js';
+import { Row } from '../common/Row.js';
+import { DishPicture } from '../dish/DishPicture.js';
+import { AvoidedDishesSheet } from './AvoidedDishesSheet.js';
+
+/** An avoid `term` with the number of dishes that it excludes; pressing it lists them. */
+export function AvoidTermRow({ term, onRemove }) {
+  const { t } = useTranslation();
+  const { openSheet } = useOverlay();
+  const dishes = useAvoidedDishes(term.text);
+  const hasDishes = dishes.length > 0;
+  const subtitle = hasDishes
+    ? t('avoidTerms.dishCount', { count: dishes.length })
+    : t('avoidTerms.noDishes');
+  const handlePress = () => openSheet(AvoidedDishesSheet, { title: term.text, subtitle, dishes });
+
+  return (
+    <Row gap="xs">
+      <Fill>
+        <ListRow
+          leading={
+            hasDishes ? (
+              <DishPicture dish={dishes[0]} size={44} />
+            ) : (
+              <IconBadge icon="eye-off" accent="orange" />
+            )
+          }
+          title={term.text}
+          subtitle={subtitle}
+          {...(hasDishes && { onPress: handlePress })}
+        />
+      </Fill>
+      <IconButton
+        icon="trash-outline"
+        size={20}
+        color="textSecondary"
+        label={t('common.removeNamed', { name: term.text })}
+        onPress={() => onRemove(term)}
+      />
+    </Row>
+  );
+}

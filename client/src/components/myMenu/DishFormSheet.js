@@ -1,0 +1,103 @@
+import { DISH_CATEGORIES, parseInteger, sanitizeText, sumKcal } from '@tsugimeshi/core';
+import { useController, useForm } from 'react-hook-form';
+import { useDishActions } from '../../hooks/useDishActions.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { useValidators } from '../../hooks/useValidators.js';
+import { Button } from '../common/Button.js';
+import { FieldFrame } from '../common/FieldFrame.js';
+import { FormTextField } from '../common/FormTextField.js';
+import { Grid } from '../common/Grid.js';
+import { SegmentedControl } from '../common/SegmentedControl.js';
+import { SheetLayout } from '../overlay/SheetLayout.js';
+import { useSheetDiscardGuard } from '../overlay/useDiscardGuard.js';
+import { PhotoField } from '../photos/PhotoField.js';
+import { DishContentFields } from './DishContentFields.js';
+import { SlotTagsField } from './SlotTagsField.js';
+
+const toFormValues = ({
+  name = '',
+  kcal = '',
+  items = [],
+  slots,
+  category = 'meal',
+  photoKey,
+}) => ({
+  name,
+  kcal: String(kcal),
+  items,
+  slots,
+  category,
+  photoKey: photoKey ?? null,
+});
+
+const toDishFields = ({ name, kcal, items, slots, category, photoKey }) => ({
+  name: sanitizeText(name),
+  kcal: items.length > 0 ? sumKcal(items) : parseInteger(kcal, 'kcal'),
+  items,
+  slots,
+  category,
+  photoKey,
+});
+
+/** Edits or deletes `dish`, or creates an own dish from `initialFields`, which must hold `slots`. */
+export function DishFormSheet({ dish, initialFields = dish, onClose }) {
+  const { t } = useTranslation();
+  const { validateName } = useValidators();
+  const { createDish, updateDish, deleteDish } = useDishActions();
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: toFormValues(initialFields),
+  });
+  const { field: categoryField } = useController({ control, name: 'category' });
+  const { field: photoField } = useController({ control, name: 'photoKey' });
+  useSheetDiscardGuard(formState.isDirty);
+
+  async function closeAfter(saveResult) {
+    if (await saveResult) onClose();
+  }
+
+  const handleSave = handleSubmit((values) => {
+    const fields = toDishFields(values);
+    return closeAfter(dish ? updateDish(dish, fields) : createDish(fields));
+  });
+
+  const footer = (
+    <Grid columnCount={dish ? 2 : 1}>
+      {dish && (
+        <Button
+          variant="caution"
+          label={t('common.delete')}
+          onPress={() => closeAfter(deleteDish(dish))}
+        />
+      )}
+      <Button label={t('common.save')} onPress={handleSave} />
+    </Grid>
+  );
+
+  return (
+    <SheetLayout title={t(dish ? 'myMenu.edit' : 'myMenu.create')} footer={footer}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        validate={validateName}
+      />
+      <DishContentFields control={control} slot={initialFields.slots[0]} />
+      <SlotTagsField control={control} name="slots" />
+      <FieldFrame
+        label={t('myMenu.form.category')}
+        hint={categoryField.value !== 'meal' && t('myMenu.form.categoryHint')}
+      >
+        <SegmentedControl
+          label={t('myMenu.form.category')}
+          options={DISH_CATEGORIES.map((value) => ({
+            value,
+            label: t(`myMenu.category.${value}`),
+          }))}
+          value={categoryField.value}
+          onChange={categoryField.onChange}
+        />
+      </FieldFrame>
+      <PhotoField photoKey={photoField.value} purpose="dish" onChange={photoField.onChange} />
+    </SheetLayout>
+  );
+}
