@@ -68,3 +68,24 @@ export function drawAjiFry(context) {
     }),
   ];
 }
+
+/** A scored mackerel fillet with its striped skin upward, about 160 by 76 units. `browning` is the opacity of its seared patches. */
+export function drawSabaFillet(context, { browning = 0.7 }) {
+  const path = 'M-70 -30Q-66 -37 -52 -37C0 -39 48 -30 80 -16Q85 -2 76 10C36 26 -14 33 -68 30Q-81 29 -79 18Z';
+  const stripePaths = mapRange(14, (index) => `M${index * 11 - 66} ${Math.round(index ** 2 / 12) - 38}q6 5 1 10t0 11`);
+  const scorePath = 'M-30 -14L6 16M4 -14L-28 18';
+  return [
+    translateGroup([1, 7], drawSolid(context, path, 'dough', { elevation: 4, bevel: 3 })),
+    drawSolid(context, path, 'wood', {
+      elevation: 0,
+      fill: context.addLinearGradient(['#48657c', '#9fb0b4', '#f4e6c4', '#f0cf8e'], [0, 1]),
+      details: [
+        strokePath(stripePaths, '#2c3d4d', 2.4, 0.7),
+        translateGroup([0, 6], drawBrowning(context, { count: 16, spread: [70, 18], radius: 13, color: '#cf8420', opacity: browning })),
+        strokePath(scorePath, '#9a5a20', 5.5, 0.8),
+        strokePath(scorePath, '#fbe9c2', 2.6),
+        strokePath('M-66 -6q8 -4 20 -4M26 -4h20', HIGHLIGHT_COLOR, 2, 0.7),
+      ],
+    }),
+  ];
+}

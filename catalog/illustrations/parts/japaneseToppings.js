@@ -77,3 +77,10 @@ export const drawUmeboshiPlum = (context) => [
 
 /** The browned blisters of a gratin over an ellipse of radii `spread`. */
 export const drawBakedSpots = (context, { count, spread }) => drawBrowning(context, { count, spread, radius: 11, color: '#c26a14', opacity: 0.75 });
+
+/** A half ring of bitter melon with a knobbly rim, about 50 by 26 units. */
+export function drawGoyaSlice(context) {
+  const outerPoints = mapRange(15, (index) => getPolarPoint((-index / 14) * Math.PI, index % 2 ? 28 : 22));
+  const innerPoints = mapRange(7, (index) => getPolarPoint((index / 6 - 1) * Math.PI, 12));
+  return drawSolid(context, createClosedPath([...outerPoints, ...innerPoints]), 'herb', { details: fillPath(createEllipsePath(18), getRamp('cabbage')[1]) });
+}

@@ -89,7 +89,7 @@ cabbage-rolls:
   slots: [lunch, dinner]
   serving: 2 piece
   servedGrams: 300
-  recipe: {cabbage: 130, ground-pork: 40, ground-beef: 35, onion: 25, breadcrumbs: 5, egg: 8, bouillon-cube: 2.5, salt: 0.6, ketchup: 10, water: 90}
+  recipe: {cabbage: 130, ground-pork: 40, ground-beef: 30, bacon: 10, onion: 25, breadcrumbs: 5, egg: 8, bouillon-cube: 2.5, salt: 0.6, ketchup: 10, water: 90}
 
 potato-croquette:
   names: [Potato croquette/croquette/korokke, コロッケ/ポテトコロッケ/牛肉コロッケ, 감자 고로케/고로케/크로켓, 可乐饼/土豆可乐饼, 可樂餅, Bánh khoai tây chiên xù/korokke]
