@@ -37,6 +37,8 @@ export function checkDishSources(dishes, { dishesById, foodsByKey, units, pictur
         dish,
         `missing picture "${pictureId}"; add its scene and run "npm run catalog:pictures"`,
       );
+    if (dish.slots.length === 0 && dish.kind !== 'food')
+      problems.add(dish, 'empty slots: only a single food may have none');
     if (!compileServing(dish.serving, units))
       problems.add(dish, `unknown unit in serving "${dish.serving}"`);
     if (isRoughEstimate(dish) !== dish.id.startsWith('rough-'))

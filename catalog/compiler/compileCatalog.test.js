@@ -29,13 +29,13 @@ const foodTable = ['01088 156 2.5 0.3 37.1 0', '06153 33 1.0 0.1 8.4 0', '14006 
 );
 const servingUnits = loadEntries('serving-units');
 
-function compileFixture(searchText = '', replacement = '') {
+function compileFixture(searchText = '', replacement = '', kind = 'dish') {
   const parseFixture = (file, text) => parseSourceFile(file, text.replace(searchText, replacement));
   return compileCatalog({
     foodTable,
     servingUnits,
     ingredients: parseFixture('ingredients.yaml', INGREDIENTS),
-    dishes: parseFixture('dishes.yaml', DISHES).map((entry) => ({ ...entry, kind: 'dish' })),
+    dishes: parseFixture('dishes.yaml', DISHES).map((entry) => ({ ...entry, kind })),
     exercises: [],
     pictureIds: ['pilaf', 'pilaf-set'],
   });
@@ -82,6 +82,10 @@ describe('compileCatalog', () => {
     expect(dishes[1]).toMatchObject({ kcal: 573, grams: 340, components: undefined });
   });
 
+  it('accepts a single food with no slots', () => {
+    expect(compileFixture('[lunch]', '[]', 'food').dishes[0].slots).toEqual([]);
+  });
+
   it.each([
     ['ingredients.yaml: onion: unknown food number 06999', '06153', '06999'],
     ['dishes.yaml: pilaf: names: missing or extra name', ', Cơm pilaf]', ']'],
@@ -94,6 +98,7 @@ describe('compileCatalog', () => {
     ['implausible energy density 1738 kcal/100 g', 'servedGrams: 240', 'servedGrams: 24'],
     ['implausible energy 4170 kcal', 'pilaf: 1.5', 'pilaf: 10'],
     ['unknown recipe key "ghee"', 'oil: 10', 'ghee: 10'],
+    ['pilaf: empty slots', '[lunch]', '[]'],
     ['unknown dish "paella"', 'pilaf: 1.5', 'paella: 1'],
     ['circular reference', 'servedGrams: 240', 'includes: {pilaf-set: 1}'],
     ['unknown unit in serving "1 bucket"', '1 bowl', '1 bucket'],

@@ -76,7 +76,7 @@ export const dishSchema = z
     names,
     cuisine: z.enum(CUISINES),
     category: z.enum(DISH_CATEGORIES),
-    slots: z.array(z.enum(SLOTS)).min(1),
+    slots: z.array(z.enum(SLOTS)),
     serving: z
       .string()
       .regex(
