@@ -3,8 +3,11 @@ import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/70
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useColorScheme } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -13,6 +16,9 @@ import { RuntimeContext } from './hooks/useRuntime.js';
 import { ThemeContext } from './hooks/useTheme.js';
 import { TranslatorContext } from './hooks/useTranslation.js';
 import { getTranslator } from './i18n/translator.js';
+
+// `SessionProvider` hides the splash screen.
+preventAutoHideAsync();
 
 const FONTS = {
   ...Ionicons.font,
@@ -27,6 +33,15 @@ export function AppProviders({ runtime, children }) {
   const systemScheme = useColorScheme();
   const theme = THEMES[appearance === 'system' ? systemScheme : appearance] ?? THEMES.light;
   const [areFontsLoaded, fontError] = useFonts(FONTS);
+
+  useEffect(() => {
+    // The keyboard and the system's dialogs follow this setting. A browser has no such call.
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+  useEffect(() => {
+    // The native root view is white by default, and shows behind screen transitions.
+    setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
 
   return (
     <RuntimeContext value={runtime}>
