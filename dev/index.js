@@ -14,6 +14,12 @@ const services = createDevServices({ apiUrl, panelStore });
 registerRootComponent(() => (
   <>
     <App services={services} />
-    {urlParameters.get('panel') !== 'off' && <DevPanel apiUrl={apiUrl} store={panelStore} />}
+    {urlParameters.get('panel') !== 'off' && (
+      <DevPanel
+        apiUrl={apiUrl}
+        store={panelStore}
+        notificationStore={services.notifications.systemStore}
+      />
+    )}
   </>
 ));

@@ -12,8 +12,14 @@ export function createBrowserNotifications() {
   const systemStore = createStore(
     () => JSON.parse(localStorage.getItem(STORAGE_KEY)) ?? INITIAL_STATE,
   );
-  systemStore.subscribe(() => localStorage.setItem(STORAGE_KEY, JSON.stringify(getState())));
   const { getState, setState } = systemStore;
+  systemStore.subscribe((state, previousState) => {
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(getState()));
+    // On a phone the permission changes outside the app, which then returns to the foreground.
+    if (state.permission !== previousState.permission) {
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
   const listOthers = (id) => getState().scheduled.filter((other) => other.id !== id);
 
   return {

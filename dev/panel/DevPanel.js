@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { Pressable, Switch, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { LoginPanel } from './LoginPanel.js';
+import { NotificationPanel } from './NotificationPanel.js';
 import { panelStyles as styles } from './panelStyles.js';
 
 /** Shows the test logins and the mailed code while signed out, and a tab with switches after that. */
-export function DevPanel({ apiUrl, store }) {
+export function DevPanel({ apiUrl, store, notificationStore }) {
   const { isSignedOut, isOfflineSimulated } = useStore(store);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -31,6 +32,7 @@ export function DevPanel({ apiUrl, store }) {
               onValueChange={(value) => store.setState({ isOfflineSimulated: value })}
             />
           </View>
+          {notificationStore && <NotificationPanel store={notificationStore} />}
         </View>
       )}
     </>

@@ -7,6 +7,8 @@ export const panelStyles = StyleSheet.create({
   panel: { gap: 2, padding: SPACING.ms, backgroundColor: colors.card },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   text: { fontSize: 12, color: colors.textSecondary },
+  fill: { flex: 1 },
+  action: { padding: SPACING.sm, fontSize: 12, fontWeight: '700', color: colors.primary },
   strong: { fontWeight: '700', color: colors.text },
   code: { fontSize: 18, fontWeight: '700', color: colors.primary },
   tab: {

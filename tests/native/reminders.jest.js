@@ -64,7 +64,7 @@ test('a planned meal is scheduled with a date trigger, a channel and the "Ate" c
     { identifier: 'eatPlan', buttonTitle: 'Ate', options: { opensAppToForeground: true } },
   ]);
   const channel = {
-    name: 'Meal times and reminders',
+    name: 'Reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
   };
   expect(Notifications.setNotificationChannelAsync.mock.lastCall).toEqual(
@@ -77,8 +77,9 @@ test('a meal logged just before the app goes to the background cancels that noti
   await act(async () => fireEvent.press(screen.getAllByText('Ate')[0]));
   expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
 
-  const [, reportAppState] = AppState.addEventListener.mock.calls[0];
-  await act(async () => reportAppState('background'));
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
+  });
   expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([
     [lunchRequest.identifier],
   ]);

@@ -9,7 +9,11 @@ import { DIETER_LINK_ROUTES, PRO_ROUTES } from './linkRoutes.js';
 import { PHOTO_ROUTES } from './photoRoutes.js';
 import { PLANNING_ROUTES } from './planningRoutes.js';
 import { PROGRESS_ROUTES } from './progressRoutes.js';
-import { COMMON_SETTINGS_ROUTES, DIETER_SETTINGS_ROUTES } from './settingsRoutes.js';
+import {
+  COMMON_SETTINGS_ROUTES,
+  DIETER_SETTINGS_ROUTES,
+  SIGNED_OUT_ROUTES,
+} from './settingsRoutes.js';
 import { TabNavigator } from './TabNavigator.js';
 
 /**
@@ -17,7 +21,7 @@ import { TabNavigator } from './TabNavigator.js';
  * a getter, so that its module runs only when the screen first opens.
  */
 export const ROUTES_BY_PHASE = {
-  signIn: { SignIn: () => SignInScreen },
+  signIn: { SignIn: () => SignInScreen, ...SIGNED_OUT_ROUTES },
   accountSetup: { AccountSetup: () => AccountSetupScreen },
   firstPull: { FirstPull: () => FirstPullScreen },
   onboarding: { Onboarding: () => OnboardingScreen },

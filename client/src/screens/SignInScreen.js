@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Brand } from '../components/auth/Brand.js';
 import { CodeForm } from '../components/auth/CodeForm.js';
 import { EmailForm } from '../components/auth/EmailForm.js';
+import { SignInLinks } from '../components/auth/SignInLinks.js';
 import { BlurCard } from '../components/common/BlurCard.js';
 import { Notice } from '../components/common/Notice.js';
 import { Screen } from '../components/common/Screen.js';
@@ -29,6 +30,7 @@ export function SignInScreen() {
           />
         )}
       </BlurCard>
+      <SignInLinks />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ function describeMeal(meal, { t, language }) {
 }
 
 /** Returns the `title` and `body` of a `reminder` from `listReminders`. */
-export function describeReminder({ type, meal, mealTime }, translator) {
+function describeReminder({ type, meal, mealTime }, translator) {
   const { t } = translator;
   if (type === 'logging') {
     return { title: t('reminders.logging.title'), body: t('reminders.logging.body') };
@@ -58,7 +58,7 @@ export async function loadReminderSchedule(replica, { nowMs, translator }) {
       toNotificationRequest(reminder, translator),
     ),
     labels: {
-      channelName: translator.t('reminders.title'),
+      channelName: translator.t('reminders.heading'),
       eatActionTitle: translator.t('meal.ate'),
     },
   };

@@ -4,7 +4,8 @@ import { Button } from '../common/Button.js';
 import { SheetLayout } from './SheetLayout.js';
 
 /** Asks before an action that cannot be undone. Actions on the daily path offer Undo instead. */
-export function ConfirmSheet({ title, message, confirmLabel, cancelLabel, onConfirm, onClose }) {
+export function ConfirmSheet(props) {
+  const { title, message, confirmLabel, cancelLabel, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
 
   async function handleConfirm() {
@@ -14,6 +15,7 @@ export function ConfirmSheet({ title, message, confirmLabel, cancelLabel, onConf
 
   return (
     <SheetLayout title={title}>
+      {children}
       <AppText color="textSecondary">{message}</AppText>
       <Button variant="caution" label={confirmLabel} onPress={handleConfirm} />
       <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />

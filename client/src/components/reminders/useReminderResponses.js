@@ -20,28 +20,26 @@ export function useReminderResponses() {
   const navigation = useNavigation();
   const showError = useErrorToast();
 
-  async function applyResponse({ data: { date, slot, planHash }, isEatAction }) {
+  async function eatPlanOnce(notificationId, target) {
+    // Android repeats the launch intent when it restores the app, which would override an Undo.
+    const handledIds = (await userStorage.read(HANDLED_IDS_KEY)) ?? [];
+    if (handledIds.includes(notificationId) || !(await eatPlan(target))) return;
+    await userStorage.write(
+      HANDLED_IDS_KEY,
+      [...handledIds, notificationId].slice(-MAX_HANDLED_ID_COUNT),
+    );
+  }
+
+  async function applyResponse({ id, data: { date, slot, planHash }, isEatAction }) {
     if (!planHash) return navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     const target = { date, slot };
     // The plan may have changed since delivery, and "Ate" means the dishes that the text named.
     const isSamePlan = hashPlannedDishes(await loadMeal(replica, target)) === planHash;
-    return isEatAction && isSamePlan ? eatPlan(target) : navigation.navigate('MealDetail', target);
+    if (isEatAction && isSamePlan) return eatPlanOnce(id, target);
+    return navigation.navigate('MealDetail', target);
   }
 
-  const handleResponse = useEffectEvent(async (response) => {
-    try {
-      // Android repeats the launch intent when it restores the app, which would override an Undo.
-      const handledIds = (await userStorage.read(HANDLED_IDS_KEY)) ?? [];
-      if (handledIds.includes(response.id)) return;
-      await applyResponse(response);
-      await userStorage.write(
-        HANDLED_IDS_KEY,
-        [...handledIds, response.id].slice(-MAX_HANDLED_ID_COUNT),
-      );
-    } catch (error) {
-      showError(error);
-    }
-  });
+  const handleResponse = useEffectEvent((response) => applyResponse(response).catch(showError));
 
   useEffect(() => {
     const runExclusive = createMutex();

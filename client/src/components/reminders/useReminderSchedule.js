@@ -40,9 +40,11 @@ export function useReminderSchedule() {
         if (state.permission !== (previousState.permission ?? state.permission)) requestUpdate();
       }),
       device.store.subscribe((state, previousState) => {
-        if (!hasChanged(['appState', 'date', 'timeZone'], state, previousState)) return;
+        if (hasChanged(['date', 'timeZone'], state, previousState)) requestUpdate();
+      }),
+      services.subscribeToAppState((appState) => {
         // Timers stop in the background, so a meal logged just before leaving is applied at once.
-        if (state.appState === 'active') requestUpdate();
+        if (appState === 'active') requestUpdate();
         else updateSchedule();
       }),
     ];

@@ -1,0 +1,21 @@
+import { useDiary } from '../../hooks/useSession.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { Card } from '../common/Card.js';
+import { OptionRow } from './OptionRow.js';
+import { SyncStatusRow } from './SyncStatusRow.js';
+import { useAppearanceOptions, useLanguageOptions } from './usePreferenceOptions.js';
+
+/** The settings of this phone: language, appearance and, for a dieter, sync. */
+export function AppSettingsCard() {
+  const { t } = useTranslation();
+  const languageOptions = useLanguageOptions();
+  const appearanceOptions = useAppearanceOptions();
+  const hasDiary = useDiary() !== null;
+  return (
+    <Card title={t('settings.group.app')}>
+      <OptionRow icon="language" accent="blue" {...languageOptions} />
+      <OptionRow icon="contrast" accent="purple" {...appearanceOptions} />
+      {hasDiary && <SyncStatusRow />}
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+/** Each language's name in that language, so that it is recognised whatever the app shows. */
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  ja: '日本語',
+  ko: '한국어',
+  'zh-Hans': '简体中文',
+  'zh-Hant': '繁體中文',
+  vi: 'Tiếng Việt',
+};
