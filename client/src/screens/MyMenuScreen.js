@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../components/common/Button.js';
 import { Card } from '../components/common/Card.js';
 import { EmptyState } from '../components/common/EmptyState.js';
@@ -41,7 +40,7 @@ export function MyMenuScreen({ route }) {
   const handleCreate = () => openSheet(DishFormSheet, { initialFields: { slots: [slot] } });
 
   const renderDish = ({ item: dish }) => (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <DishCard
         dish={dish}
         badge={isAvoided(dish) && t('myMenu.avoided')}
@@ -74,12 +73,12 @@ export function MyMenuScreen({ route }) {
 
   return (
     <Screen title={t('navigation.myMenu')} isScrollable={false} footer={footer}>
-      <FlashList
+      <FlatList
+        key={columnCount}
         data={dishes}
         numColumns={columnCount}
         keyExtractor={(dish) => dish.id}
         renderItem={renderDish}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <MyMenuHeader
@@ -101,7 +100,7 @@ export function MyMenuScreen({ route }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.ms, paddingVertical: SPACING.sm },
-  cell: { flexGrow: 1, padding: SPACING.xs },
+  cell: { padding: SPACING.xs },
   stretched: { flexGrow: 1 },
   emptyCard: { margin: SPACING.xs },
 });

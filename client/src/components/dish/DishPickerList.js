@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useDishSearch } from '../../hooks/useDishSearch.js';
@@ -16,12 +16,7 @@ const withHeader = (title, dishes) => (dishes.length > 0 ? [title, ...dishes] : 
 export const DishPickerList = memo(function DishPickerList(props) {
   const { query, slot, isStandardOnly, selectedDishes, onToggle } = props;
   const { t } = useTranslation();
-  const listRef = useRef(null);
   const { ownDishes, standardDishes } = useDishSearch({ query, slot, isStandardOnly });
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
 
   function renderEntry({ item: entry }) {
     if (isHeader(entry)) {
@@ -51,7 +46,9 @@ export const DishPickerList = memo(function DishPickerList(props) {
 
   return (
     <FlashList
-      ref={listRef}
+      // A new list for each query starts at the top. FlashList also throws if a row that a
+      // shorter result removed reports its layout late.
+      key={query}
       data={[
         ...withHeader(t('picker.ownDishes'), ownDishes),
         ...withHeader(t('picker.standardDishes'), standardDishes),
