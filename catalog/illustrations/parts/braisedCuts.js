@@ -33,8 +33,8 @@ export const drawFlankenRib = (context) => [
   ]),
 ];
 
-/** A whole poached chicken with its legs crossed downward, about 150 by 170 units. */
-export function drawPoachedChicken(context, { ramp = 'dough' }) {
+/** A whole chicken or duck with its legs crossed downward, about 150 by 170 units. */
+export function drawTrussedBird(context, { ramp = 'dough' }) {
   const drawSkin = (path, details) => drawSolid(context, path, ramp, { elevation: 4, bevel: 6, details });
   const sides = [-1, 1];
   return [

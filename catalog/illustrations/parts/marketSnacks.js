@@ -66,3 +66,21 @@ export const drawSnowIceBowl = (context, { ramp = 'ivory', bowlRamp = 'brass' })
   drawSolid(context, 'M-100 18C-80 50 80 50 100 18C98 122 -98 122 -100 18Z', bowlRamp, { elevation: 2, bevel: 9 }),
   strokePath('M-80 50Q-70 74 -46 83', '#fffdf4', 4, 0.6),
 ];
+
+/** A wide, flat noodle in a loose curve, about 110 by 50 units. */
+export function drawRibbonNoodle(context, { ramp = 'dough' }) {
+  const bend = context.random(24, 48);
+  const createCurve = (y) => `M-52 ${y}C-24 ${y - bend} 20 ${y + bend} 52 ${y - 8}`;
+  return drawSolid(context, `${createCurve(-9)}v19C20 ${10 + bend} -24 ${10 - bend} -52 10Z`, ramp, {
+    elevation: 2,
+    bevel: 1.5,
+    details: strokePath(createCurve(-4), '#fffdf4', 1.6, 0.4),
+  });
+}
+
+/** A cooked, shucked oyster, about 46 by 32 units. */
+export const drawCookedOyster = (context) => [
+  drawSolid(context, createBlobPath(context.random, 22, 16, { jitter: 0.14, vertexCount: 26, center: [3, 2] }), '#a8957a', { elevation: 1.5 }),
+  drawSolid(context, 'M-22 0C-22 -18 4 -17 18 -4C14 10 -22 18 -22 0Z', 'dough', { elevation: 0, bevel: 3 }),
+  strokePath('M-15 -4q4 -6 12 -5', '#ffffff', 2.2, 0.9),
+];

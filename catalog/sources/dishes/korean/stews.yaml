@@ -17,7 +17,7 @@ cheonggukjang:
   category: side
   slots: [lunch, dinner]
   serving: 1 pot
-  recipe: {natto: 45, doenjang: 14, tofu: 60, kimchi: 35, zucchini: 25, onion: 20, garlic: 3, anchovy-stock: 170}
+  recipe: {soybean: 45, doenjang: 16, tofu: 60, kimchi: 35, zucchini: 25, onion: 20, garlic: 3, anchovy-stock: 170}
   picture: doenjang-stew
 
 soft-tofu-stew:

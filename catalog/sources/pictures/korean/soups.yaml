@@ -21,7 +21,7 @@ galbitang:
 samgyetang:
   template: [pot, {broth: onion}]
   layers:
-    - [poachedChicken, {at: [0, -2, 24, 1.1]}]
+    - [trussedBird, {at: [0, -2, 24, 1.1]}]
     - [blob, {at: [[-84, 20, 60], [76, 44, -30], [-62, -66, 20]], radii: [15, 10], ramp: lacquer, isGlossy: true}]
     - [disc, {at: [[88, -6], [-78, 48], [34, 84]], radii: [8, 7], ramp: lemon}]
     - [rings, {at: [10, -28], count: 9, spread: [18], radius: 5}]
