@@ -124,6 +124,7 @@ millet-congee-set:
   slots: [breakfast]
   serving: 1 set
   setMeal: {millet-congee: 1, pork-bun: 1, tea-egg: 1}
+  picture: millet-congee
 
 eight-treasure-congee:
   names: [Eight treasure congee/babao zhou, 八宝粥/はっぽうがゆ, 팔보죽, 八宝粥/腊八粥/杂粮粥, 八寶粥/臘八粥, Cháo bát bảo]

@@ -113,3 +113,11 @@ zongzi:
   slots: [breakfast, lunch]
   serving: 1 piece
   recipe: {sticky-rice: 140, pork-belly: 28, shiitake: 8, peanut: 5, soy-sauce: 9, oil: 3}
+
+chinese-spring-rolls:
+  names: [Chinese spring rolls/egg rolls, 春巻き/はるまき/春巻, 춘권, 炸春卷/春卷, 炸春捲/春捲, Chả giò Trung Hoa]
+  category: side
+  slots: [lunch, dinner, snack]
+  serving: 2 roll
+  servedGrams: 105
+  recipe: {spring-roll-wrapper: 26, pork: 25, napa-cabbage: 35, bamboo-shoot: 12, shiitake: 8, starch: 2, soy-sauce: 5, oil: 13}

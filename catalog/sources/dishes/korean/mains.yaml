@@ -21,6 +21,7 @@ samgyeopsal-set:
   slots: [dinner]
   serving: 1 set
   setMeal: {samgyeopsal: 1, rice: 1, doenjang-stew: 0.5}
+  picture: samgyeopsal
 
 spicy-pork:
   names: [Spicy stir-fried pork/jeyuk bokkeum, チェユクポックム, 제육볶음/제육/돼지불고기/두루치기, 韩式辣炒猪肉, 韓式辣炒豬肉, Thịt heo xào cay Hàn Quốc]
@@ -193,3 +194,36 @@ tangsuyuk:
   serving: 1 plate
   servedGrams: 215
   recipe: {pork-leg: 95, starch: 30, oil: 18, onion: 15, carrot: 10, cucumber: 10, pineapple: 15, sugar: 18, vinegar: 12, soy-sauce: 7, water: 30}
+
+godeungeo-gui:
+  names: [Korean pan-grilled mackerel/godeungeo gui, コドゥンオグイ, 고등어구이/생선구이/자반고등어, 韩式煎青花鱼, 韓式煎鯖魚, Cá thu áp chảo Hàn Quốc]
+  category: side
+  slots: [breakfast, lunch, dinner]
+  serving: 1 fillet
+  servedGrams: 85
+  recipe: {mackerel: 105, oil: 3, salt: 1.2}
+  picture: salt-grilled-mackerel
+
+godeungeo-gui-set:
+  names: [Korean grilled mackerel with rice, コドゥンオグイ定食, 고등어구이 백반/생선구이 백반, 韩式煎青花鱼套餐, 韓式煎鯖魚套餐, Cơm cá thu áp chảo]
+  category: meal
+  slots: [breakfast, lunch, dinner]
+  serving: 1 set
+  setMeal: {godeungeo-gui: 1, rice: 1, kimchi: 1}
+  picture: salt-grilled-mackerel
+
+korean-raw-fish:
+  names: [Korean sliced raw fish/saengseon hoe, フェ/韓国式刺身, 광어회/회/생선회, 韩式生鱼片, 韓式生魚片, Gỏi cá sống Hàn Quốc]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 serving
+  recipe: {flounder-sashimi: 150, leaf-lettuce: 25, gochujang: 12, vinegar: 6, sugar: 3}
+  picture: assorted-sashimi
+
+grilled-gopchang:
+  names: [Grilled beef intestines/gopchang, コプチャン, 곱창구이/곱창/소곱창/대창/막창, 韩式烤牛肠, 韓式烤牛腸, Lòng bò nướng Hàn Quốc]
+  category: side
+  slots: [dinner]
+  serving: 1 serving
+  servedGrams: 200
+  recipe: {beef-offal: 180, onion: 35, potato: 30, garlic-chives: 15, salt: 1.2}

@@ -102,3 +102,11 @@ japchae:
   serving: 1 plate
   servedGrams: 160
   recipe: {glass-noodles-dry: 30, water: 45, beef-round: 18, spinach: 18, carrot: 12, onion: 18, shiitake: 10, soy-sauce: 11, sugar: 5, sesame-oil: 4, oil: 4}
+
+cup-ramyeon:
+  names: [Korean cup ramyeon, 韓国カップラーメン/カップラミョン, 컵라면/사발면, 韩式杯面, 韓式杯麵, Mì ly Hàn Quốc]
+  category: meal
+  slots: [lunch, dinner]
+  serving: 1 tub
+  recipe: {cup-noodles-dry: 68, chili-powder: 1, water: 270}
+  picture: cup-ramen

@@ -141,3 +141,11 @@ nurungji-set:
   slots: [breakfast]
   serving: 1 set
   setMeal: {nurungji: 1, gyeranjjim: 1, kimchi: 1}
+
+triangle-gimbap:
+  names: [Triangle gimbap/samgak gimbap, 三角キンパ/サムガクキンパ, 삼각김밥/삼김/참치마요 삼각김밥, 韩式三角饭团, 韓式三角飯糰, Kimbap tam giác]
+  category: side
+  slots: [breakfast, lunch, snack]
+  serving: 1 piece
+  recipe: {rice: 92, canned-tuna: 10, mayonnaise: 4, nori: 1.3, sesame-oil: 1, salt: 0.7}
+  picture: tuna-mayo-onigiri

@@ -48,3 +48,12 @@ misugaru:
   slots: [breakfast, snack]
   serving: 1 glass
   recipe: {kinako: 10, oats: 10, rice-flour: 10, honey: 10, milk: 200}
+
+bungeoppang:
+  names: [Bungeoppang/Korean fish-shaped bun, プンオパン, 붕어빵/잉어빵, 韩式鲫鱼饼, 韓式鯽魚餅, Bánh cá Hàn Quốc]
+  category: side
+  slots: [snack]
+  serving: 2 piece
+  servedGrams: 100
+  recipe: {flour: 32, water: 36, red-bean-paste: 36, sugar: 5, margarine: 3}
+  picture: taiyaki

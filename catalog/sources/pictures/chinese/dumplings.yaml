@@ -71,3 +71,11 @@ zongzi:
     - [braisedBellyCube, {at: [-8, 18, -14, 0.8]}]
     - [yolk, {at: [22, -4], radius: 13}]
     - [herbSprig, {at: [-2, -44, 0, 0.6]}]
+
+chinese-spring-rolls:
+  template: [plate, {style: red}]
+  layers:
+    - [ruffledLeaf, {at: [0, 0, 90, 1.2], ring: [5, 66]}]
+    - [springRoll, {at: [0, 0, -24, 1.45], row: [3, 20, 46]}]
+  extras:
+    - [dip, {at: [-160, 108], radius: 32}]

@@ -156,3 +156,16 @@ tangsuyuk:
     - [disc, {scatter: [3, 62], radii: [12], ramp: carrot}]
     - [onionSlice, {scatter: [3, 54], ramp: redOnion}]
     - [cube, {scatter: [4, 64], size: [16, 13], ramp: tomato}]
+
+grilled-gopchang:
+  template: [skillet]
+  utensil: steelChopsticks
+  layers:
+    - [disc, {at: [[-62, -58], [-22, -80]], radii: [24, 21], ramp: potato, browning: 0.4}]
+    - [onionSlice, {at: [48, -68], scatter: [5, 20]}]
+    - [slab, {at: [0, 18, 90], ring: [8, 68, -30, 270], size: [44, 31], cornerRadius: 13, ramp: crust, browning: 0.5, isGlossy: true}]
+    - [slab, {at: [0, 18], scatter: [6, 32], size: [44, 31], cornerRadius: 13, ramp: crust, browning: 0.5, isGlossy: true}]
+    - [shreds, {at: [0, -34], ramp: herb, count: 24, spread: [20, 12], length: 48, disorder: 0.4, curl: 2}]
+    - [seasoning, {at: [0, -34], count: 27, spread: [26, 14], color: '#b8240c', width: 1.8, length: 1.6}]
+  extras:
+    - [dip, {at: [-160, 108], radius: 32}]
