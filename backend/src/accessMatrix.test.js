@@ -1,10 +1,11 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createAiForm } from '../../tests/support/aiRequests.js';
 import {
   createMealLogChange,
   createPlanChange,
   createWeightChange,
 } from '../../tests/support/changeFixtures.js';
-import { createPhotoForm, uploadPhoto } from '../../tests/support/imageFixtures.js';
+import { createImage, createPhotoForm, uploadPhoto } from '../../tests/support/imageFixtures.js';
 import { linkAccounts, pushChanges, signIn, startTestBackend } from '../../tests/support/index.js';
 import { listRoutes } from '../../tests/support/listRoutes.js';
 
@@ -22,6 +23,11 @@ const PUBLIC = createOutcomes('ok', 'ok', 'ok', 'ok');
 const OWN_WRITE = createOutcomes(401, 'ok', 'ok', 'ok');
 const OWN_READ = createOutcomes(401, 'visible', 'ok', 'ok');
 const LINKED_PRO_ONLY = createOutcomes(401, 404, 'visible', 404);
+
+const OWNER_DATE = '2019-03-04';
+const createAiBody = (fields) => ({ requestId: crypto.randomUUID(), language: 'en', ...fields });
+const createAiUpload = async () =>
+  createAiForm(createAiBody({ images: [await createImage().jpeg().toBuffer()] }));
 
 // `resetBefore` names a caller who needs a new scenario, as an earlier call has ended the link.
 const ACCESS_RULES = {
@@ -64,9 +70,24 @@ const ACCESS_RULES = {
   'GET /clients/:id/plans': { outcomes: LINKED_PRO_ONLY },
   'GET /clients/:id/logs': { outcomes: LINKED_PRO_ONLY },
   'GET /clients/:id/weights': { outcomes: LINKED_PRO_ONLY },
+  'POST /ai/sentence': { outcomes: OWN_WRITE, createBody: () => createAiBody({ text: 'rice' }) },
+  'POST /ai/photo': { outcomes: OWN_WRITE, createBody: createAiUpload },
+  'POST /ai/menu': { outcomes: createOutcomes(401, 422, 422, 422), createBody: createAiUpload },
+  'POST /ai/fridge': { outcomes: OWN_WRITE, createBody: () => createAiBody({ text: 'eggs' }) },
+  'POST /ai/plan': { outcomes: OWN_WRITE, createBody: () => createAiBody() },
+  'POST /ai/review': {
+    outcomes: createOutcomes(401, 'visible', 422, 422),
+    createBody: ({ resourceIds }) =>
+      createAiBody({ requestId: resourceIds.ai, startDate: OWNER_DATE }),
+  },
+  'GET /ai/results/:requestId': { outcomes: createOutcomes(401, 'visible', 404, 404) },
+  'GET /entitlement': { outcomes: OWN_WRITE },
+  'POST /entitlement': {
+    outcomes: createOutcomes(401, 422, 422, 422),
+    createBody: () => ({ receipt: 'unknown', premium: true }),
+  },
 };
 
-const OWNER_DATE = '2019-03-04';
 let backend, sharedScenario;
 beforeAll(async () => {
   backend = await startTestBackend();
@@ -90,7 +111,14 @@ async function createScenario() {
   await linkAccounts(otherDieter, unlinkedPro);
   const { id: linkId, code: usedCode } = (await owner.request('POST', '/links/codes')).body;
   await linkedPro.request('POST', '/links', { code: usedCode });
-  const resourceIds = { media: photoKey, links: linkId, clients: owner.user.id };
+  const review = createAiBody({ startDate: date });
+  await owner.request('POST', '/ai/review', review);
+  const resourceIds = {
+    ai: review.requestId,
+    media: photoKey,
+    links: linkId,
+    clients: owner.user.id,
+  };
   return {
     anonymous: backend,
     owner,

@@ -1,8 +1,10 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { ApiError } from './ApiError.js';
 import { addAccountRoutes } from './controllers/accountController.js';
+import { addAiRoutes } from './controllers/aiController.js';
 import { addAuthRoutes } from './controllers/authController.js';
 import { addClientRoutes } from './controllers/clientController.js';
+import { addEntitlementRoutes } from './controllers/entitlementController.js';
 import { addLinkRoutes } from './controllers/linkController.js';
 import { addMediaRoutes } from './controllers/mediaController.js';
 import { addSyncRoutes } from './controllers/syncController.js';
@@ -18,7 +20,7 @@ import {
 function rejectInvalidInput({ success, target, error }) {
   if (success) return;
   throw target === 'param'
-    ? new ApiError('not_found', 'The id in the path is not a UUID')
+    ? new ApiError('not_found', 'The id in the path is malformed')
     : createValidationError(error);
 }
 
@@ -42,6 +44,8 @@ export function createApp(dependencies) {
   addMediaRoutes(addRoute, dependencies);
   addLinkRoutes(addRoute, dependencies);
   addClientRoutes(addRoute, dependencies);
+  addAiRoutes(addRoute, dependencies);
+  addEntitlementRoutes(addRoute, dependencies);
   addSystemRoutes(addRoute, dependencies, app);
   return app;
 }

@@ -1,3 +1,4 @@
+import { prepareFoodIndex } from '@tsugimeshi/ai';
 import dotenv from 'dotenv';
 import { createServices } from './services/createServices.js';
 import { restrictImageDecoders } from './services/media/encodePhoto.js';
@@ -8,6 +9,7 @@ async function runServer() {
   dotenv.config({ quiet: true });
   const settings = parseSettings(process.env);
   restrictImageDecoders();
+  prepareFoodIndex();
   const services = await createServices(settings);
   const server = await startServer({ settings, services });
 

@@ -7,9 +7,11 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
+import { FAKE_RECEIPTS } from '../../dev/fakeReceipts.js';
 import { startInbox } from '../../dev/server/startInbox.js';
+import { formatOutcome, requestAi } from '../../tests/support/aiRequests.js';
 import { createWeightChange } from '../../tests/support/changeFixtures.js';
-import { uploadPhoto } from '../../tests/support/imageFixtures.js';
+import { createImage, uploadPhoto } from '../../tests/support/imageFixtures.js';
 import {
   createTestDatabase,
   linkAccounts,
@@ -105,6 +107,25 @@ test('the production entry reads .env, serves the API and finishes a request aft
     204,
   );
   expect(await exitPromise).toEqual([0, null]);
+});
+
+test("the production entry refuses the fake's receipts and reads no sample photo", async () => {
+  const account = await signIn(await startProductionServer());
+  for (const receipt of Object.values(FAKE_RECEIPTS)) {
+    const reply = await account.request('POST', '/entitlement', { receipt, premium: true });
+    expect(formatOutcome(reply)).toBe('422 invalid_receipt');
+  }
+  const images = [await createImage().jpeg().toBuffer()];
+  for (const feature of ['photo', 'fridge']) {
+    expect(formatOutcome(await requestAi(account, feature, { images }))).toBe(
+      '409 ai_not_configured',
+    );
+  }
+  expect((await account.request('GET', '/account')).body).toMatchObject({
+    entitlement: { premium: false },
+    aiUsage: { used: 0 },
+    canReadPhotos: false,
+  });
 });
 
 test('instances that start together all migrate', async () => {

@@ -1,3 +1,4 @@
+import { AI_TIMEOUT_MS } from '@tsugimeshi/core';
 import { z } from 'zod';
 
 const createIntegerSchema = (min, max = 1e9) => z.coerce.number().int().min(min).max(max);
@@ -31,6 +32,11 @@ const environmentSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  MODEL_BASE_URL: createUrlSchema(/^https?:\/\//, 'http://127.0.0.1:8080/v1').optional(),
+  MODEL_NAME: z.string().default('diary'),
+  MODEL_API_KEY: z.string().optional(),
+  MODEL_CONCURRENCY: createIntegerSchema(1).default(2),
+  OCR_CONCURRENCY: createIntegerSchema(1).default(1),
 });
 
 const REQUIRED_S3_VARIABLES = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
@@ -69,6 +75,14 @@ export function parseSettings(environment) {
     logLevel: variables.LOG_LEVEL,
     mediaDirectory: variables.MEDIA_DIRECTORY,
     mediaTimeoutMs: variables.MEDIA_TIMEOUT_MS,
+    aiTimeoutMs: AI_TIMEOUT_MS,
+    ocrConcurrency: variables.OCR_CONCURRENCY,
+    model: variables.MODEL_BASE_URL && {
+      baseUrl: variables.MODEL_BASE_URL,
+      name: variables.MODEL_NAME,
+      apiKey: variables.MODEL_API_KEY,
+      concurrency: variables.MODEL_CONCURRENCY,
+    },
     s3: variables.S3_BUCKET && {
       bucket: variables.S3_BUCKET,
       endpoint: variables.S3_ENDPOINT,

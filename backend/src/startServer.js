@@ -56,6 +56,7 @@ export async function startServer({ settings, services, extendApp }) {
 
   async function stopServer() {
     await Promise.all([drainHttpServer(httpServer), realtime.close(), stopMaintenance()]);
+    services.ai.close();
     await database.close();
   }
 

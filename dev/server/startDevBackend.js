@@ -1,6 +1,9 @@
+import { createAiService } from '@tsugimeshi/ai';
 import { createServices } from '@tsugimeshi/backend/services/createServices.js';
 import { parseSettings } from '@tsugimeshi/backend/settings.js';
 import { startServer } from '@tsugimeshi/backend/startServer.js';
+import { createFakePhotoReader } from './createFakePhotoReader.js';
+import { createFakeReceiptVerifier } from './createFakeReceiptVerifier.js';
 import { ensureDatabase } from './postgres.js';
 import { TEST_LOGINS } from './seed/seedTestLogins.js';
 import { startInbox } from './startInbox.js';
@@ -12,13 +15,19 @@ const DEV_ENVIRONMENT = {
   SIGN_IN_CODES_PER_IP_PER_HOUR: '1000000',
 };
 
+const createFakeServices = ({ model, ocrConcurrency }, { receiptVerifier }) => ({
+  ai: createAiService({ model, ocrConcurrency, photoReader: createFakePhotoReader() }),
+  receiptVerifier: createFakeReceiptVerifier(receiptVerifier),
+});
+
 /**
  * Starts the production server with a local SMTP inbox and the /dev routes, creating the database
  * if it is missing.
  * @param {object} options any option not listed here replaces the service of that name: `clock`,
- *   `logger`, `mailer`, `mediaStore`
+ *   `logger`, `mailer`, `mediaStore`, `ai`, `receiptVerifier`
  * @param {string} options.databaseUrl
  * @param {number} [options.port] 0 selects a free port
+ * @param {boolean} [options.hasFakes] false leaves out the fake photo reader and receipts
  * @param {object} [options.environment] variables as in .env.example
  * @param {object} [options.settings] replaces parsed settings, such as `{mailTimeoutMs: 200}`
  * @returns {Promise<object>} the result of `startServer`, with `url`, `databaseUrl` and `inbox`
@@ -26,6 +35,7 @@ const DEV_ENVIRONMENT = {
 export async function startDevBackend({
   databaseUrl,
   port = 0,
+  hasFakes = true,
   environment,
   settings: settingOverrides,
   ...serviceOverrides
@@ -49,7 +59,12 @@ export async function startDevBackend({
       }),
       ...settingOverrides,
     };
-    const services = { ...(await createServices(settings)), ...serviceOverrides };
+    const productionServices = await createServices(settings);
+    const services = {
+      ...productionServices,
+      ...(hasFakes && createFakeServices(settings, productionServices)),
+      ...serviceOverrides,
+    };
     const server = await startServer({ settings, services, extendApp: addDevRoutes });
     return {
       ...server,

@@ -2,9 +2,10 @@ import { z } from '@hono/zod-openapi';
 import { deleteAccount, getAccount, updateAccount } from '../handlers/accountHandlers.js';
 import { exportAccount } from '../handlers/export/exportAccount.js';
 import {
+  aiUsageSchema,
   binarySchema,
   displayNameSchema,
-  instantSchema,
+  entitlementSchema,
   languageSchema,
   roleSchema,
   timeZoneSchema,
@@ -14,8 +15,9 @@ import {
 const accountSchema = z
   .object({
     user: userSchema,
-    entitlement: z.object({ premium: z.boolean(), expiresAt: instantSchema.nullable() }),
-    aiUsage: z.object({ used: z.int(), limit: z.int(), period: z.enum(['total', 'day']) }),
+    entitlement: entitlementSchema,
+    aiUsage: aiUsageSchema,
+    canReadPhotos: z.boolean(),
   })
   .openapi('Account');
 

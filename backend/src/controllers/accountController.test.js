@@ -69,6 +69,7 @@ test('a new account sets its role and name, and has ten free AI uses', async () 
     user: { ...account.user, ...fields },
     entitlement: { premium: false, expiresAt: null },
     aiUsage: { used: 0, limit: 10, period: 'total' },
+    canReadPhotos: true,
   });
 });
 

@@ -51,3 +51,16 @@ export const userSchema = z
 
 // Bounded before normalisation, whose cost is quadratic in a run of combining marks.
 export const typedCredentialSchema = z.string().max(1000);
+
+export const entitlementSchema = z
+  .object({ premium: z.boolean(), expiresAt: instantSchema.nullable() })
+  .openapi('Entitlement');
+
+export const aiUsageSchema = z
+  .object({
+    used: z.int(),
+    limit: z.int(),
+    period: z.enum(['total', 'day']),
+    resetsAt: instantSchema.optional(),
+  })
+  .openapi('AiUsage');

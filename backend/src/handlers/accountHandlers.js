@@ -1,13 +1,14 @@
 import { FREE_AI_USE_LIMIT, PREMIUM_DAILY_AI_USE_LIMIT } from '@tsugimeshi/core';
 import { createAccountDeletedError } from '../ApiError.js';
+import { getNextQuotaReset } from '../timeZones.js';
 import { publishLinkChange } from './linkHandlers.js';
 import { deleteScheduledFiles } from './mediaHandlers.js';
 
 const FREE_QUOTA = { limit: FREE_AI_USE_LIMIT, period: 'total' };
 const PREMIUM_QUOTA = { limit: PREMIUM_DAILY_AI_USE_LIMIT, period: 'day' };
 
-/** Returns `{user, entitlement, aiUsage}`. */
-export async function getAccount({ repositories, clock }, userId) {
+/** Returns `{user, entitlement, aiUsage, canReadPhotos}`. */
+export async function getAccount({ repositories, clock, ai }, userId) {
   const now = new Date(clock.now());
   const [user, entitlement] = await Promise.all([
     repositories.users.findUser(userId),
@@ -15,8 +16,10 @@ export async function getAccount({ repositories, clock }, userId) {
   ]);
   if (!user) throw createAccountDeletedError();
   const quota = entitlement.premium ? PREMIUM_QUOTA : FREE_QUOTA;
-  const used = await repositories.aiQuota.countUses(userId, quota.period, now);
-  return { user, entitlement, aiUsage: { used, ...quota } };
+  const { used, resetsAt } = await repositories.aiQuota.getCounter(userId, quota.period, now);
+  const aiUsage = { used, ...quota };
+  if (entitlement.premium) aiUsage.resetsAt = getNextQuotaReset(resetsAt, now, user.timeZone);
+  return { user, entitlement, aiUsage, canReadPhotos: ai.canReadPhotos };
 }
 
 /** Sets `fields` of the user and returns the account. Throws `role_locked`. */

@@ -18,6 +18,7 @@ export async function runMaintenance(dependencies, signal) {
     linkCodes: () =>
       repositories.linkCodes.deleteExpiredCodes(new Date(now - EXPIRED_LINK_CODE_LIFETIME_MS)),
     rateLimits: () => repositories.rateLimits.deleteExpiredCounters(),
+    aiRequests: () => repositories.aiQuota.deleteExpiredRequests(now),
     sockets: () => repositories.sockets.deleteStaleSockets(),
     photos: () =>
       repositories.photos.expireUnreferencedPhotos({

@@ -3,6 +3,7 @@ import { groupBy } from '@tsugimeshi/core';
 import { ERROR_STATUSES } from '../ApiError.js';
 import { authenticateToken } from '../handlers/authHandlers.js';
 import { limitJsonDepth, limitJsonSize } from './jsonLimits.js';
+import { isMultipartRequest } from './processUpload.js';
 
 const errorSchema = z
   .object({ error: z.object({ code: z.enum(Object.keys(ERROR_STATUSES)), message: z.string() }) })
@@ -31,11 +32,22 @@ function describeResponses(definition) {
 }
 
 function describeBody({ body, form }) {
-  if (body) return { required: true, content: { 'application/json': { schema: body } } };
-  if (!form) return undefined;
-  // Given a zod schema, the library would buffer the whole upload in order to validate it.
-  const schema = z.toJSONSchema(form.extend({ file: z.file() }), { io: 'input' });
-  return { required: true, content: { 'multipart/form-data': { schema } } };
+  if (!body && !form) return undefined;
+  const content = {};
+  if (body) content['application/json'] = { schema: body };
+  if (form) {
+    // Given a zod schema, the library would buffer the whole upload in order to validate it.
+    const schema = z.toJSONSchema(form.extend({ file: z.file() }), { io: 'input' });
+    content['multipart/form-data'] = { schema };
+  }
+  return { required: true, content };
+}
+
+function listJsonMiddleware({ body, form }) {
+  const middleware = body ? [limitJsonSize, limitJsonDepth] : [];
+  const skipForUpload = (applyLimit) => (context, next) =>
+    isMultipartRequest(context) ? next() : applyLimit(context, next);
+  return form ? middleware.map(skipForUpload) : middleware;
 }
 
 /**
@@ -60,16 +72,13 @@ export function createRouteRegistrar(app, dependencies) {
   }
 
   return function addRoute(definition, handler) {
-    const { method, path, summary, isPublic, params, query, body } = definition;
+    const { method, path, summary, isPublic, params, query } = definition;
     const route = createRoute({
       method,
       path,
       summary,
       security: isPublic ? [] : [{ session: [] }],
-      middleware: [
-        ...(isPublic ? [] : [requireSession]),
-        ...(body ? [limitJsonSize, limitJsonDepth] : []),
-      ],
+      middleware: [...(isPublic ? [] : [requireSession]), ...listJsonMiddleware(definition)],
       request: { params, query, body: describeBody(definition) },
       responses: describeResponses(definition),
     });

@@ -33,7 +33,15 @@ const EDGE_VALUES = [
   2 ** 53,
   1e308,
 ];
-const VALID_FIELDS = { email: 'fuzz@example.com', code: '123456', changes: [], label: 'Label' };
+const VALID_FIELDS = {
+  email: 'fuzz@example.com',
+  code: '123456',
+  changes: [],
+  label: 'Label',
+  requestId: 'fuzz',
+  language: 'en',
+  text: '?',
+};
 
 const valueArbitrary = fc.oneof(
   fc.constantFrom(...EDGE_VALUES),

@@ -17,8 +17,14 @@ const createSizeError = () =>
 const createMalformedError = () =>
   new ApiError('malformed_body', 'The multipart body is malformed or incomplete');
 
+const MULTIPART_TYPE_PATTERN = /^multipart\/form-data/i;
+
+/** Returns whether the request of the Hono `context` declares a multipart body. */
+export const isMultipartRequest = (context) =>
+  MULTIPART_TYPE_PATTERN.test(context.req.header('content-type'));
+
 function createParser(headers, maxFileCount) {
-  if (!/^multipart\/form-data/i.test(headers['content-type'])) {
+  if (!MULTIPART_TYPE_PATTERN.test(headers['content-type'])) {
     throw new ApiError('unsupported_media_type', 'Content-Type: expected multipart/form-data');
   }
   // busboy reports a file that reaches `fileSize`, not one that exceeds it.

@@ -27,6 +27,8 @@ const listRules = ({ signInCodesPerIpPerHour }) => [
     unit: 'codes a day for an email address',
   },
   { name: 'linkCode', points: 10, duration: HOUR_SECONDS, unit: 'failed link codes an hour' },
+  { name: 'premiumCode', points: 10, duration: HOUR_SECONDS, unit: 'failed premium codes an hour' },
+  { name: 'aiAttempt', points: 120, duration: HOUR_SECONDS, unit: 'AI attempts an hour' },
 ];
 
 /** Returns fixed-window counters that all instances share. Subjects are stored as hashes. */

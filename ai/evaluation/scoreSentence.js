@@ -1,0 +1,59 @@
+import { getDish, listDishTerms } from '@tsugimeshi/catalog';
+import { convertToServings } from '../src/foods/portions.js';
+import { createTerm } from '../src/text/atoms.js';
+
+const AMOUNT_TOLERANCE = 0.03;
+const MEASURE_UNITS = ['g', 'ml'];
+
+const toKey = (text) => createTerm(text).key;
+const isClose = (actual, expected) => Math.abs(actual - expected) <= AMOUNT_TOLERANCE * expected;
+
+/** The item shows one of `names`, was read from exactly such a name, or is a dish that has one. */
+function isSameFood(item, names) {
+  const dishNames = [item.dishId, item.parentDish?.id]
+    .flatMap(listDishTerms)
+    .map(({ text }) => text);
+  const keys = new Set([item.name, item.sourceText, ...dishNames].map(toKey));
+  return names.some((name) => keys.has(toKey(name)));
+}
+
+function hasSameAmount(item, { count = 1, unit = 'serving', size = 'normal' }) {
+  const portion = item.portion ?? { count: 1, unit: 'serving' };
+  if (MEASURE_UNITS.includes(unit) || MEASURE_UNITS.includes(portion.unit)) {
+    return portion.unit === unit && isClose(portion.count, count);
+  }
+  if (item.amount !== size) return false;
+  const dish = getDish(item.dishId, 'en');
+  // Pieces and servings differ only for a dish that is served as several pieces.
+  if (portion.unit === unit || !(dish?.pieceCount > 1)) return isClose(portion.count, count);
+  return isClose(item.quantity, convertToServings({ count, unit }, dish));
+}
+
+/**
+ * Compares result `items` with the labels `{foods, excluded?}` of one sentence.
+ * @returns {{correctItems: object[], missedFoods: object[], extraItems: object[], excludedItems: object[]}}
+ *   `correctItems` are the right food in the right amount. An item answers one label at most.
+ */
+export function scoreSentence({ foods, excluded = [] }, items) {
+  const unclaimedItems = new Set(items);
+  const correctItems = [];
+  const missedFoods = [];
+  for (const food of foods) {
+    const candidates = [...unclaimedItems].filter((item) =>
+      isSameFood(item, [food.name, ...food.englishNames]),
+    );
+    const correctItem = candidates.find((item) => hasSameAmount(item, food));
+    unclaimedItems.delete(correctItem ?? candidates[0]);
+    if (correctItem) correctItems.push(correctItem);
+    else missedFoods.push(food);
+  }
+  const excludedNames = excluded.flatMap((food) =>
+    food.name ? [food.name, ...(food.englishNames ?? [])] : food,
+  );
+  return {
+    correctItems,
+    missedFoods,
+    extraItems: [...unclaimedItems].filter(({ parentDish }) => !parentDish),
+    excludedItems: [...unclaimedItems].filter((item) => isSameFood(item, excludedNames)),
+  };
+}

@@ -1,0 +1,100 @@
+// An entry is `{mention, match, food}`. These rules apply what a sentence says about a part of a
+// dish to that dish: "karaage set, no rice", "牛丼 ご飯少なめ", "chicken curry with rice".
+import { getDish, getDishIngredients, listIngredientAncestorIds } from '@tsugimeshi/catalog';
+import { roundTo } from '@tsugimeshi/core';
+import { getPurchasedKcal } from './ingredientFoods.js';
+import { matchFood } from './matchFood.js';
+import { convertToServings } from './portions.js';
+
+const OMISSION_FORMATS = {
+  en: (dish, part) => `${dish} (no ${part})`,
+  ja: (dish, part) => `${dish}（${part}なし）`,
+  ko: (dish, part) => `${dish} (${part} 없이)`,
+  'zh-Hans': (dish, part) => `${dish}（不含${part}）`,
+  'zh-Hant': (dish, part) => `${dish}（不含${part}）`,
+  vi: (dish, part) => `${dish} (không ${part})`,
+};
+
+/** Returns whether `entry` names the catalog dish or ingredient `id`, or a general word for it. */
+function refersTo({ match, mention }, id) {
+  const ids = [id, ...listIngredientAncestorIds(id)];
+  if ([...match.terms, ...match.readings].some((term) => ids.includes(term.id))) return true;
+  // "No soup" and "no bun" name a part by its head noun alone.
+  return (
+    mention.isExcluded &&
+    match.similarTerms.some((term) => term.id === id && term.key.includes(match.key))
+  );
+}
+
+function splitSetMeal({ food, mention }, foodIndex) {
+  const setCount = convertToServings(mention, food) ?? 1;
+  return food.items.map(({ dishId, name, quantity = 1 }) => ({
+    mention: {
+      name: mention.name,
+      count: setCount * quantity,
+      unit: 'serving',
+      size: mention.size,
+    },
+    statedMention: mention,
+    match: { ...matchFood(name, foodIndex), isExact: true },
+    food: getDish(dishId, foodIndex.language),
+    parentDish: { id: food.id, name: food.name },
+  }));
+}
+
+function removeIngredients(entry, partEntry, language) {
+  const ingredients = getDishIngredients(entry.food.id).filter(({ id }) => refersTo(partEntry, id));
+  if (ingredients.length === 0) return entry;
+  const removedKcal = ingredients.reduce(
+    (sum, ingredient) => sum + getPurchasedKcal(ingredient),
+    0,
+  );
+  // Removing nearly everything means that the sentence ruled out another serving of the same food.
+  if (removedKcal > 0.85 * entry.food.kcal) return entry;
+  const dishName = entry.customName ?? (entry.match.isExact ? entry.food : entry.mention).name;
+  return {
+    ...entry,
+    food: { ...entry.food, kcal: roundTo(entry.food.kcal - removedKcal) },
+    customName: OMISSION_FORMATS[language](dishName, partEntry.mention.name),
+  };
+}
+
+const isCatalogSet = (food) => food?.source === 'standard' && food.items.length > 1;
+
+/** Returns `entries` without the excluded ones, and with each part applied to the dish before it. */
+export function adjustDishes(entries, foodIndex) {
+  const results = [];
+  for (const entry of entries) {
+    const { isExcluded, size, count } = entry.mention;
+    const isResized = Boolean(size) || count < 1;
+    const isPart = (id) => (isExcluded || isResized || count === undefined) && refersTo(entry, id);
+    if (
+      isCatalogSet(results.at(-1)?.food) &&
+      results.at(-1).food.items.some(({ dishId }) => isPart(dishId))
+    ) {
+      results.push(...splitSetMeal(results.pop(), foodIndex));
+    }
+    const partIndex = results.findLastIndex(
+      ({ parentDish, food }) => parentDish && isPart(food.id),
+    );
+    const dishEntry = results.at(-1);
+    const isRiceOfDish =
+      entry.food?.id === 'rice' &&
+      dishEntry?.food?.category === 'meal' &&
+      getDishIngredients(dishEntry.food.id).some(({ id }) => id === 'rice');
+
+    if (partIndex >= 0) {
+      const { parentDish } = results[partIndex];
+      results.splice(partIndex, 1, ...(isExcluded ? [] : [{ ...entry, parentDish }]));
+    } else if (isExcluded) {
+      if (dishEntry?.food)
+        results.push(removeIngredients(results.pop(), entry, foodIndex.language));
+    } else if (isRiceOfDish && size && count === undefined) {
+      results.push({ ...results.pop(), mention: { ...dishEntry.mention, size } });
+    } else if (isRiceOfDish && (isResized || /curry/.test(dishEntry.food.id))) {
+      const dishWithoutRice = removeIngredients(results.pop(), entry, foodIndex.language);
+      results.push({ ...dishWithoutRice, customName: dishEntry.mention.name }, entry);
+    } else results.push(entry);
+  }
+  return results;
+}

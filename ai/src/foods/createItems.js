@@ -1,0 +1,76 @@
+import { getCuisineForLanguage, listDishes } from '@tsugimeshi/catalog';
+import {
+  isInRange,
+  ITEM_KCAL_RANGE,
+  MAX_NAME_LENGTH,
+  QUANTITY_RANGE,
+  resizeItem,
+  roundTo,
+  sanitizeText,
+} from '@tsugimeshi/core';
+import { convertToServings } from './portions.js';
+
+const ALTERNATIVE_COUNT = 3;
+
+/** Returns `text` as an item's name: storable, within the length limit, with a capital. */
+export function toItemName(text) {
+  const [initial = '', ...characters] = sanitizeText(text.replace(/\s+/g, ' '));
+  return [...initial.toUpperCase(), ...characters].slice(0, MAX_NAME_LENGTH).join('');
+}
+
+/** Returns the item for a food that has no figure. */
+export const createUnresolvedItem = ({ name, size = 'normal' }) => ({
+  name: toItemName(name),
+  kcal: null,
+  amount: size,
+  quantity: 1,
+  dishId: null,
+});
+
+/**
+ * Returns the core item for the amount of `food` that `mention` states, or undefined if the food has
+ * no figure or that amount cannot be stored.
+ */
+export function createFoodItem(food, mention) {
+  const servingCount = convertToServings(mention, food);
+  if (food.kcal === null || servingCount === undefined) return undefined;
+  const { id = null, name, kcal, category = 'meal', isStaple } = food;
+  // A weight says how much it was, whatever size is named beside it.
+  const isMeasured = mention.unit === 'g' || mention.unit === 'ml';
+  const item = resizeItem(
+    { name, kcal, dishId: id, category, ...(isStaple && { isStaple }) },
+    {
+      amount: (!isMeasured && mention.size) || 'normal',
+      quantity: Math.max(QUANTITY_RANGE.min, roundTo(servingCount, 3)),
+    },
+  );
+  const isStorable =
+    isInRange(item.kcal, ITEM_KCAL_RANGE) && isInRange(item.quantity, QUANTITY_RANGE);
+  return isStorable ? item : undefined;
+}
+
+function* iterateAlternativeFoods({ readings, similarTerms }, food, foodIndex) {
+  for (const term of [...readings, ...similarTerms]) yield foodIndex.getFood(term);
+  if (!food) return;
+  const { category, kcal, cuisine = getCuisineForLanguage(foodIndex.language) } = food;
+  const getDistance = (dish) => Math.abs(dish.kcal - kcal) + (dish.cuisine === cuisine ? 0 : 100);
+  yield* listDishes(foodIndex.language)
+    .filter((dish) => dish.category === (category ?? 'meal'))
+    .sort((first, second) => getDistance(first) - getDistance(second));
+}
+
+/**
+ * Returns up to three items that could replace `food` for `mention`: those with the most similar
+ * names in `match`, then dishes of the same category and about the same energy.
+ */
+export function listAlternatives({ match, food, mention }, foodIndex) {
+  const seenNames = new Set([food?.name]);
+  const alternatives = [];
+  for (const candidate of iterateAlternativeFoods(match, food, foodIndex)) {
+    const item = !seenNames.has(candidate.name) && createFoodItem(candidate, mention);
+    if (!item || (food && !item.dishId)) continue;
+    seenNames.add(candidate.name);
+    if (alternatives.push(item) === ALTERNATIVE_COUNT) break;
+  }
+  return alternatives;
+}

@@ -1,0 +1,111 @@
+// A term is one spelling of a food: `{key, atoms, kind, id, language, isAlias}`, where `kind` is
+// `own`, `dish`, `rough` or `ingredient`.
+import {
+  getCuisineForLanguage,
+  getDish,
+  listDishes,
+  listDishTerms,
+  listRoughEstimates,
+  localizeDish,
+} from '@tsugimeshi/catalog';
+import { groupBy } from '@tsugimeshi/core';
+import { createTerm } from '../text/atoms.js';
+import { listFeatures } from '../text/similarity.js';
+import { getIngredientFood, listAllIngredientTerms } from './ingredientFoods.js';
+
+const KIND_COSTS = { own: -0.1, dish: 0, rough: 0.02, ingredient: 0.03 };
+const ALIAS_COST = 0.01;
+const OTHER_CUISINE_COST = 0.004;
+const OTHER_SCRIPT_VARIANT_COST = 0.015;
+const OTHER_LANGUAGE_COST = 0.15;
+// Shorter names collide across languages: English "tom" and "me" against Vietnamese "tôm" and "mè".
+const MIN_FOREIGN_LATIN_LENGTH = 5;
+
+// A set that is named by listing its dishes would swallow the amounts written for each of them.
+const LIST_NAME_PATTERN = / (and|with|và|với) |[와과] |.と.|配/;
+
+const isChinese = (language) => language.startsWith('zh');
+
+/** Indexes `entries` (`{text, kind, id, language}`) by key and by similarity feature. */
+function indexTerms(entries) {
+  const terms = entries
+    .flatMap(({ text, ...entry }) => {
+      const texts = new Set([text, text.replace(/\s*[(（].*/, ''), text.replace(/[・,]/g, ' ')]);
+      return Array.from(texts, (variant) => ({ ...entry, ...createTerm(variant) }));
+    })
+    .filter(({ key }) => key);
+  const termsByFeature = new Map();
+  for (const term of terms) {
+    const features = listFeatures(term);
+    term.featureCount = features.length;
+    for (const feature of features) {
+      if (!termsByFeature.has(feature)) termsByFeature.set(feature, []);
+      termsByFeature.get(feature).push(term);
+    }
+  }
+  const words = terms.flatMap(({ atoms, language }) =>
+    atoms.filter(({ script }) => script === 'latin').map((atom) => ({ ...atom, language })),
+  );
+  return {
+    termsByKey: groupBy(terms, ({ key }) => key),
+    termsByFeature,
+    wordsByInitial: groupBy(words, ({ key }) => key[0]),
+    maxAtomCount: terms.reduce((count, { atoms }) => Math.max(count, atoms.length), 0),
+  };
+}
+
+const listDishEntries = (dishes, kind) =>
+  dishes.flatMap(({ id, items }) =>
+    listDishTerms(id)
+      .filter(({ text }) => items.length === 1 || !LIST_NAME_PATTERN.test(text))
+      .map((term) => ({ ...term, id, kind })),
+  );
+
+let catalogIndex;
+
+/** Returns the index of the catalog's names in every language, building it on first use. */
+export function getCatalogIndex() {
+  catalogIndex ??= indexTerms([
+    ...listDishEntries(listDishes('en'), 'dish'),
+    ...listDishEntries(listRoughEstimates('en'), 'rough'),
+    ...listAllIngredientTerms().map((term) => ({ ...term, kind: 'ingredient' })),
+  ]);
+  return catalogIndex;
+}
+
+/** Returns the cost of reading `term` in a text in `textLanguage`; a lower cost wins a tie. */
+export function getTermCost({ kind, id, key, atoms, language, isAlias }, textLanguage) {
+  if (kind === 'own') return KIND_COSTS.own;
+  const isOtherCuisine = getDish(id, 'en')?.cuisine !== getCuisineForLanguage(textLanguage);
+  const cost =
+    KIND_COSTS[kind] + (isAlias ? ALIAS_COST : 0) + (isOtherCuisine ? OTHER_CUISINE_COST : 0);
+  if (language === textLanguage) return cost;
+  if (isChinese(language) && isChinese(textLanguage)) return cost + OTHER_SCRIPT_VARIANT_COST;
+  const minLatinLength = MIN_FOREIGN_LATIN_LENGTH - (language === 'en' ? 1 : 0);
+  const minLength = atoms[0].script === 'latin' ? minLatinLength : 2;
+  return key.length >= minLength ? cost + OTHER_LANGUAGE_COST : Infinity;
+}
+
+/**
+ * Returns the foods that one request resolves against: the catalog, named in `language`, and
+ * `ownDishes`, the dishes that the user named. `textLanguage` is the expected language of the input.
+ */
+export function createFoodIndex({ language, textLanguage = language, ownDishes = [] }) {
+  const ownIndex = indexTerms(
+    ownDishes.map(({ name }, id) => ({ text: name, kind: 'own', id, language })),
+  );
+  const indexes = [ownIndex, getCatalogIndex()];
+  const lookUp = (mapName, key) => indexes.flatMap((index) => index[mapName].get(key) ?? []);
+  return {
+    language,
+    textLanguage,
+    maxAtomCount: Math.max(...indexes.map((index) => index.maxAtomCount)),
+    listTerms: (key) => lookUp('termsByKey', key),
+    listTermsWithFeature: (feature) => lookUp('termsByFeature', feature),
+    listWordsWithInitial: (initial) => lookUp('wordsByInitial', initial),
+    getFood({ kind, id }) {
+      if (kind === 'own') return localizeDish(ownDishes[id], language);
+      return kind === 'ingredient' ? getIngredientFood(id, language) : getDish(id, language);
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { itemSchema, MAX_ITEMS_PER_MEAL, roundTo } from '@tsugimeshi/core';
+import { AiError } from '../AiError.js';
+import { adjustDishes } from './adjustDishes.js';
+import {
+  createFoodItem,
+  createUnresolvedItem,
+  listAlternatives,
+  toItemName,
+} from './createItems.js';
+import { getKcalPerGram } from './ingredientFoods.js';
+import { matchFood } from './matchFood.js';
+import { describePortion } from './portions.js';
+
+function findKcalPerGram(name, foodIndex) {
+  const { terms, readings } = matchFood(name, foodIndex);
+  const term = readings.find(({ kind }) => kind === 'ingredient') ?? terms[0];
+  if (!term) return undefined;
+  if (term.kind === 'ingredient') return getKcalPerGram(term.id);
+  const { kcal, grams } = foodIndex.getFood(term);
+  return kcal / grams;
+}
+
+/** Returns the food that a model's `ingredients` add up to, or undefined if one has no figure. */
+function composeFood({ name, ingredients = [] }, foodIndex) {
+  let [kcal, grams] = [0, 0];
+  for (const ingredient of ingredients) {
+    kcal += ingredient.grams * findKcalPerGram(ingredient.name, foodIndex);
+    grams += ingredient.grams;
+  }
+  return grams > 0 && Number.isFinite(kcal) ? { name, kcal: roundTo(kcal), grams } : undefined;
+}
+
+function createEntries(mention, foodIndex) {
+  const matches = [mention.name, mention.englishName]
+    .filter(Boolean)
+    .map((name) => matchFood(name, foodIndex));
+  const match =
+    matches.find(({ isExact }) => isExact) ?? matches.find(({ terms }) => terms[0]) ?? matches[0];
+  const foods = match.terms.map(foodIndex.getFood);
+  const isKnown = match.isExact && foods[0].kcal !== null;
+  const composedFood = isKnown ? undefined : composeFood(mention, foodIndex);
+  if (composedFood) return [{ mention, match, food: composedFood, isComposed: true }];
+  if (foods.length < 2) return [{ mention, match, food: foods[0] }];
+  const kcal = foods.some((food) => food.kcal === null)
+    ? null
+    : foods.reduce((sum, food) => sum + food.kcal, 0);
+  const grams = foods.reduce((sum, food) => sum + food.grams, 0);
+  return [{ mention, match, food: { name: mention.name, kcal, grams }, isComposed: true }];
+}
+
+function createResultItem(entry, foodIndex, isFromModel) {
+  const { mention, statedMention = mention, match, food, parentDish, isComposed } = entry;
+  const item = food && createFoodItem(food, mention);
+  if (isFromModel && !item && food?.grams && food.kcal !== null) {
+    throw new AiError('ai_unreadable', "The model's amount exceeds the limits of an item");
+  }
+  const details = {
+    sourceText: toItemName(mention.name),
+    portion: describePortion(statedMention, food),
+    alternatives: listAlternatives({ ...entry, food: item && food }, foodIndex),
+  };
+  if (!item) return { ...createUnresolvedItem(mention), match: 'none', ...details };
+  const isNearest = !match.isExact && !isComposed;
+  const customName = entry.customName ?? (match.isExact && !isComposed ? undefined : mention.name);
+  return {
+    ...item,
+    ...(customName && { name: toItemName(customName), hasCustomName: true }),
+    ...(parentDish && { parentDish }),
+    ...(isNearest && { nearestName: food.name }),
+    match: isComposed ? 'ingredients' : isNearest ? 'nearest' : 'exact',
+    ...details,
+  };
+}
+
+/**
+ * Resolves `mentions` (see `parseSentence`; a model adds `englishName` and `ingredients`) to core
+ * items with `match`, `sourceText`, `portion` and `alternatives`. An unresolved item has `kcal: null`.
+ * @throws {AiError} `ai_unreadable` if there is no item or more than a meal can hold, or if
+ *   `isFromModel` and an amount is implausible
+ */
+export async function resolveMentions(mentions, foodIndex, { isFromModel, isMenu } = {}) {
+  if (mentions.length > MAX_ITEMS_PER_MEAL) {
+    throw new AiError('ai_unreadable', `The input names more than ${MAX_ITEMS_PER_MEAL} foods`);
+  }
+  const entries = [];
+  for (const mention of mentions) {
+    entries.push(...createEntries(mention, foodIndex));
+    // A long menu would otherwise delay every other request of the process.
+    await yieldToEventLoop();
+  }
+  // The lines of a menu say nothing about each other.
+  const items = (isMenu ? entries : adjustDishes(entries, foodIndex)).map((entry) =>
+    createResultItem(entry, foodIndex, isFromModel),
+  );
+  const isValid = (item) => itemSchema.safeParse({ ...item, kcal: item.kcal ?? 0 }).success;
+  if (items.length === 0 || !items.every(isValid)) {
+    throw new AiError('ai_unreadable', 'No food could be read from the input');
+  }
+  return items;
+}

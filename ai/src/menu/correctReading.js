@@ -1,0 +1,44 @@
+import { matchFood } from '../foods/matchFood.js';
+import { createTerm } from '../text/atoms.js';
+import { countEdits } from '../text/similarity.js';
+
+const MIN_CORRECTABLE_LENGTH = 3;
+
+/** Characters that Tesseract's Japanese model reads as a lookalike. */
+const JAPANESE_LOOKALIKES = [
+  [/[井午弁]$/, '丼'],
+  [/汗/g, '汁'],
+  [/(?<=[ァ-ヶ])[一―—-]/g, 'ー'],
+  [/力(?=[ァ-ー])/g, 'カ'],
+  [/口(?=[ッー])|(?<=[ァ-ー])口/g, 'ロ'],
+  [/二(?=[ァ-ー])/g, 'ニ'],
+  [/卜/g, 'ト'],
+  [/夕(?=[ァ-ー])/g, 'タ'],
+];
+
+const isFoodCharacter = ({ key, script }, foodIndex) =>
+  !['han', 'hangul'].includes(script) ||
+  foodIndex
+    .listTermsWithFeature(` ${key}`)
+    .some(({ language }) => language === foodIndex.textLanguage);
+
+/**
+ * Returns the OCR result `name` with misread characters replaced. A known food that is one
+ * character away replaces it only if no food name has that character, so 羊肉面 never becomes 牛肉面.
+ */
+export function correctReading(name, foodIndex) {
+  const lookalikes = foodIndex.textLanguage === 'ja' ? JAPANESE_LOOKALIKES : [];
+  const text = lookalikes.reduce((result, rule) => result.replace(...rule), name);
+  const { key, atoms } = createTerm(text);
+  const strayAtom = atoms.find((atom) => !isFoodCharacter(atom, foodIndex));
+  if (!strayAtom || atoms.length < MIN_CORRECTABLE_LENGTH) return text;
+  const candidates = matchFood(text, foodIndex).similarTerms.filter(
+    (term) =>
+      term.language === foodIndex.textLanguage &&
+      term.key.length >= MIN_CORRECTABLE_LENGTH &&
+      !term.key.includes(strayAtom.key) &&
+      countEdits(key, term.key) === 1,
+  );
+  const isUnambiguous = new Set(candidates.map(({ id }) => id)).size === 1;
+  return isUnambiguous ? candidates[0].atoms.map((atom) => atom.text).join('') : text;
+}

@@ -1,0 +1,98 @@
+// Finds each run of text on a page. Reading runs one at a time keeps columns, prices and headings
+// apart, whatever the number of columns and however their rows are offset.
+import { INK_THRESHOLD } from './preparePage.js';
+
+const MIN_GLYPH_PX = 8;
+const MAX_GLYPH_COUNT = 12_000;
+// In glyph sizes.
+const MAX_WORD_GAP = 1.15;
+const MAX_DOT_SIZE = 0.3;
+const MAX_GLYPH_SIZE = 5;
+
+const getWidth = ({ left, right }) => right - left;
+const getHeight = ({ top, bottom }) => bottom - top;
+const getSize = (box) => Math.max(getWidth(box), getHeight(box));
+const transposeBox = ({ left, top, right, bottom }) => ({
+  left: top,
+  top: left,
+  right: bottom,
+  bottom: right,
+});
+
+function extendBox(box, other) {
+  box.left = Math.min(box.left, other.left);
+  box.top = Math.min(box.top, other.top);
+  box.right = Math.max(box.right, other.right);
+  box.bottom = Math.max(box.bottom, other.bottom);
+}
+
+/** Returns the bounding box of each connected component of print. */
+function findComponents({ pixels, width }) {
+  const isVisited = new Uint8Array(pixels.length);
+  const offsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
+  const boxes = [];
+  for (let startIndex = 0; startIndex < pixels.length; startIndex += 1) {
+    if (isVisited[startIndex] || pixels[startIndex] >= INK_THRESHOLD) continue;
+    const box = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
+    const stack = [startIndex];
+    isVisited[startIndex] = 1;
+    while (stack.length > 0) {
+      const index = stack.pop();
+      const [left, top] = [index % width, Math.floor(index / width)];
+      extendBox(box, { left, top, right: left + 1, bottom: top + 1 });
+      for (const offset of offsets) {
+        if (isVisited[index + offset] === 0 && pixels[index + offset] < INK_THRESHOLD) {
+          isVisited[index + offset] = 1;
+          stack.push(index + offset);
+        }
+      }
+    }
+    boxes.push(box);
+  }
+  return boxes;
+}
+
+function mergeNeighbors(boxes, glyphSize) {
+  const runs = [];
+  for (const box of boxes.toSorted((first, second) => first.left - second.left)) {
+    const run = runs.findLast((other) => {
+      const overlap = Math.min(box.bottom, other.bottom) - Math.max(box.top, other.top);
+      const minHeight = Math.min(getHeight(box), getHeight(other));
+      const maxGap = MAX_WORD_GAP * Math.max(glyphSize, 0.8 * minHeight);
+      return overlap > 0.35 * minHeight && box.left - other.right < maxGap;
+    });
+    if (run) extendBox(run, box);
+    else runs.push({ ...box });
+  }
+  return runs.length < boxes.length ? mergeNeighbors(runs, glyphSize) : runs;
+}
+
+/** Returns the sum of squared run lengths, which is far greater along the direction of writing. */
+const measureElongation = (runs) =>
+  runs.reduce((sum, run) => sum + (getWidth(run) / getHeight(run)) ** 2, 0);
+
+/**
+ * Returns `{boxes, isVertical}` for the runs of text on `page`. A box is `{left, top, right,
+ * bottom}` in pixels. Dot leaders, rules and pictures are left out.
+ */
+export function findTextRuns(page, { allowsVertical }) {
+  const components = findComponents(page);
+  const sizes = components.map(getSize).filter((size) => size >= MIN_GLYPH_PX);
+  // More components than any menu has glyphs are the texture of a photo.
+  if (sizes.length === 0 || sizes.length > MAX_GLYPH_COUNT) return { boxes: [], isVertical: false };
+  const glyphSize = sizes.sort((first, second) => first - second)[Math.floor(sizes.length * 0.8)];
+  const glyphs = components.filter((box) => {
+    const size = getSize(box) / glyphSize;
+    const height = getHeight(box) / glyphSize;
+    // Blur can join the letters of a word into one wide component.
+    return size > MAX_DOT_SIZE && (size < MAX_GLYPH_SIZE || (height > 0.6 && height < 2));
+  });
+  const findRuns = (boxes) =>
+    mergeNeighbors(boxes, glyphSize).filter((run) => getHeight(run) > 0.45 * glyphSize);
+
+  const rows = findRuns(glyphs);
+  const columns = allowsVertical ? findRuns(glyphs.map(transposeBox)) : [];
+  return measureElongation(columns) > measureElongation(rows)
+    ? { boxes: columns.map(transposeBox), isVertical: true }
+    : { boxes: rows, isVertical: false };
+}

@@ -1,0 +1,105 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { matchFood } from '../foods/matchFood.js';
+import { correctReading } from './correctReading.js';
+import { isHeading } from './headings.js';
+
+const MIN_CONFIDENCE = 40;
+const MIN_UNPRICED_CONFIDENCE = 70;
+const HEADING_HEIGHT_RATIO = 1.45;
+const DESCRIPTION_HEIGHT_RATIO = 0.8;
+const COLUMN_TOLERANCE_IN_LINES = 6;
+// A number that is followed by more than a currency sign belongs to the name: "12 oz ribeye".
+const PRICE_PATTERN =
+  /(?:\s[\p{Lu}\\半羊]|[$¥₩€£\\]|NT\$?)?\s*\d[\d.,\s]*(?:\S|vn[dđ])?\s*(?:[(（][^)）]*[)）]?)?[\s\p{P}\p{S}]*$/iu;
+
+function cleanName(text) {
+  return text
+    .normalize('NFKC')
+    .replace(/^[A-Z]?\d{1,3}[.)]\s*/, '')
+    .replace(/[.·・…_-]{3,}.*/, '')
+    .replace(PRICE_PATTERN, '')
+    .replace(/\s*\([^)]*$/, '')
+    .replace(/^[^\p{L}\d]+|[^\p{L})]+$/gu, '')
+    .replace(/(?<=[\p{sc=Han}ぁ-ー])\s+|\s+(?=[\p{sc=Han}ぁ-ー])/gu, '')
+    .replace(/\s+/g, ' ');
+}
+
+/** Returns `run` with its likeliest name: a reading that is a known food, else the most confident. */
+function interpretRun(run, foodIndex) {
+  const readings = run.readings.map(({ text, confidence }) => {
+    const name = correctReading(cleanName(text), foodIndex);
+    return {
+      name,
+      confidence,
+      hasPrice: PRICE_PATTERN.test(text.normalize('NFKC')),
+      match: matchFood(name, foodIndex),
+    };
+  });
+  const isSpelledAsKnown = ({ match }) => match.isExact && match.terms[0].key === match.key;
+  const reading = readings.find(isSpelledAsKnown) ?? readings[0];
+  const letterCount = reading.name.match(/\p{L}/gu)?.length ?? 0;
+  const minLetterCount = /\p{sc=Latin}/u.test(reading.name) ? 3 : 2;
+  const isName =
+    letterCount >= minLetterCount &&
+    (reading.confidence >= MIN_CONFIDENCE || reading.match.isExact);
+  return { ...run, ...reading, isName, height: run.bottom - run.top };
+}
+
+/** Returns whether the next run on the row of `line` is no name, and so its price. */
+function isFollowedByPrice(line, lines) {
+  const middle = (line.top + line.bottom) / 2;
+  const [next] = lines
+    .filter(
+      ({ left, top, bottom }) =>
+        left >= line.right && Math.abs((top + bottom) / 2 - middle) < 0.7 * line.height,
+    )
+    .sort((first, second) => first.left - second.left);
+  return (
+    Boolean(next) &&
+    (!next.isName || next.readings.some(({ text }) => /^\S?\d[\d.,]+\S{0,3}$/.test(text)))
+  );
+}
+
+function sortInReadingOrder(lines, lineHeight) {
+  const columns = [];
+  for (const line of lines.toSorted((first, second) => first.left - second.left)) {
+    const isNewColumn = !(
+      line.left - columns.at(-1)?.at(-1).left <
+      COLUMN_TOLERANCE_IN_LINES * lineHeight
+    );
+    if (isNewColumn) columns.push([]);
+    columns.at(-1).push(line);
+  }
+  return columns.flatMap((column) => column.sort((first, second) => first.top - second.top));
+}
+
+/** Returns the dish names among the OCR `runs` of one page, without prices, headings and notes. */
+export async function selectDishNames(runs, foodIndex) {
+  const lines = [];
+  for (const run of runs) {
+    lines.push(interpretRun(run, foodIndex));
+    await yieldToEventLoop();
+  }
+  const candidates = lines
+    .filter(({ isName }) => isName)
+    .map((line) => ({ ...line, hasPrice: line.hasPrice || isFollowedByPrice(line, lines) }));
+  // Text without one recognizable food is no menu, or was read in the wrong language.
+  if (!candidates.some(({ match }) => match.terms.length > 0)) return [];
+
+  const pricedLines = candidates.filter(({ hasPrice }) => hasPrice);
+  const isPricedMenu = pricedLines.length >= candidates.length / 3;
+  const heights = (isPricedMenu ? pricedLines : candidates).map(({ height }) => height);
+  const lineHeight = heights.sort((first, second) => first - second)[heights.length >> 1];
+
+  const isDish = ({ name, readings, confidence, hasPrice, height, match }) => {
+    if (/\d:\d\d|\d{3}[- ]\d{3,4}|%|www\.|@/.test(readings[0].text) && match.terms.length === 0)
+      return false;
+    if (hasPrice) return match.isExact || !isHeading(name);
+    if (isHeading(name) || height > HEADING_HEIGHT_RATIO * lineHeight) return false;
+    if (!isPricedMenu) return match.terms.length > 0 || confidence >= MIN_UNPRICED_CONFIDENCE;
+    const isDescription =
+      height < DESCRIPTION_HEIGHT_RATIO * lineHeight || /[,、]|^\p{Ll}/u.test(name);
+    return match.isExact && !isDescription;
+  };
+  return sortInReadingOrder(candidates.filter(isDish), lineHeight).map(({ name }) => name);
+}

@@ -1,0 +1,62 @@
+import { areJoined } from './tokens.js';
+
+const BOUNDARY_TYPES = ['separator', 'conjunction', 'alternative'];
+const AMOUNT_TYPES = ['amount', 'small', 'large', 'smallNext', 'largeNext'];
+const DETERMINERS = ['the', 'some', 'a', 'an', '了', '的', '些'];
+const LOCATIVE_PARTICLES = ['で', 'に', 'から', '에'];
+
+const getText = (element) => element?.atoms.map(({ text }) => text).join('');
+const isBoundary = (element) => !element || BOUNDARY_TYPES.includes(element.type);
+const isAmount = (element) => AMOUNT_TYPES.includes(element?.type);
+
+/** Returns whether a phrase without any known food stands where a sentence puts what was eaten. */
+function isInFoodPosition(elements, index, grammar) {
+  const next = elements[index + 1];
+  const previous = elements
+    .slice(0, index)
+    .findLast((other) => !DETERMINERS.includes(getText(other)));
+  if (previous?.type === 'placeNext' || next?.type === 'placePrevious') return false;
+  if (grammar.isVerbFinal) {
+    if (LOCATIVE_PARTICLES.includes(getText(next)) || /^(し|했|함)/.test(getText(next)))
+      return false;
+    return isBoundary(next) || isAmount(next) || next.type === 'verb';
+  }
+  if (isAmount(previous)) return true;
+  if (next?.type === 'verb' || next?.type === 'meal') return false;
+  if (isBoundary(previous))
+    return (
+      isBoundary(next) || isAmount(next) || next.type === 'placeNext' || getText(next) === 'for'
+    );
+  return ['verb', 'meal', 'negateNext'].includes(previous.type);
+}
+
+function classifyPhrase(elements, index, grammar) {
+  const [previous, phrase, next] = [-1, 0, 1].map((offset) => elements[index + offset]);
+  const hasType = (type) => phrase.tokens.some((token) => token.type === type);
+  const isKnown = hasType('food') || hasType('head');
+  const isVenue =
+    previous?.type === 'venueNext' ||
+    (next?.type === 'venue' && (areJoined(phrase, next) || next.atoms[0].script === 'latin')) ||
+    (next?.type === 'placePrevious' && areJoined(phrase, next));
+  // An occasion such as 飲み会 or "buffet" stands for its food only if none is named.
+  const isOccasion =
+    phrase.tokens.at(-1).terms?.[0].kind === 'rough' &&
+    (previous?.type === 'placeNext' ||
+      /party|buffet|breakfast/.test(phrase.tokens.at(-1).terms[0].id));
+  if (isVenue || isOccasion) return isKnown ? 'venuePhrase' : 'filler';
+  if (isKnown) return 'phrase';
+  const isName = (hasType('unknown') || phrase.atoms.length > 1) && getText(phrase).length > 1;
+  return isName && isInFoodPosition(elements, index, grammar) ? 'phrase' : 'filler';
+}
+
+/** Returns `elements` with the phrases that name no food (places, people, remarks) as fillers. */
+export function selectFoodPhrases(elements, grammar) {
+  const types = elements.map(({ type }, index) =>
+    type === 'phrase' ? classifyPhrase(elements, index, grammar) : type,
+  );
+  const venueType = types.includes('phrase') ? 'filler' : 'phrase';
+  return elements.map((element, index) => ({
+    ...element,
+    type: types[index] === 'venuePhrase' ? venueType : types[index],
+  }));
+}

@@ -1,0 +1,97 @@
+import { z } from '@hono/zod-openapi';
+import {
+  addDays,
+  AMOUNTS,
+  countCharacters,
+  DISH_CATEGORIES,
+  isStorableText,
+  isValidDate,
+  MAX_NOTE_LENGTH,
+  SLOTS,
+} from '@tsugimeshi/core';
+import { aiUsageSchema, languageSchema } from './commonSchemas.js';
+
+export const requestIdSchema = z
+  .string()
+  .regex(/^[\w.:-]{1,100}$/, 'must be 1 to 100 letters, digits or "_.:-", such as a UUID');
+export const aiRequestSchema = z.object({ requestId: requestIdSchema, language: languageSchema });
+export const slotSchema = z.enum(SLOTS);
+export const dateSchema = z
+  .string()
+  .refine(
+    (date) => isValidDate(date) && isValidDate(addDays(date, 7)),
+    'must be a YYYY-MM-DD date',
+  );
+export const sentenceSchema = z
+  .string()
+  .trim()
+  .min(1, 'must not be blank')
+  .refine(isStorableText, 'must not contain NUL or a lone surrogate')
+  .refine(
+    (text) => text.length <= 2 * MAX_NOTE_LENGTH && countCharacters(text) <= MAX_NOTE_LENGTH,
+    `must be at most ${MAX_NOTE_LENGTH} characters`,
+  );
+
+const itemSchema = z
+  .looseObject({
+    name: z.string(),
+    kcal: z.int(),
+    amount: z.enum(AMOUNTS),
+    quantity: z.number(),
+    dishId: z.string().nullable(),
+    category: z.enum(DISH_CATEGORIES).optional(),
+  })
+  .openapi('Item');
+
+export const aiReplySchema = z.looseObject({
+  extractor: z.enum(['builtIn', 'model', 'sample']).nullable(),
+  quotaUsage: aiUsageSchema,
+});
+
+export const itemsReplySchema = aiReplySchema.extend({
+  items: z.array(
+    z.looseObject({
+      ...itemSchema.shape,
+      kcal: z.int().nullable(),
+      match: z.enum(['exact', 'nearest', 'ingredients', 'none']),
+      sourceText: z.string(),
+      nearestName: z.string().optional(),
+      portion: z
+        .object({ count: z.number(), unit: z.enum(['serving', 'piece', 'g', 'ml']) })
+        .optional(),
+      alternatives: z.array(itemSchema),
+    }),
+  ),
+});
+
+const dishSchema = z.object({
+  dishId: z.string(),
+  name: z.string(),
+  kcal: z.int(),
+  items: z.array(itemSchema),
+});
+const ingredientsSchema = z.array(z.object({ id: z.string().nullable(), name: z.string() }));
+
+export const fridgeReplySchema = aiReplySchema.extend({
+  date: dateSchema,
+  slot: slotSchema,
+  ingredients: ingredientsSchema,
+  suggestions: z.array(
+    dishSchema.extend({
+      usedIngredients: ingredientsSchema,
+      missingIngredients: ingredientsSchema,
+    }),
+  ),
+});
+
+export const planReplySchema = aiReplySchema.extend({
+  startDate: dateSchema,
+  proposals: z.array(dishSchema.extend({ date: dateSchema, slot: slotSchema })),
+});
+
+export const reviewReplySchema = aiReplySchema.extend({
+  date: dateSchema,
+  language: languageSchema,
+  text: z.string(),
+  idea: z.string().optional(),
+});

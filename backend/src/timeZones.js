@@ -1,0 +1,25 @@
+import { DateTime } from 'luxon';
+
+const DAY_MS = 86_400_000;
+
+const toZonedTime = (instant, timeZone) => DateTime.fromJSDate(instant, { zone: timeZone });
+
+/** Returns `{date, time}` (YYYY-MM-DD and HH:mm) of the Date `instant` in `timeZone`. */
+export function toZonedWallClock(instant, timeZone) {
+  const [date, time] = toZonedTime(instant, timeZone).toISO().split('T');
+  return { date, time: time.slice(0, 5) };
+}
+
+/**
+ * Returns the Date at which the premium day that contains `now` ends: the next midnight in
+ * `timeZone`. After a change of zone it is the first midnight at least 24 hours after
+ * `previousReset` (a Date or null), so that no sequence of changes adds a day.
+ */
+export function getNextQuotaReset(previousReset, now, timeZone) {
+  if (previousReset > now) return previousReset;
+  const getMidnight = (dayCount) =>
+    toZonedTime(now, timeZone).plus({ days: dayCount }).startOf('day').toJSDate();
+  // In an unchanged zone the day of a daylight-saving change may have 23 hours.
+  const isShortened = previousReset > getMidnight(0) && getMidnight(1) - previousReset < DAY_MS;
+  return getMidnight(isShortened ? 2 : 1);
+}
