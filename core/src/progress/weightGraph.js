@@ -14,7 +14,7 @@ const MAX_AXIS_INTERVAL_COUNT = 5;
 /** Keeps the plot off the axis limits, and a day's fluctuation from filling the graph. */
 const AXIS_MARGIN_KG = 0.4;
 /** A target further than this from the weigh-ins would flatten them, except in the period `all`. */
-const MAX_TARGET_DISTANCE_KG = 6;
+const MAX_TARGET_DISTANCE_KG = 10;
 
 const calculateMean = (points, name) =>
   points.reduce((total, point) => total + point[name], 0) / points.length;

@@ -28,7 +28,7 @@ import { getExerciseAppearance } from './exerciseAppearances.js';
 import { ExercisePickerSheet } from './ExercisePickerSheet.js';
 
 const DEFAULT_MINUTES = 30;
-const PRESET_MINUTES = [10, 20, 30, 45, 60];
+const PRESET_MINUTES = [15, 30, 45, 60];
 
 /**
  * Logs `initialExercise` (`{id, name, met, category, minutes?}`) on `initialDate`, or edits or

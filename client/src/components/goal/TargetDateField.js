@@ -31,7 +31,11 @@ export function TargetDateField({ control, fields }) {
         onChange={field.onChange}
       />
       {Boolean(suggestedDate) && (
-        <Notice accent="blue" icon="calendar" message={t('goal.suggestion')}>
+        <Notice
+          accent="blue"
+          icon="calendar"
+          message={t(fields.targetDate < today ? 'goal.datePassed' : 'goal.suggestion')}
+        >
           <Button
             variant="secondary"
             isCompact
