@@ -2,4 +2,6 @@
 export const browserDeviceLock = {
   authenticate: async ({ promptMessage }) =>
     window.confirm(promptMessage) ? 'authenticated' : 'refused',
+  // A browser has no app switcher.
+  setHiddenInAppSwitcher: async () => {},
 };

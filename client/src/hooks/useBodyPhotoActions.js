@@ -3,12 +3,10 @@ import { useCommit } from './useCommit.js';
 import { useErrorToast } from './useErrorToast.js';
 import { useToday } from './useRuntime.js';
 import { useDiary } from './useSession.js';
-import { useTranslation } from './useTranslation.js';
 
 /** Returns the actions on body photos. */
 export function useBodyPhotoActions() {
   const commit = useCommit();
-  const { t } = useTranslation();
   const { photoStore } = useDiary();
   const showError = useErrorToast();
   const today = useToday();
@@ -20,11 +18,7 @@ export function useBodyPhotoActions() {
 
   return {
     /** Stores prepared `photos`, each on its capture date. Resolves to whether they were saved. */
-    addBodyPhotos: (photos) =>
-      commit(
-        () => Promise.all(photos.map(buildMutation)),
-        t('photos.toast.added', { count: photos.length }),
-      ),
+    addBodyPhotos: (photos) => commit(() => Promise.all(photos.map(buildMutation))),
 
     moveBodyPhoto: (bodyPhoto, date) => commit(moveBodyPhoto(bodyPhoto, date)),
 

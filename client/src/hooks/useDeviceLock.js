@@ -30,6 +30,15 @@ export function useDeviceLock(promptMessage) {
     });
   }, [device, unlock]);
 
+  useEffect(() => {
+    const setHidden = (isHidden) =>
+      services.deviceLock.setHiddenInAppSwitcher(isHidden).catch(showError);
+    setHidden(true);
+    return () => {
+      setHidden(false);
+    };
+  }, [services, showError]);
+
   return {
     isUnlocked: result === 'authenticated' && isActive,
     isNotEnrolled: result === 'notEnrolled',

@@ -5,18 +5,21 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { Row } from '../common/Row.js';
+import { getExerciseAppearance } from '../exercise/exerciseAppearances.js';
 
 /** One exercise `log` in a diary day. */
 export function DiaryExerciseRow({ log: { type, minutes, kcal } }) {
   const styles = useStyles();
   const { t, language, formatKcal } = useTranslation();
+  const exercise = getExercise(type, language) ?? { name: type };
+  const { icon, accent } = getExerciseAppearance(exercise);
   return (
     <Row style={styles.row}>
-      <Icon name="walk" size={18} color="primary" />
+      <Icon name={icon} size={18} color={accent} />
       <Row gap="xs" isWrapping style={styles.text}>
-        <AppText variant="captionStrong">{getExercise(type, language)?.name ?? type}</AppText>
+        <AppText variant="captionStrong">{exercise.name}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {`${t('diary.minutes', { minutes })} · ${formatKcal(kcal)}`}
+          {`${t('exercise.minutes', { minutes })} · ${formatKcal(kcal)}`}
         </AppText>
       </Row>
     </Row>

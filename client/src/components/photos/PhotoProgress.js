@@ -15,6 +15,7 @@ export function PhotoProgress({ messageKey, progress: { completedCount, totalCou
         {label}
       </AppText>
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}
