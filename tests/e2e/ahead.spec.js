@@ -147,7 +147,8 @@ test('a treat day is planned for eight weeks and keeps extending', async ({
       );
 
   await openBoard(page);
-  await getButton(page, 'Treat day').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Treat day/).click();
   await getButton(page, 'Choose a dish').click();
   await page.getByLabel('Search dishes and foods').fill('Margherita');
   await getCheckbox(page, /^Margherita pizza/).click();
@@ -155,6 +156,7 @@ test('a treat day is planned for eight weeks and keeps extending', async ({
   await getRadio(page, 'Sunday').click();
   await getRadio(page, 'Lunch').click();
   await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
   await expect(getCell(page, 'Jan 10', 'Lunch')).toHaveAccessibleName(
     /Treat day, Margherita pizza$/,
   );

@@ -6,9 +6,9 @@ export const OTHER_AISLE = 'other';
 
 /** The `listIngredients` of `buildShoppingList`. A meal eaten out needs no shopping. */
 export function listItemIngredients({ dishId }) {
-  if (getDish(dishId, 'en')?.kind === 'roughEstimate') return [];
-  const ingredients = getDishIngredients(dishId);
-  return ingredients.length > 0 ? ingredients : undefined;
+  const dish = getDish(dishId, 'en');
+  if (!dish) return undefined;
+  return dish.kind === 'roughEstimate' ? [] : getDishIngredients(dishId);
 }
 
 /**

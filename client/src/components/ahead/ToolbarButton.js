@@ -10,7 +10,7 @@ export function ToolbarButton({ icon, accent = 'primary', label, ...touchablePro
   return (
     <Touchable style={styles.button} {...touchableProps}>
       <Icon name={icon} size={18} color={accent} />
-      <AppText variant="captionStrong" color={accent} align="center" style={styles.label}>
+      <AppText variant="captionStrong" color={accent} align="center">
         {label}
       </AppText>
     </Touchable>
@@ -18,20 +18,14 @@ export function ToolbarButton({ icon, accent = 'primary', label, ...touchablePro
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  // The label wraps below the icon where the button is narrow.
   button: {
     flex: 1,
     minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: 6,
-    padding: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 6,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  label: { flexShrink: 1 },
 }));
