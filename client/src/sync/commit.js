@@ -1,24 +1,37 @@
-import { deleteRecord, putRecord, validateChange } from '@tsugimeshi/core';
+import { deleteRecord, putRecord, RECORD_SCHEMAS, validateChange } from '@tsugimeshi/core';
 import { getRecordKey } from './writeQueue.js';
 
 const DEFAULT_RECORD_UPDATED_AT = 1;
 
-function createWrite({ metadata, queue, shards, getServerNowMs }, { isDefault, ...mutation }) {
-  const { deviceId, cursor } = metadata.get();
-  const previousUpdatedAt = shards.getChange(mutation)?.updatedAt ?? 0;
+/** Returns the fields of a stored change that a later release added to its type's schema. */
+function selectUnknownFields({ type, data = {} }) {
+  const schema = RECORD_SCHEMAS[type];
+  const { shape } = schema.innerType?.() ?? schema;
+  return Object.fromEntries(Object.entries(data).filter(([name]) => !(name in shape)));
+}
+
+function createWrite(context, { isDefault, ...mutation }) {
+  const { metadata, queue, serverClock, shards, getNowMs } = context;
+  const deviceTimeMs = getNowMs();
+  const serverNowMs = serverClock.toServerTime(deviceTimeMs);
+  const previousChange = shards.getChange(mutation);
+  const previousUpdatedAt = previousChange?.updatedAt ?? 0;
   const updatedAt = isDefault
     ? DEFAULT_RECORD_UPDATED_AT
-    : Math.max(getServerNowMs(), previousUpdatedAt + 1);
-  const change = { ...mutation, updatedAt, deviceId };
+    : Math.max(serverNowMs, previousUpdatedAt + 1);
+  const change = { ...mutation, updatedAt, deviceId: metadata.get().deviceId };
 
   // Only the verdict is used: the change keeps the fields that this release's schema lacks.
-  const { error } = validateChange(change, Math.max(updatedAt, getServerNowMs()));
+  const { error } = validateChange(change, Math.max(updatedAt, serverNowMs));
   if (error) {
     const message = `Invalid ${change.type} "${change.id}": ${error.message}`;
     throw Object.assign(new Error(message), { code: 'invalid_record' });
   }
+  if (previousChange && !change.isDeleted) {
+    change.data = { ...selectUnknownFields(previousChange), ...change.data };
+  }
   const baseUpdatedAt = queue.getPendingWrite(mutation)?.baseUpdatedAt ?? previousUpdatedAt;
-  return { change, baseUpdatedAt, cursor };
+  return { change, baseUpdatedAt, deviceTimeMs };
 }
 
 /**
@@ -29,10 +42,12 @@ function createWrite({ metadata, queue, shards, getServerNowMs }, { isDefault, .
 export async function commitMutations(context, mutations) {
   const { queue, shards, latestLocalChanges } = context;
   await shards.loadRecords(mutations);
-  const finalMutations = new Map(mutations.map((mutation) => [getRecordKey(mutation), mutation]));
-  const writes = [...finalMutations.values()]
-    .filter((mutation) => !mutation.isDefault || !shards.getChange(mutation))
-    .map((mutation) => createWrite(context, mutation));
+  const finalMutations = new Map();
+  for (const mutation of mutations) {
+    const hasVersion = finalMutations.has(getRecordKey(mutation)) || shards.getChange(mutation);
+    if (!mutation.isDefault || !hasVersion) finalMutations.set(getRecordKey(mutation), mutation);
+  }
+  const writes = [...finalMutations.values()].map((mutation) => createWrite(context, mutation));
   if (writes.length === 0) return [];
 
   const changes = writes.map((write) => write.change);

@@ -1,4 +1,5 @@
-import { MAX_CHANGES_PER_PUSH, MAX_CLOCK_SKEW_MS, MAX_JSON_BODY_BYTES } from '@tsugimeshi/core';
+import { MAX_CHANGES_PER_PUSH, MAX_JSON_BODY_BYTES } from '@tsugimeshi/core';
+import { restampWrites } from './restamp.js';
 import { getRecordKey } from './writeQueue.js';
 
 // One UTF-16 code unit takes at most three bytes in UTF-8; the fourth is headroom.
@@ -20,27 +21,13 @@ async function sendChanges({ syncApi, onMissingPhotoKeys }, changes) {
   return reply;
 }
 
-/** Queues `writes`, which the server refused as too far ahead, again with the server's time. */
-async function restampWrites({ metadata, queue, shards }, writes, serverTime) {
-  // A future stamp may have hidden a pulled record that outranks the corrected stamp.
-  const cursor = Math.min(metadata.get().cursor, ...writes.map((write) => write.cursor));
-  await metadata.update({ cursor });
-  const restampedWrites = writes.map((write) => {
-    const minUpdatedAt = Math.min(write.baseUpdatedAt + 1, serverTime + MAX_CLOCK_SKEW_MS);
-    return { ...write, change: { ...write.change, updatedAt: Math.max(serverTime, minUpdatedAt) } };
-  });
-  await queue.append(restampedWrites);
-  await shards.applyChanges(restampedWrites.map((write) => write.change));
-}
-
 async function applyPushReply(context, writes, { rejected, serverTime }) {
-  const { queue, rejectedChanges, shards } = context;
+  const { queue, rejectedChanges } = context;
   const codes = new Map(rejected.map((rejection) => [getRecordKey(rejection), rejection.code]));
   const getCode = (write) => codes.get(getRecordKey(write.change));
   // A record that changed during the request is decided by its newer write.
   const answeredWrites = writes.filter(queue.isPending);
 
-  await context.recordServerTime(serverTime);
   const skewedWrites = answeredWrites.filter((write) => getCode(write) === 'clock_skew');
   if (skewedWrites.length > 0) await restampWrites(context, skewedWrites, serverTime);
   await rejectedChanges.replace(
@@ -49,8 +36,7 @@ async function applyPushReply(context, writes, { rejected, serverTime }) {
       .map((write) => ({ change: write.change, code: getCode(write) }))
       .filter(({ code }) => code && code !== 'clock_skew'),
   );
-  await shards.saveShards();
-  await queue.acknowledge(writes);
+  queue.acknowledge(writes);
 }
 
 /** Pushes the queued writes in order until none is left. Rejects if a request fails. */
@@ -66,21 +52,29 @@ export async function pushQueue(context) {
 
 /**
  * Pushes every stored record and tombstone, so that a server restored from a backup regains what
- * it lost. The server ignores the versions that it already has.
+ * it lost. The server ignores the versions that it already has. After a failed request, the next
+ * call skips the shards in `context.pushedShardKeys`.
  */
 export async function pushAllRecords(context) {
-  const { runExclusive, shards } = context;
-  const changes = [];
-  const sendBatches = async (minChangeCount) => {
-    while (changes.length >= minChangeCount) {
-      await sendChanges(context, changes.splice(0, countBatchChanges(changes)));
+  const { pushedShardKeys, queue, runExclusive, shards } = context;
+  const batch = { changes: [], shardKeys: [] };
+
+  // Queued changes are left to `pushQueue`, which handles their rejection.
+  const readAnsweredChanges = async (shardKey) =>
+    (await shards.readChanges(shardKey)).filter((change) => !queue.getPendingWrite(change));
+
+  async function sendBatch() {
+    while (batch.changes.length > 0) {
+      await sendChanges(context, batch.changes.splice(0, countBatchChanges(batch.changes)));
     }
-  };
-  for (const [type, names] of Object.entries(shards.getSnapshot().shardNames)) {
-    for (const name of names) {
-      changes.push(...(await runExclusive(() => shards.readChanges(type, name))));
-      await sendBatches(MAX_CHANGES_PER_PUSH);
-    }
+    batch.shardKeys.splice(0).forEach((shardKey) => pushedShardKeys.add(shardKey));
   }
-  await sendBatches(1);
+
+  for (const shardKey of shards.listShardKeys().filter((key) => !pushedShardKeys.has(key))) {
+    const changes = await runExclusive(() => readAnsweredChanges(shardKey));
+    if (batch.changes.length + changes.length > MAX_CHANGES_PER_PUSH) await sendBatch();
+    batch.changes.push(...changes);
+    batch.shardKeys.push(shardKey);
+  }
+  await sendBatch();
 }

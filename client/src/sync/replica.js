@@ -7,11 +7,12 @@ import { createMutex } from './mutex.js';
 import { pullChanges } from './pull.js';
 import { pushAllRecords, pushQueue } from './push.js';
 import { openRejectedChanges } from './rejectedChanges.js';
+import { saveReplica } from './saveReplica.js';
+import { createServerClock } from './serverClock.js';
 import { openShardStore } from './shardStore.js';
 import { openWriteQueue } from './writeQueue.js';
 
-/** A smaller difference from the stored clock offset is network latency and is not saved. */
-const MIN_CLOCK_CORRECTION_MS = 1000;
+const listPendingChanges = (queue) => queue.listPendingWrites().map((write) => write.change);
 
 async function openContext(options) {
   const { userStorage, getNowMs } = options;
@@ -20,34 +21,36 @@ async function openContext(options) {
     openMetadata(options),
     openRejectedChanges(userStorage),
   ]);
-  const getServerNowMs = () => getNowMs() + metadata.get().clockOffsetMs;
-  // Without its profile the app would start onboarding, so it waits for the pull instead.
-  const onUnreadableShard = (type) =>
-    metadata.update({ cursor: 0, ...(type === 'profile' && { hasCompletedFirstPull: false }) });
+  // The shards can hold the writes of a malformed entry, and a push of all records sends them.
+  const onMalformedEntry = () => metadata.set({ reconciledSignInId: null });
+  const queue = await openWriteQueue({ userStorage, keys, onMalformedEntry });
+
+  function recoverChanges(type) {
+    metadata.rewindCursor(type);
+    return listPendingChanges(queue);
+  }
 
   return {
     onMissingPhotoKeys: () => {},
     ...options,
     metadata,
     rejectedChanges,
-    queue: await openWriteQueue({ userStorage, keys }),
-    shards: openShardStore({ userStorage, keys, onUnreadableShard }),
+    queue,
+    shards: openShardStore({ userStorage, keys, recoverChanges }),
+    serverClock: createServerClock({ metadata, getNowMs }),
     latestLocalChanges: new Map(),
-    getServerNowMs,
-    async recordServerTime(serverTime) {
-      if (Math.abs(serverTime - getServerNowMs()) < MIN_CLOCK_CORRECTION_MS) return;
-      await metadata.update({ clockOffsetMs: serverTime - getNowMs() });
-    },
+    pushedShardKeys: new Set(),
   };
 }
 
 /** Applies the queue to the shards again, since the app may have stopped between the two writes. */
 function replayQueue({ queue, shards }) {
-  return shards.applyChanges(
-    queue.listPendingWrites().map((write) => write.change),
-    (change, storedChange) =>
-      storedChange && compareVersions(storedChange, change) >= 0 ? storedChange : change,
-  );
+  return shards.applyChanges(listPendingChanges(queue), (change, storedChange) => {
+    const order = storedChange ? compareVersions(storedChange, change) : -1;
+    // A higher stamp of this device is one that the queued change has corrected.
+    const isSuperseded = order > 0 && storedChange.deviceId !== change.deviceId;
+    return order === 0 || isSuperseded ? storedChange : change;
+  });
 }
 
 /**
@@ -77,22 +80,38 @@ export async function openReplica(options) {
   const store = createStore(() => ({ ...readState(), pulledCount: 0 }));
 
   let isClosed = false;
+  function assertOpen() {
+    if (isClosed) throw new Error('The replica is closed');
+  }
+
   const mutex = createMutex();
   const runExclusive = (task) =>
     mutex(async () => {
-      if (isClosed) throw new Error('The replica is closed');
+      assertOpen();
       try {
         return await task();
       } finally {
         store.setState(readState());
       }
     });
-  const syncContext = { ...context, runExclusive };
+
+  const wrapRequest = (sendRequest) => (input) => {
+    // After sign-out the request would carry the next user's token.
+    assertOpen();
+    return context.serverClock.measureRequest(() => sendRequest(input));
+  };
+  const syncApi = {
+    pushChanges: wrapRequest(options.syncApi.pushChanges),
+    pullChanges: wrapRequest(options.syncApi.pullChanges),
+  };
+  const syncContext = { ...context, runExclusive, syncApi };
+
+  // Nothing depends on this save. If it fails, the next sync repeats it and reports that.
+  const attemptSave = () => runExclusive(() => saveReplica(context)).catch(() => {});
 
   async function runLocalWrite(task) {
     const receipt = await runExclusive(task);
-    // The queue entry is durable. If this save fails, the next sync repeats it and reports that.
-    runExclusive(shards.saveShards).catch(() => {});
+    attemptSave();
     return receipt;
   }
 
@@ -109,26 +128,27 @@ export async function openReplica(options) {
 
     /** Pushes, then pulls. The caller runs one sync at a time. */
     async sync() {
-      await pushQueue(syncContext);
-      if (metadata.get().reconciledSignInId !== signInId) {
-        await pushAllRecords(syncContext);
-        await runExclusive(() => metadata.update({ cursor: 0, reconciledSignInId: signInId }));
+      try {
+        await pushQueue(syncContext);
+        if (metadata.get().reconciledSignInId !== signInId) {
+          await pushAllRecords(syncContext);
+          await runExclusive(() => metadata.set({ cursor: 0, reconciledSignInId: signInId }));
+        }
+        await pullChanges(syncContext, (pulledCount) => store.setState({ pulledCount }));
+      } catch (error) {
+        await attemptSave();
+        throw error;
       }
-      await pullChanges(syncContext, (pulledCount) => store.setState({ pulledCount }));
-      await runExclusive(async () => {
-        await metadata.update({ hasCompletedFirstPull: true });
-        await loadRecentRecords(context);
-      });
     },
 
     /** Drops a rejected `change`; the next sync restores the server's version of its record. */
     discardRejectedChange: (change) =>
       runExclusive(async () => {
-        await metadata.update({ cursor: 0 });
+        metadata.rewindCursor(change.type);
         await shards.applyChanges([change], (_, storedChange) =>
           storedChange && compareVersions(storedChange, change) === 0 ? undefined : storedChange,
         );
-        await shards.saveShards();
+        await saveReplica(context);
         await rejectedChanges.replace([change]);
       }),
 

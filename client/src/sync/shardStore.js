@@ -6,17 +6,20 @@ const SHARD_KEY_PREFIX = 'shard/';
 const getShardName = (id) => (/^\d{4}-\d{2}/.test(id) ? id.slice(0, 7) : id[0]);
 const getShardKey = (type, shardName) => `${SHARD_KEY_PREFIX}${type}/${shardName}`;
 const getShardKeyOfRecord = ({ type, id }) => getShardKey(type, getShardName(id));
+const createShard = (changes) => new Map(changes.map((change) => [change.id, change]));
 
 /**
  * Opens the record shards: one storage value for each type and month, holding the latest change of
  * each record. Only loaded shards stay in memory. The caller serializes the async methods.
  * @param {string[]} options.keys The keys of `userStorage`.
- * @param {(type: string) => Promise<void>} options.onUnreadableShard Awaited before the shard is
- *   treated as empty.
+ * @param {(type: string) => object[]} options.recoverChanges Called when a shard of `type` is
+ *   unreadable. Returns the changes that are known without it, from which the shard restarts.
  */
-export function openShardStore({ userStorage, keys, onUnreadableShard }) {
+export function openShardStore({ userStorage, keys, recoverChanges }) {
   const loadedShards = new Map();
   const unsavedShards = new Map();
+  // What `applyChanges` has read since the last save, so that a long pull reads each shard once.
+  const cachedShards = new Map();
   const recordsByChange = new WeakMap();
   let shardNames = {};
   let records = {};
@@ -42,13 +45,16 @@ export function openShardStore({ userStorage, keys, onUnreadableShard }) {
   }
 
   async function readShard(key) {
-    const shard = loadedShards.get(key) ?? unsavedShards.get(key);
+    const shard = loadedShards.get(key) ?? unsavedShards.get(key) ?? cachedShards.get(key);
     if (shard) return shard;
+    const [, type, name] = key.split('/');
+    if (!shardNames[type]?.includes(name)) return new Map();
     try {
-      return new Map(((await userStorage.read(key)) ?? []).map((change) => [change.id, change]));
+      // This also throws for null, which iOS returns for a listed key whose file is missing.
+      return createShard(await userStorage.read(key));
     } catch {
-      await onUnreadableShard(key.split('/')[1]);
-      return unsavedShards.set(key, new Map()).get(key);
+      const changes = recoverChanges(type).filter((change) => getShardKeyOfRecord(change) === key);
+      return unsavedShards.set(key, createShard(changes)).get(key);
     }
   }
 
@@ -69,8 +75,13 @@ export function openShardStore({ userStorage, keys, onUnreadableShard }) {
 
     loadShards: (type, names) => loadKeys(names.map((name) => getShardKey(type, name))),
 
+    listShardKeys: () =>
+      Object.entries(shardNames).flatMap(([type, names]) =>
+        names.map((name) => getShardKey(type, name)),
+      ),
+
     /** Returns the changes of one shard, tombstones included, without keeping it in memory. */
-    readChanges: async (type, name) => [...(await readShard(getShardKey(type, name))).values()],
+    readChanges: async (shardKey) => [...(await readShard(shardKey)).values()],
 
     /** Loads the shard of each `{type, id}`. */
     loadRecords: (references) => loadKeys(references.map(getShardKeyOfRecord)),
@@ -85,6 +96,7 @@ export function openShardStore({ userStorage, keys, onUnreadableShard }) {
     async applyChanges(changes, resolveChange = (change) => change) {
       for (const [key, shardChanges] of groupBy(changes, getShardKeyOfRecord)) {
         const shard = await readShard(key);
+        cachedShards.set(key, shard);
         let isModified = false;
         for (const change of shardChanges) {
           const resolvedChange = resolveChange(change, shard.get(change.id));
@@ -102,6 +114,7 @@ export function openShardStore({ userStorage, keys, onUnreadableShard }) {
 
     /** Writes the modified shards. One that fails stays in memory for the next call. */
     async saveShards() {
+      cachedShards.clear();
       for (const [key, shard] of unsavedShards) {
         await userStorage.write(key, [...shard.values()]);
         unsavedShards.delete(key);

@@ -5,12 +5,13 @@ export const getRecordKey = ({ type, id }) => `${type}/${id}`;
 
 /**
  * Opens the durable queue of local writes. One user action is one entry under a key of its own, so
- * it is stored whole or not at all. A write is `{change, baseUpdatedAt, cursor}`: the change, the
- * `updatedAt` of the synced version that it replaces, and the pull cursor at that time.
+ * it is stored whole or not at all. A write is `{change, baseUpdatedAt, deviceTimeMs}`: the change,
+ * the `updatedAt` of the synced version that it replaces, and the phone's uncorrected time.
  * The caller serializes the async methods.
  * @param {string[]} options.keys The keys of `userStorage`.
+ * @param {() => void} options.onMalformedEntry Called for an entry that is skipped.
  */
-export async function openWriteQueue({ userStorage, keys }) {
+export async function openWriteQueue({ userStorage, keys, onMalformedEntry }) {
   const entries = [];
   // The latest unacknowledged write of each record, in queue order. It supersedes earlier ones.
   const pendingWrites = new Map();
@@ -24,13 +25,13 @@ export async function openWriteQueue({ userStorage, keys }) {
   }
 
   async function readWrites(sequenceNumber) {
-    try {
-      return (await userStorage.read(QUEUE_KEY_PREFIX + sequenceNumber)) ?? [];
-    } catch (error) {
-      // Malformed JSON is an interrupted write, which the screen never confirmed.
-      if (error instanceof SyntaxError) return [];
-      throw error;
-    }
+    const writes = await userStorage.read(QUEUE_KEY_PREFIX + sequenceNumber).catch((error) => {
+      // Any other failure can be temporary, and the entry can be the only copy of its writes.
+      if (!(error instanceof SyntaxError)) throw error;
+    });
+    if (Array.isArray(writes)) return writes;
+    onMalformedEntry();
+    return [];
   }
 
   const getPendingWrite = (reference) => pendingWrites.get(getRecordKey(reference));
@@ -42,6 +43,7 @@ export async function openWriteQueue({ userStorage, keys }) {
     .sort((first, second) => first - second);
   const storedWrites = await Promise.all(sequenceNumbers.map(readWrites));
   storedWrites.forEach((writes, index) => addEntry(sequenceNumbers[index], writes));
+  let lastSequenceNumber = sequenceNumbers.at(-1) ?? 0;
 
   return {
     getPendingWrite,
@@ -49,17 +51,25 @@ export async function openWriteQueue({ userStorage, keys }) {
     listPendingWrites: () => [...pendingWrites.values()],
     countPendingWrites: () => pendingWrites.size,
 
+    /** Returns the writes of every entry, superseded and acknowledged ones included. */
+    listStoredWrites: () => entries.flatMap((entry) => entry.writes),
+
     async append(writes) {
-      const sequenceNumber = (entries.at(-1)?.sequenceNumber ?? 0) + 1;
-      await userStorage.write(QUEUE_KEY_PREFIX + sequenceNumber, writes);
-      addEntry(sequenceNumber, writes);
+      await userStorage.write(QUEUE_KEY_PREFIX + (lastSequenceNumber + 1), writes);
+      lastSequenceNumber += 1;
+      addEntry(lastSequenceNumber, writes);
     },
 
-    /** Marks `writes` as answered by the server and removes the entries that are complete. */
-    async acknowledge(writes) {
+    /** Marks `writes` as answered by the server, in memory. */
+    acknowledge(writes) {
       writes.filter(isPending).forEach((write) => pendingWrites.delete(getRecordKey(write.change)));
+    },
+
+    /** Removes the leading entries none of whose records has a pending write. */
+    async removeAcknowledgedEntries() {
+      const isAcknowledged = ({ writes }) => !writes.some(({ change }) => getPendingWrite(change));
       // Oldest first, so that a superseded write never outlives the write that superseded it.
-      while (entries.length > 0 && !entries[0].writes.some(isPending)) {
+      while (entries.length > 0 && isAcknowledged(entries[0])) {
         await userStorage.remove(QUEUE_KEY_PREFIX + entries[0].sequenceNumber);
         entries.shift();
       }

@@ -1,0 +1,3 @@
+export * from './openDevice.js';
+export * from './records.js';
+export { test } from './syncTest.js';
