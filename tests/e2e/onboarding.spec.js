@@ -92,3 +92,14 @@ test('acceptance check 1: minimum weight', async ({ backend, openApp }) => {
   await continueButton.click();
   await expect(page.getByRole('heading')).toHaveText('When do you eat?');
 });
+
+test('the first step offers sign-out and the professional role', async ({ backend, openApp }) => {
+  const { user, ...session } = await signIn(backend, { displayName: 'Mika' });
+  const page = await openApp({ account: { user, ...session } });
+  await getButton(page, 'Sign out').click();
+  await signInOnScreen(page, backend, user.email);
+  await getButton(page, "I'm a trainer or clinic").click();
+
+  await expect(getButton(page, 'I understand')).toBeHidden();
+  expect((await signIn(backend, { email: user.email })).user.role).toBe('pro');
+});

@@ -33,11 +33,13 @@ test('a weigh-in is logged, edited, moved, deleted and restored', async ({
   await getButton(page, 'Save').click();
   await expectRecords(account, 'weightLog').toMatchObject([{ date: '2026-12-30', kg: 62.1 }]);
 
+  await getButton(page, 'See all').click();
   await getButton(page, /Dec 30, 2026, 62.1 kg/).click();
   await getButton(page, 'Delete').click();
-  await expect(getGraph(page)).toBeHidden();
+  await expect(page.getByText('No weigh-ins yet')).toBeVisible();
   await expect(page.getByRole('status')).toContainText('Weigh-in deleted');
   await getButton(page, 'Undo').click();
+  await getButton(page, 'Back').click();
   await expect(getGraph(page)).toHaveAccessibleName(/62.1 kg/);
 });
 
