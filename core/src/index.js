@@ -8,6 +8,8 @@ export * from './goal/targetWeight.js';
 export * from './goal/units.js';
 export * from './goal/weightInput.js';
 export * from './limits.js';
+export * from './links/clientList.js';
+export * from './links/linkCodes.js';
 export * from './meals/dayMeals.js';
 export * from './meals/items.js';
 export * from './meals/mealMutations.js';
