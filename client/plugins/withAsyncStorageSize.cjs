@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-/** Raises AsyncStorage's limit on Android to `sizeMb`; the default 6 MB holds about seven years. */
+/** Raises AsyncStorage's limit on Android to `sizeMb`; a long diary exceeds the default 6 MB. */
 module.exports = function withAsyncStorageSize(config, { sizeMb }) {
   return withGradleProperties(config, (gradleConfig) => ({
     ...gradleConfig,
