@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { App } from '@tsugimeshi/client/src/App.js';
+import { Fill } from '@tsugimeshi/client/src/components/common/Fill.js';
 import { registerRootComponent } from 'expo';
 import { createDevServices } from './createDevServices.js';
 import { createPanelStore } from './panel/panelStore.js';
@@ -12,7 +13,7 @@ const panelStore = createPanelStore();
 const services = createDevServices({ apiUrl, panelStore });
 
 registerRootComponent(() => (
-  <>
+  <Fill>
     <App services={services} />
     {urlParameters.get('panel') !== 'off' && (
       <DevPanel
@@ -21,5 +22,5 @@ registerRootComponent(() => (
         notificationStore={services.notifications.systemStore}
       />
     )}
-  </>
+  </Fill>
 ));

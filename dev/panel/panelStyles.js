@@ -14,7 +14,7 @@ export const panelStyles = StyleSheet.create({
   tab: {
     position: 'absolute',
     left: 0,
-    bottom: 160,
+    top: '40%',
     width: 14,
     paddingVertical: SPACING.xs,
     borderTopRightRadius: SPACING.xs,
