@@ -60,6 +60,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   name: { flexShrink: 1 },
   email: { maxWidth: '100%', marginTop: -SPACING.xs },

@@ -16,6 +16,8 @@ export function MealSettingsCard() {
   const today = useToday();
   const formatWeekday = (weekday) =>
     formatDate(addDays(today, weekday - getWeekday(today)), 'weekdayLong');
+  // A no-break space keeps AM or PM on the line of its time.
+  const formatMealTime = (slot) => formatTime(mealTimes[slot]).replace(' ', '\u00a0');
 
   return (
     <Card title={t('settings.group.meals')}>
@@ -23,7 +25,7 @@ export function MealSettingsCard() {
         icon="notifications"
         accent="orange"
         title={t('reminders.title')}
-        subtitle={MAIN_SLOTS.map((slot) => formatTime(mealTimes[slot])).join(' · ')}
+        subtitle={MAIN_SLOTS.map(formatMealTime).join(' · ')}
         onPress={() => navigate('Reminders')}
       />
       <ListRow
