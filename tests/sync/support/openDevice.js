@@ -5,8 +5,9 @@ import { createSyncApi } from '../../../client/src/services/api/syncApi.js';
 import { openPhotoStore } from '../../../client/src/sync/photoStore.js';
 import { openReplica } from '../../../client/src/sync/replica.js';
 import { createUserStorage } from '../../../client/src/sync/userStorage.js';
-import { createMemoryFileStore } from './createMemoryFileStore.js';
-import { createMemoryStorage } from './createMemoryStorage.js';
+import { createMemoryFileStore } from '../../support/createMemoryFileStore.js';
+import { createMemoryStorage } from '../../support/createMemoryStorage.js';
+import { createImage } from '../../support/imageFixtures.js';
 
 /** Request interceptors, for `device.interceptRequest`. */
 export const forwardRequest = ({ send }) => send();
@@ -92,6 +93,16 @@ export async function openDevice(options) {
     loadRecords: (type, query) => device.replica.loadRecords(type, query),
     getState: () => device.replica.store.getState(),
     getStorageKey: (key) => `user/${account.user.id}/${key}`,
+
+    /** Saves a small meal photo and queues its upload. Resolves to its key. */
+    async savePhoto() {
+      const uri = 'cache/photo.jpg';
+      environment.fileStore.files.set(
+        uri,
+        await createImage({ width: 96, height: 96 }).jpeg().toBuffer(),
+      );
+      return device.photoStore.savePhoto({ uri, purpose: 'meal' });
+    },
 
     /** Resolves when the save that follows a commit has ended. */
     waitForSave: () => device.loadRecords('profile'),
