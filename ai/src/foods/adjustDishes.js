@@ -59,42 +59,46 @@ function removeIngredients(entry, partEntry, language) {
   };
 }
 
-const isCatalogSet = (food) => food?.source === 'standard' && food.items.length > 1;
+const isSetMeal = ({ food, match }) =>
+  match.isExact && food?.source === 'standard' && food.items.length > 1;
 
-/** Returns `entries` without the excluded ones, and with each part applied to the dish before it. */
+const containsRice = ({ food }) =>
+  food?.category === 'meal' && getDishIngredients(food.id).some(({ id }) => id === 'rice');
+
+/** Returns the entries that replace `dishEntry` and the rice that is named after it. */
+function applyRice(dishEntry, riceEntry, language) {
+  const { size, count } = riceEntry.mention;
+  if (size && count === undefined)
+    return [{ ...dishEntry, mention: { ...dishEntry.mention, size } }];
+  // The catalog's curries come with rice, which would otherwise count twice.
+  if (!(count < 1) && !/curry/.test(dishEntry.food.id)) return [dishEntry, riceEntry];
+  const dishWithoutRice = removeIngredients(dishEntry, riceEntry, language);
+  return [{ ...dishWithoutRice, customName: dishEntry.mention.name }, riceEntry];
+}
+
+/**
+ * Returns `entries` with set meals split into their dishes, without the excluded ones, and with
+ * each part applied to the dish before it.
+ */
 export function adjustDishes(entries, foodIndex) {
+  const { language } = foodIndex;
   const results = [];
   for (const entry of entries) {
-    const { isExcluded, size, count } = entry.mention;
-    const isResized = Boolean(size) || count < 1;
-    const isPart = (id) => (isExcluded || isResized || count === undefined) && refersTo(entry, id);
-    if (
-      isCatalogSet(results.at(-1)?.food) &&
-      results.at(-1).food.items.some(({ dishId }) => isPart(dishId))
-    ) {
-      results.push(...splitSetMeal(results.pop(), foodIndex));
-    }
+    const { isExcluded } = entry.mention;
+    const lastEntry = results.at(-1);
     const partIndex = results.findLastIndex(
-      ({ parentDish, food }) => parentDish && isPart(food.id),
+      ({ parentDish, food }) => parentDish && food && refersTo(entry, food.id),
     );
-    const dishEntry = results.at(-1);
-    const isRiceOfDish =
-      entry.food?.id === 'rice' &&
-      dishEntry?.food?.category === 'meal' &&
-      getDishIngredients(dishEntry.food.id).some(({ id }) => id === 'rice');
-
-    if (partIndex >= 0) {
+    if (lastEntry?.parentDish && partIndex >= 0) {
       const { parentDish } = results[partIndex];
       results.splice(partIndex, 1, ...(isExcluded ? [] : [{ ...entry, parentDish }]));
     } else if (isExcluded) {
-      if (dishEntry?.food)
-        results.push(removeIngredients(results.pop(), entry, foodIndex.language));
-    } else if (isRiceOfDish && size && count === undefined) {
-      results.push({ ...results.pop(), mention: { ...dishEntry.mention, size } });
-    } else if (isRiceOfDish && (isResized || /curry/.test(dishEntry.food.id))) {
-      const dishWithoutRice = removeIngredients(results.pop(), entry, foodIndex.language);
-      results.push({ ...dishWithoutRice, customName: dishEntry.mention.name }, entry);
-    } else results.push(entry);
+      if (lastEntry?.food) results.push(removeIngredients(results.pop(), entry, language));
+    } else if (entry.food?.id === 'rice' && lastEntry && containsRice(lastEntry)) {
+      results.push(...applyRice(results.pop(), entry, language));
+    } else {
+      results.push(...(isSetMeal(entry) ? splitSetMeal(entry, foodIndex) : [entry]));
+    }
   }
   return results;
 }

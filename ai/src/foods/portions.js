@@ -2,16 +2,20 @@ import { getDish, getServingLabel } from '@tsugimeshi/catalog';
 import { countServings } from '@tsugimeshi/core';
 
 // These are cut into pieces for serving, so "two sandwiches" means two servings.
-const WHOLE_DISH_PATTERN = /sandwich|sando|pizza|quesadilla|omelet|tamagoyaki|gimbap/;
-const BOTTLE_GRAMS = [
-  [/wine/, 750],
-  [/makgeolli/, 750],
-  [/soju/, 360],
+const WHOLE_DISH_PATTERN = /sandwich|sando|pizza|quesadilla|omelet|tamagoyaki|dashimaki|maki$/;
+
+/** Typical weights, in grams, of units that the catalog does not serve a food in. */
+const UNIT_GRAMS = [
+  { unit: 'bottle', idPattern: /wine|makgeolli/, grams: 750 },
+  { unit: 'glass', idPattern: /soju/, grams: 50 },
+  { unit: 'animal', idPattern: /chicken/, grams: 600 },
 ];
-const SHOT_GRAMS = 50;
-const PIZZA_SLICE_GRAMS = 90;
+const MEAL_SLICE_GRAMS = 90;
 const BITE_SIZED_PIECE_GRAMS = 25;
 const NUT_GRAMS = 1.5;
+const MIN_SLICEABLE_GRAMS = 100;
+
+const STATED_UNITS = { glass: 'serving', bottle: 'serving', slice: 'piece', animal: 'piece' };
 
 /** Returns the weight of one serving of `food` in grams, or undefined if it is not known. */
 function getServingGrams({ grams, items }) {
@@ -23,25 +27,37 @@ function getServingGrams({ grams, items }) {
   return total || undefined;
 }
 
-/** Returns the weight of one `unit` of `food` where that is not the food's own serving or piece. */
-function getUnitGrams({ count, unit, unitGrams }, food) {
-  const id = food.id ?? '';
-  const label = getServingLabel(id, 'en') ?? '';
-  if (unitGrams)
-    return /handful|tablespoon/.test(label) && unitGrams >= 15 && unitGrams <= 25
-      ? undefined
-      : unitGrams;
-  if (unit === 'bottle' && !label.includes('bottle')) {
-    return BOTTLE_GRAMS.find(([pattern]) => pattern.test(id))?.[1];
+/** Returns the weight of a piece of `food` that is not one of the pieces that it is served in. */
+function getPieceGrams({ count, unit }, food, label) {
+  if (food.pieceCount) {
+    const isWholeProduce =
+      food.kind === 'food' &&
+      label.endsWith('piece') &&
+      food.grams / food.pieceCount >= MIN_SLICEABLE_GRAMS;
+    return unit === 'slice' && isWholeProduce ? BITE_SIZED_PIECE_GRAMS : undefined;
   }
-  if (unit === 'glass') return label.includes('bottle') && /soju/.test(id) ? SHOT_GRAMS : undefined;
-  if (food.pieceCount || food.category === 'drink' || ['serving', 'bottle'].includes(unit)) {
-    return undefined;
-  }
-  if (unit === 'slice' && /pizza/.test(id)) return PIZZA_SLICE_GRAMS;
+  if (food.category === 'meal') return unit === 'slice' && count > 1 ? MEAL_SLICE_GRAMS : undefined;
   if (count > 3 && label.includes('handful')) return NUT_GRAMS;
   const isCutUp = food.category === 'side' && count > (unit === 'slice' ? 1 : 3);
-  return isCutUp ? Math.min(BITE_SIZED_PIECE_GRAMS, food.grams / 2) || undefined : undefined;
+  return isCutUp ? Math.min(BITE_SIZED_PIECE_GRAMS, food.grams / 2) : undefined;
+}
+
+/** Returns the weight of one unit of `mention` where that is not the food's own serving or piece. */
+function getUnitGrams(mention, food) {
+  const { unit = 'piece', unitGrams } = mention;
+  const label = getServingLabel(food.id, 'en') ?? '';
+  const typicalUnit = UNIT_GRAMS.find(
+    (entry) => entry.unit === unit && entry.idPattern.test(food.id),
+  );
+  if (unitGrams || typicalUnit) return unitGrams ?? typicalUnit.grams;
+  return unit === 'piece' || unit === 'slice' ? getPieceGrams(mention, food, label) : undefined;
+}
+
+function isCountedInPieces({ count, unit }, { id, pieceCount }) {
+  if (unit === 'slice') return true;
+  if (![undefined, 'piece', 'animal'].includes(unit) || WHOLE_DISH_PATTERN.test(id)) return false;
+  // "Half the gyoza" is half a serving, not half a dumpling.
+  return count >= 1 || pieceCount <= 1;
 }
 
 /**
@@ -55,19 +71,13 @@ export function convertToServings(mention, food) {
   if (unit === 'g' || unit === 'ml') return servingGrams && count / servingGrams;
   const unitGrams = getUnitGrams(mention, food);
   if (unitGrams && servingGrams) return (count * unitGrams) / servingGrams;
-  // "Half the gyoza" is half a serving, not half a dumpling.
-  const isCounted = unit === 'piece' || (!unit && count >= 1);
-  const isPieces = unit === 'slice' || (isCounted && !WHOLE_DISH_PATTERN.test(food.id));
-  return isPieces ? count / (food.pieceCount ?? 1) : count;
+  return isCountedInPieces(mention, food) ? count / (food.pieceCount ?? 1) : count;
 }
 
-const STATED_UNITS = { glass: 'serving', bottle: 'serving', slice: 'piece' };
-
 /** Returns the amount of `mention` as `{count, unit}` in servings, pieces, g or ml, if it has one. */
-export const describePortion = ({ count, unit }, food) =>
-  count === undefined
-    ? undefined
-    : {
-        count,
-        unit: STATED_UNITS[unit] ?? unit ?? (food?.pieceCount && count >= 1 ? 'piece' : 'serving'),
-      };
+export function describePortion(mention, food) {
+  const { count, unit } = mention;
+  if (count === undefined) return undefined;
+  const impliedUnit = food?.pieceCount && isCountedInPieces(mention, food) ? 'piece' : 'serving';
+  return { count, unit: STATED_UNITS[unit] ?? unit ?? impliedUnit };
+}

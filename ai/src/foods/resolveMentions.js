@@ -31,13 +31,24 @@ function composeFood({ name, ingredients = [] }, foodIndex) {
   return grams > 0 && Number.isFinite(kcal) ? { name, kcal: roundTo(kcal), grams } : undefined;
 }
 
+/** Two slices of "bánh mì" are bread, not two sandwiches. */
+function selectTerms({ terms, readings }, { unit }, foodIndex) {
+  const ingredientTerm = readings.find(({ kind }) => kind === 'ingredient');
+  const isSlicedMeal =
+    ingredientTerm &&
+    unit === 'slice' &&
+    foodIndex.getFood(terms[0]).pieceCount === 1 &&
+    foodIndex.getFood(terms[0]).category === 'meal';
+  return isSlicedMeal ? [ingredientTerm] : terms;
+}
+
 function createEntries(mention, foodIndex) {
   const matches = [mention.name, mention.englishName]
     .filter(Boolean)
     .map((name) => matchFood(name, foodIndex));
   const match =
     matches.find(({ isExact }) => isExact) ?? matches.find(({ terms }) => terms[0]) ?? matches[0];
-  const foods = match.terms.map(foodIndex.getFood);
+  const foods = selectTerms(match, mention, foodIndex).map(foodIndex.getFood);
   const isKnown = match.isExact && foods[0].kcal !== null;
   const composedFood = isKnown ? undefined : composeFood(mention, foodIndex);
   if (composedFood) return [{ mention, match, food: composedFood, isComposed: true }];
@@ -94,7 +105,7 @@ export async function resolveMentions(mentions, foodIndex, { isFromModel, isMenu
     createResultItem(entry, foodIndex, isFromModel),
   );
   const isValid = (item) => itemSchema.safeParse({ ...item, kcal: item.kcal ?? 0 }).success;
-  if (items.length === 0 || !items.every(isValid)) {
+  if (items.length === 0 || items.length > MAX_ITEMS_PER_MEAL || !items.every(isValid)) {
     throw new AiError('ai_unreadable', 'No food could be read from the input');
   }
   return items;

@@ -1,20 +1,18 @@
 // Gives each amount, size and negation to the food that it describes. A clause is the run of
-// elements between two conjunctions or punctuation marks.
-const MEASURE_UNITS = ['g', 'ml'];
-const SIZES = { small: 'small', large: 'large', smallNext: 'small', largeNext: 'large' };
-const LEFTOVER_PATTERN = /^(left|残|남|剩|chua|bo)/;
+// elements between two conjunctions or punctuation marks. Each rule takes a position:
+// `{element, before, after, earlierPhrases, grammar, isTrailing}`, where `before` and `after` are
+// the rest of the clause, nearest element first.
+import { CLAUSE_BOUNDARY_TYPES, getTokenDish } from './tokens.js';
+
+const LEFTOVER_PATTERN = /^(left|残|남|剩|bo)/;
+const MAX_NEGATION_DISTANCE = 3;
 
 const isPhrase = (element) => element?.type === 'phrase';
-const isMeasure = ({ unit }) => MEASURE_UNITS.includes(unit);
-
-function splitClauses(elements) {
-  const clauses = [[]];
-  for (const element of elements) {
-    if (['separator', 'conjunction'].includes(element.type)) clauses.push([]);
-    else clauses.at(-1).push(element);
-  }
-  return clauses.filter((clause) => clause.length > 0);
-}
+const isMeasure = ({ unit }) => unit === 'g' || unit === 'ml';
+const hasType = (elements, ...types) => elements.some(({ type }) => types.includes(type));
+const listUntilPhrase = (elements) => elements.slice(0, Math.max(0, elements.findIndex(isPhrase)));
+const findTarget = ({ before, after }, isBackward) =>
+  (isBackward ? [...before, ...after] : [...after, ...before]).find(isPhrase);
 
 /** Combines a further `amount` with the one that `phrase` has: "2 cans" and "330 ml". */
 function addAmount(phrase, { count, unit, unitGrams, size }) {
@@ -29,98 +27,129 @@ function addAmount(phrase, { count, unit, unitGrams, size }) {
   else phrase.amount = added;
 }
 
+/** In "a blueberry pancake" the article counts a piece, and in "a large fries" it does not. */
+function attachArticle({ after }) {
+  const target = after.find(({ type }) => type !== 'small' && type !== 'large');
+  if (isPhrase(target) && !target.atoms.at(-1).text.endsWith('s') && !target.amount) {
+    addAmount(target, { count: 1 });
+  }
+}
+
+/** Returns whether an amount between two foods has a counter that suits only the first. */
+function suitsPreviousFood({ element, before: [previous], after: [next] }) {
+  if (!isPhrase(previous) || !isPhrase(next) || previous.amount) return false;
+  const [previousDish, nextDish] = [previous, next].map(({ tokens }) =>
+    getTokenDish(tokens.at(-1)),
+  );
+  const isSuited = (dish) => {
+    if (['glass', 'bottle', 'ml'].includes(element.unit)) return dish?.category === 'drink';
+    return element.unit === 'piece' && dish?.pieceCount > 0;
+  };
+  return (
+    isSuited(previousDish) && !isSuited(nextDish) && (element.unit !== 'piece' || element.count > 2)
+  );
+}
+
+function attachAmount(position) {
+  const { element, before, after, earlierPhrases, isTrailing } = position;
+  const isHalfPrefix =
+    element.atoms.length === 1 && element.atoms[0].text === '半' && isPhrase(after[0]);
+  const clauseTarget = findTarget(
+    position,
+    (isTrailing && !isHalfPrefix) || suitsPreviousFood(position),
+  );
+  const isRemark = !element.unit && element.count >= 1 && before.length + after.length > 2;
+  const target = clauseTarget ?? (isRemark ? undefined : earlierPhrases.at(-1));
+  if (!target) return;
+  const isShared = hasType(after.slice(0, 2), 'each') || before[0]?.type === 'eachNext';
+  const sharingPhrases = isShared ? [...earlierPhrases, ...before.filter(isPhrase)] : [];
+  for (const phrase of new Set([target, ...sharingPhrases.filter(({ amount }) => !amount)])) {
+    addAmount(phrase, element);
+  }
+}
+
+function isSizeBackward({ element, before: [previous], after: [next], grammar, isTrailing }) {
+  if (element.type.endsWith('Next')) return false;
+  if (previous?.type === 'amount') return isTrailing;
+  return grammar.isVerbFinal || (isPhrase(previous) && (grammar.isHeadInitial || !isPhrase(next)));
+}
+
+function attachSize(position) {
+  const { element, before, after, earlierPhrases } = position;
+  const isAlone = !hasType([...before, ...after], 'filler');
+  const target =
+    findTarget(position, isSizeBackward(position)) ?? (isAlone && earlierPhrases.at(-1));
+  // An adverb away from the food describes something else: "a little tired, had soup".
+  const gap = listUntilPhrase(after.includes(target) ? after : before);
+  const isDistant =
+    gap.some(({ isUnknown }) => isUnknown) ||
+    (after.includes(target) && hasType(gap, 'verb', 'meal'));
+  const isAdverb = before.includes(target) && after[0]?.isUnknown;
+  if (target && !isDistant && !isAdverb) target.size = element.type.replace('Next', '');
+}
+
+function attachNegation({ element, before, after, grammar }) {
+  // "Left half the rice" is an amount.
+  const fraction = [...before, ...after].find(({ type, count }) => type === 'amount' && count < 1);
+  const isPartial = fraction || hasType([before[0], after[0]].filter(Boolean), 'small');
+  if (isPartial && LEFTOVER_PATTERN.test(element.atoms[0].key)) return;
+
+  const isForward = element.type === 'negateNext' && after.some(isPhrase);
+  // Chinese and Vietnamese can also put the food first: 米饭没吃.
+  const followsTopic = grammar.language !== 'en' && after.every(({ type }) => type === 'verb');
+  if (!isForward && element.type === 'negateNext' && !followsTopic) return;
+  const scope = isForward ? after : before;
+  const gap = listUntilPhrase(scope);
+  if (hasType(gap, 'meal') || gap.length > MAX_NEGATION_DISTANCE) return;
+  // Another word is negated: "no time, had toast", 没胃口喝了粥.
+  if (gap.some(({ isUnknown }) => isUnknown) || (isForward && hasType(gap.slice(1), 'verb')))
+    return;
+  const phrases = scope.filter(isPhrase);
+  for (const phrase of hasType(scope, 'alternative') ? phrases : phrases.slice(0, 1)) {
+    phrase.isExcluded = true;
+  }
+}
+
+const RULES = {
+  article: attachArticle,
+  amount: attachAmount,
+  small: attachSize,
+  large: attachSize,
+  smallNext: attachSize,
+  largeNext: attachSize,
+  negateNext: attachNegation,
+  negatePrevious: attachNegation,
+};
+
+function splitClauses(elements) {
+  const clauses = [[]];
+  for (const element of elements) {
+    if (CLAUSE_BOUNDARY_TYPES.includes(element.type)) clauses.push([]);
+    else clauses.at(-1).push({ ...element });
+  }
+  return clauses;
+}
+
 /** Returns whether the amounts of `clause` stand after their foods. */
 function hasTrailingAmounts(clause, grammar) {
   const types = clause
     .map(({ type }) => type)
     .filter((type) => ['phrase', 'amount', 'article'].includes(type));
-  if (types[0] !== 'phrase') return false;
-  return types.at(-1) === 'amount' || Boolean(grammar.isVerbFinal);
-}
-
-function attachClause(clause, earlierPhrases, grammar) {
-  const isTrailing = hasTrailingAmounts(clause, grammar);
-  const fraction = clause.find(({ type, count }) => type === 'amount' && count < 1);
-
-  clause.forEach((element, index) => {
-    const { type } = element;
-    const [previous, next] = [clause[index - 1], clause[index + 1]];
-    const phraseBefore = clause.slice(0, index).findLast(isPhrase);
-    const phrasesAfter = clause.slice(index + 1).filter(isPhrase);
-    const findTarget = (isBackward) =>
-      isBackward ? (phraseBefore ?? phrasesAfter[0]) : (phrasesAfter[0] ?? phraseBefore);
-    // "A big breakfast" and "skipped lunch" describe no food.
-    if (next?.type === 'meal' && !grammar.isVerbFinal && !phraseBefore) return;
-
-    if (
-      type === 'article' &&
-      (isPhrase(next) || SIZES[next?.type]) &&
-      clause[index + 2]?.type !== 'meal'
-    ) {
-      // In "a blueberry pancake" the article counts a piece, and in "a large fries" it does not.
-      const [target] = phrasesAfter;
-      if (target && !target.atoms.at(-1).text.endsWith('s')) addAmount(target, { count: 1 });
-    } else if (type === 'amount') {
-      const isHalfPrefix =
-        element.atoms.length === 1 && element.atoms[0].text === '半' && isPhrase(next);
-      const target = findTarget(isTrailing && !isHalfPrefix) ?? earlierPhrases.at(-1);
-      const isRemark = !findTarget() && !element.unit && element.count >= 1 && clause.length > 3;
-      if (!target || isRemark) return;
-      const isShared =
-        next?.type === 'each' ||
-        previous?.type === 'eachNext' ||
-        clause[index + 2]?.type === 'each';
-      const otherTargets = isShared
-        ? [...earlierPhrases, ...clause.filter(isPhrase)].filter((phrase) => !phrase.amount)
-        : [];
-      for (const phrase of new Set([target, ...otherTargets])) addAmount(phrase, element);
-    } else if (SIZES[type]) {
-      const followsUnit = previous?.type === 'amount';
-      const isPostposed = grammar.isVerbFinal || grammar.isHeadInitial || !isPhrase(next);
-      const isBackward =
-        !type.endsWith('Next') &&
-        (followsUnit ? isTrailing : isPostposed && (grammar.isVerbFinal || isPhrase(previous)));
-      const isAlone =
-        clause.every((other) => other.type !== 'filler') ||
-        (clause.length <= 2 && element.atoms.length === 1);
-      const target = findTarget(isBackward) ?? (isAlone ? earlierPhrases.at(-1) : undefined);
-      // An adverb far before the food describes something else: ちょっと疲れたのでラーメン.
-      const isDistant =
-        target === phrasesAfter[0] &&
-        clause
-          .slice(index + 1, clause.indexOf(target))
-          .some((other) => ['verb', 'meal'].includes(other.type));
-      if (target && !isDistant) target.size = SIZES[type];
-    } else if (type === 'negateNext' || type === 'negatePrevious') {
-      const isBackward = type === 'negatePrevious' || phrasesAfter.length === 0;
-      const scope = isBackward
-        ? clause.slice(clause.indexOf(phraseBefore) + 1, index)
-        : clause.slice(index + 1, clause.indexOf(phrasesAfter[0]));
-      // "Left half the rice" is an amount.
-      if (fraction && LEFTOVER_PATTERN.test(element.atoms[0].key)) return;
-      if (scope.some((other) => other.type === 'meal') || scope.length > 3) return;
-      if (!isBackward) {
-        const hasAlternatives = clause.some((other) => other.type === 'alternative');
-        for (const phrase of phrasesAfter.slice(0, hasAlternatives ? undefined : 1))
-          phrase.isExcluded = true;
-      } else if (
-        phraseBefore &&
-        (type === 'negatePrevious' ||
-          (grammar.language !== 'en' &&
-            clause.slice(index + 1).every((other) => other.type === 'verb')))
-      ) {
-        phraseBefore.isExcluded = true;
-      }
-    }
-  });
+  return types[0] === 'phrase' && (types.at(-1) === 'amount' || Boolean(grammar.isVerbFinal));
 }
 
 /** Returns the phrases of `elements`, each with its `amount`, `size` and `isExcluded` if it has them. */
 export function attachAmounts(elements, grammar) {
-  const phrases = [];
-  for (const clause of splitClauses(elements.map((element) => ({ ...element })))) {
-    attachClause(clause, phrases, grammar);
-    phrases.push(...clause.filter(isPhrase));
+  const earlierPhrases = [];
+  for (const clause of splitClauses(elements)) {
+    const isTrailing = hasTrailingAmounts(clause, grammar);
+    clause.forEach((element, index) => {
+      const [before, after] = [clause.slice(0, index).reverse(), clause.slice(index + 1)];
+      // "A big breakfast" and "skipped lunch" describe no food.
+      if (after[0]?.type === 'meal' && !before.some(isPhrase)) return;
+      RULES[element.type]?.({ element, before, after, earlierPhrases, grammar, isTrailing });
+    });
+    earlierPhrases.push(...clause.filter(isPhrase));
   }
-  return phrases;
+  return earlierPhrases;
 }

@@ -9,7 +9,7 @@ import { VIETNAMESE } from './lexicons/vi.js';
 import { CHINESE } from './lexicons/zh.js';
 
 /** Letters that English loanwords such as "café" and "jalapeño" do not have. */
-export const VIETNAMESE_LETTER_PATTERN = /[ăđơưàáãìíòóõùúýĩũôê\u1ea0-\u1ef9]/i;
+export const VIETNAMESE_LETTER_PATTERN = /[ăâđơưàáãìíòóõùúýĩũôê\u1ea0-\u1ef9]/i;
 
 const createEntries = (words, fields) =>
   words

@@ -1,46 +1,75 @@
-// Decides whether neighbouring nouns are one food ("tuna sandwich") or a list ("eggs toast coffee").
-import { getDish, getIngredient } from '@tsugimeshi/catalog';
-import { areJoined, findIngredientTerm, hasHeadWord, isHeadWord, isNounToken } from './tokens.js';
+// Decides whether neighbouring nouns are one food ("tuna sandwich") or a list ("rice soup kimchi").
+import {
+  areJoined,
+  findIngredientTerm,
+  getTokenDish,
+  hasHeadWord,
+  isFilling,
+  isHeadWord,
+  isNounToken,
+} from './tokens.js';
 
-const FILLING_GROUPS = ['meat', 'fish', 'shellfish', 'vegetable', 'mushroom', 'seaweed'];
-const FILLING_IDS = ['cheese', 'tofu', 'egg', 'peanut-butter', 'potato', 'tofu-pouch'];
 const COORDINATORS = ['and', 'と'];
+const KOREAN_PARTICIPLE_PATTERN = /[운은찐긴친]/;
 
 const isNamed = ({ type }) => type === 'food' || type === 'head';
-const getTokenDish = ({ terms }) =>
-  terms?.[0].kind === 'dish' ? getDish(terms[0].id, 'en') : undefined;
+const isIngredient = (token) => Boolean(findIngredientTerm(token));
+const isStaple = (token) => Boolean(getTokenDish(token)?.isStaple);
+const isDrink = (token) => getTokenDish(token)?.category === 'drink';
+const isOwnDish = ({ terms }) => terms?.[0].kind === 'own';
 
-function isFilling(token) {
-  const ingredient = getIngredient(findIngredientTerm(token)?.id, 'en');
-  if (!ingredient || ingredient.id === 'kimchi') return false;
-  return FILLING_GROUPS.includes(ingredient.group) || FILLING_IDS.includes(ingredient.id);
+/** Returns whether the food `dependent` says which kind of `head` ("juice", 丼) is meant. */
+function qualifiesHeadWord(dependent, head, isSpaced, grammar) {
+  if (isDrink(dependent)) return !isStaple(head) && getTokenDish(head)?.category !== 'meal';
+  if (isDrink(head) && (isFilling(dependent) || !isIngredient(dependent))) return false;
+  if (isIngredient(dependent)) return true;
+  // A complete dish before another one is a list, except before a word such as 定食.
+  if (hasHeadWord(dependent, grammar)) return head.type === 'head' && !isSpaced;
+  return !isSpaced || head.type === 'head';
 }
 
 /** Returns whether the food `dependent` describes the food `head` beside it. */
 function isCompound(dependent, head, isSpaced, grammar) {
-  if ([dependent, head].some(({ terms }) => terms?.[0].kind === 'own')) return false;
-  const dish = getTokenDish(dependent);
-  const headDish = getTokenDish(head);
-  if (dish?.isStaple) return false;
-  if (isHeadWord(head, grammar)) {
-    const isDrink = headDish?.category === 'drink';
-    if (dish?.category === 'drink') return isDrink || !headDish?.isStaple;
-    if (isDrink && (isFilling(dependent) || !findIngredientTerm(dependent))) return false;
-    if (hasHeadWord(dependent, grammar) && !findIngredientTerm(dependent)) {
-      return head.type === 'head' && !isSpaced;
-    }
-    return !isSpaced || head.type === 'head' || Boolean(findIngredientTerm(dependent));
-  }
-  if (headDish?.isStaple)
+  if (isOwnDish(dependent) || isOwnDish(head) || isStaple(dependent)) return false;
+  if (isHeadWord(head, grammar)) return qualifiesHeadWord(dependent, head, isSpaced, grammar);
+  const isTight = !isSpaced && !grammar.isHeadInitial;
+  if (isStaple(head))
     return (
-      !isSpaced &&
-      !grammar.isHeadInitial &&
-      Boolean(findIngredientTerm(dependent)) &&
-      dish?.category !== 'drink'
+      isTight &&
+      isIngredient(dependent) &&
+      !isDrink(dependent) &&
+      !/s$/.test(dependent.atoms.at(-1).text)
     );
-  if (!isFilling(dependent) || headDish?.category === 'drink') return false;
+  if (!isFilling(dependent) || isDrink(head)) return false;
+  return hasHeadWord(head, grammar) || (isTight && !isIngredient(head));
+}
+
+function continuesHeadInitialPhrase(phraseTokens, token, next, grammar) {
+  if (!isNamed(token)) return true;
+  const head = phraseTokens.find(isNamed);
+  const isTopping = token.type === 'head' || isIngredient(token);
+  // "Thịt bò xào hành tây" is one dish, and "rau luộc thịt kho" is two.
+  if (phraseTokens.at(-1).type === 'modifier')
+    return isIngredient(token) && !isStaple(token) && next?.type !== 'modifier';
+  if (getTokenDish(head)?.category === 'meal' && isTopping)
+    return !isDrink(token) && !isStaple(token);
+  return isCompound(token, head, false, grammar);
+}
+
+function continuesHeadFinalPhrase(phraseTokens, token, next, { grammar, isSpaced }) {
+  const previous = phraseTokens.at(-1);
+  const lastFood = phraseTokens.findLast(isNamed);
+  if (!isNamed(token)) {
+    if (!isNounToken(next)) return true;
+    if (grammar.isVerbFinal && areJoined(previous, token) && !areJoined(token, next)) return true;
+    // After a complete dish a modifier starts the next name: 米饭炒青菜.
+    const isComplete = !isIngredient(lastFood) || isStaple(lastFood) || isDrink(lastFood);
+    return !isComplete && !(isSpaced && KOREAN_PARTICIPLE_PATTERN.test(token.atoms.at(-1).text));
+  }
+  if (previous === lastFood) return isCompound(lastFood, token, isSpaced, grammar);
   return (
-    hasHeadWord(head, grammar) || (!isSpaced && !grammar.isHeadInitial && !findIngredientTerm(head))
+    !isStaple(token) &&
+    (!grammar.isVerbFinal || previous.type === 'unknown' || isHeadWord(token, grammar))
   );
 }
 
@@ -49,67 +78,36 @@ function continuesPhrase(phraseTokens, token, next, grammar) {
   const previous = phraseTokens.at(-1);
   const isSpaced = !areJoined(previous, token) && token.atoms[0].script !== 'latin';
   if (isSpaced && grammar.isUnspaced) return false;
-  const lastFood = phraseTokens.findLast(isNamed);
-  if (isSpaced && [previous, token].some(({ type }) => type === 'unknown')) {
-    return isHeadWord(token, grammar) || [previous, token].some(({ type }) => type === 'modifier');
-  }
-  if (!lastFood) return true;
-  if (grammar.isHeadInitial) {
-    if (!isNamed(token)) return true;
-    const head = phraseTokens.find(isNamed);
-    // "thịt bò xào hành tây" is one dish, and "rau luộc thịt kho" is two.
-    if (previous.type === 'modifier')
-      return (
-        Boolean(findIngredientTerm(token)) &&
-        !getTokenDish(token)?.isStaple &&
-        next?.type !== 'modifier'
-      );
-    return isCompound(token, head, false, grammar);
-  }
-  const isComplete =
-    !findIngredientTerm(lastFood) ||
-    getTokenDish(lastFood)?.isStaple ||
-    getTokenDish(lastFood)?.category === 'drink';
-  if (!isNamed(token)) {
-    const startsNextName =
-      isNounToken(next) &&
-      (isComplete ||
-        (isSpaced && !areJoined(token, next) && /[운은찐긴친]$/.test(token.atoms.at(-1).text)));
-    return (
-      !startsNextName ||
-      (grammar.isVerbFinal && areJoined(previous, token) && !areJoined(token, next))
-    );
-  }
-  if (previous !== lastFood)
-    return (
-      !getTokenDish(token)?.isStaple &&
-      (!grammar.isVerbFinal || previous.type === 'unknown' || isHeadWord(token, grammar))
-    );
-  return isCompound(lastFood, token, isSpaced, grammar);
+  const types = [previous.type, token.type];
+  if (isSpaced && types.includes('unknown'))
+    return isHeadWord(token, grammar) || types.includes('modifier');
+  if (!phraseTokens.some(isNamed)) return true;
+  return grammar.isHeadInitial
+    ? continuesHeadInitialPhrase(phraseTokens, token, next, grammar)
+    : continuesHeadFinalPhrase(phraseTokens, token, next, { grammar, isSpaced });
 }
 
-const createPhrase = (tokens) => ({
-  type: 'phrase',
-  tokens,
-  atoms: tokens.flatMap(({ atoms }) => atoms),
-});
-
 /** Returns whether `elements` end in "a ham and" or 豆腐と, before a compound that shares its head. */
-function endsInSharedFilling(elements, phrase, grammar) {
+function endsInSharedFilling(elements, phraseTokens, grammar) {
   const [determiner, filling, coordinator] = [-3, -2, -1].map((index) => elements.at(index));
   if (!COORDINATORS.includes(coordinator?.atoms[0].key) || filling?.tokens?.length !== 1)
     return false;
-  const isMarked = grammar.isVerbFinal
-    ? phrase.tokens.some(({ type }) => type === 'link')
-    : isHeadWord(phrase.tokens.at(-1), grammar) &&
-      (determiner?.type === 'article' || !filling.atoms.at(-1).text.endsWith('s')) &&
-      !determiner?.unit;
-  return (
-    isMarked &&
-    phrase.tokens.length > 1 &&
-    isFilling(filling.tokens[0]) &&
-    isFilling(phrase.tokens[0])
-  );
+  if (phraseTokens.length < 2 || !isFilling(filling.tokens[0]) || !isFilling(phraseTokens[0]))
+    return false;
+  if (grammar.isVerbFinal) return phraseTokens.some(({ type }) => type === 'link');
+  const isCounted = filling.atoms.at(-1).text.endsWith('s') || Boolean(determiner?.unit);
+  return isHeadWord(phraseTokens.at(-1), grammar) && !isCounted;
+}
+
+function collectPhraseTokens(tokens, startIndex, grammar) {
+  const phraseTokens = [tokens[startIndex]];
+  for (;;) {
+    const [token, next] = [0, 1].map((offset) => tokens[startIndex + phraseTokens.length + offset]);
+    if (token?.type === 'link' && isNounToken(next)) phraseTokens.push(token, next);
+    else if (isNounToken(token) && continuesPhrase(phraseTokens, token, next, grammar))
+      phraseTokens.push(token);
+    else return phraseTokens;
+  }
 }
 
 /** Returns `tokens` with each run that names one food replaced by `{type: 'phrase', tokens, atoms}`. */
@@ -120,21 +118,17 @@ export function groupPhrases(tokens, grammar) {
       elements.push(tokens[index++]);
       continue;
     }
-    const phraseTokens = [tokens[index++]];
-    for (;;) {
-      const [token, next] = tokens.slice(index, index + 2);
-      if (token?.type === 'link' && isNounToken(next)) {
-        phraseTokens.push(token, next);
-        index += 2;
-      } else if (isNounToken(token) && continuesPhrase(phraseTokens, token, next, grammar)) {
-        phraseTokens.push(tokens[index++]);
-      } else break;
-    }
-    const phrase = createPhrase(phraseTokens);
-    if (endsInSharedFilling(elements, phrase, grammar)) {
+    const phraseTokens = collectPhraseTokens(tokens, index, grammar);
+    index += phraseTokens.length;
+    if (endsInSharedFilling(elements, phraseTokens, grammar)) {
       const [filling, coordinator] = elements.splice(-2);
-      elements.push(createPhrase([...filling.tokens, coordinator, ...phraseTokens]));
-    } else elements.push(phrase);
+      phraseTokens.unshift(...filling.tokens, coordinator);
+    }
+    elements.push({
+      type: 'phrase',
+      tokens: phraseTokens,
+      atoms: phraseTokens.flatMap(({ atoms }) => atoms),
+    });
   }
   return elements;
 }

@@ -1,19 +1,21 @@
 // Corrections that depend on a token's neighbours, which the search in tokenize.js does not see.
+// A filler with `isUnknown` is a word that no lexicon has.
 import { areJoined, isHeadWord, isNounToken, sliceText } from './tokens.js';
 
 const SIZE_TYPES = ['small', 'large'];
 const PARTICLE_TYPES = ['conjunction', 'link', 'verb', 'filler', 'venue'];
 const MIN_HIRAGANA_NAME_LENGTH = 3;
+const JAPANESE_ENDING_PATTERN = /[たてでだいるすくら]/;
 
 const isScript = ({ atoms }, script) => atoms.every((atom) => atom.script === script);
+const toUnknownFiller = ({ atoms }) => ({ type: 'filler', atoms, isUnknown: true });
+const toFood = ({ foodReading, atoms }) => foodReading && { ...foodReading, atoms };
 
-/** A one-character grammar word between unknown characters of its script belongs to their word. */
+/** A Korean particle cannot start a word or stand inside one. */
 function isInsideUnknownWord(token, previous, next) {
-  const { script } = token.atoms[0];
-  const isUnknownNeighbor = (other) => other?.type === 'unknown' && isScript(other, script);
   if (token.atoms.length > 1 || !PARTICLE_TYPES.includes(token.type)) return false;
-  if (script !== 'hangul' || !areJoined(token, next)) return false;
-  return isUnknownNeighbor(next) || (!areJoined(previous, token) && isNounToken(next));
+  if (!isScript(token, 'hangul') || !areJoined(token, next)) return false;
+  return next.type === 'unknown' || (!areJoined(previous, token) && isNounToken(next));
 }
 
 function mergeUnknownTokens(tokens) {
@@ -33,58 +35,101 @@ function mergeUnknownTokens(tokens) {
   return mergedTokens;
 }
 
-/** Returns whether the unknown `token` is a verb, an adjective or an ending. */
-function isPredicate(token, previous, next, { text, grammar }) {
-  if (previous?.type === 'negatePrevious' && areJoined(previous, token)) {
-    return !isScript(token, 'han') && !isScript(token, 'katakana');
-  }
-  if (grammar.predicatePattern) return grammar.predicatePattern.test(sliceText(text, token.atoms));
+/** Marks the Korean verbs and adverbs: 배 in 배고파서 is no pear, and 게 in 맛있게 no crab. */
+function markKoreanPredicates(tokens, { text, grammar }) {
+  const markedTokens = [...tokens];
+  const isFragment = (token) =>
+    token.type === 'unknown' || (isNounToken(token) && token.atoms.length === 1);
+  tokens.forEach((token, lastIndex) => {
+    if (
+      !isFragment(token) ||
+      (areJoined(token, tokens[lastIndex + 1]) && isNounToken(tokens[lastIndex + 1]))
+    )
+      return;
+    let firstIndex = lastIndex;
+    while (
+      areJoined(tokens[firstIndex - 1], tokens[firstIndex]) &&
+      isFragment(tokens[firstIndex - 1])
+    )
+      firstIndex -= 1;
+    const fragments = tokens.slice(firstIndex, lastIndex + 1);
+    const word = sliceText(
+      text,
+      fragments.flatMap(({ atoms }) => atoms),
+    );
+    if (word.length > 1 && grammar.predicatePattern.test(word)) {
+      markedTokens.splice(firstIndex, fragments.length, ...fragments.map(toUnknownFiller));
+    }
+  });
+  return markedTokens;
+}
+
+/** Returns whether the unknown `token` is a Japanese verb, adjective or ending. */
+function isJapanesePredicate(token, next) {
   const isEnding = (other) =>
     other?.type === 'unknown' &&
     isScript(other, 'hiragana') &&
-    (other.atoms.length < MIN_HIRAGANA_NAME_LENGTH ||
-      /[たてでだいるすくら]$/.test(other.atoms.at(-1).text));
-  return isEnding(token) || (isScript(token, 'han') && areJoined(token, next) && isEnding(next));
+    JAPANESE_ENDING_PATTERN.test(other.atoms.at(-1).text);
+  if (isScript(token, 'han')) return areJoined(token, next) && isEnding(next);
+  const isFragment = token.atoms.length < MIN_HIRAGANA_NAME_LENGTH && next?.type !== 'head';
+  return isEnding(token) || (isScript(token, 'hiragana') && isFragment);
 }
 
-function refineToken(token, previous, next, reading) {
-  const { grammar } = reading;
-  const { type, foodReading, count, unit } = token;
-  if (type === 'unknown') {
-    return isPredicate(token, previous, next, reading) ? { ...token, type: 'filler' } : token;
+/** Chooses between a Vietnamese grammar word and the food that is spelled like it without accents. */
+function refineVietnameseToken(token, [secondPrevious, previous, next]) {
+  const { type, count, unit, atoms } = token;
+  const food = toFood(token);
+  if (type === 'amount' && !unit && atoms[0].script === 'latin' && count > 2) {
+    // "Chín" in "phở tái chín" is not nine.
+    const isCount = !isNounToken(previous) && isNounToken(next) && next.type !== 'modifier';
+    return isCount
+      ? token
+      : (food ?? { type: isNounToken(previous) ? 'modifier' : 'filler', atoms });
   }
-  // 배 in 배고파서 is no pear.
-  const isSyllable = grammar.predicatePattern && isNounToken(token) && token.atoms.length === 1;
-  if (isSyllable && next?.type === 'unknown' && areJoined(token, next)) {
-    return { ...token, type: isPredicate(next, token, undefined, reading) ? 'filler' : 'unknown' };
+  if (!food || type === 'amount') return token;
+  if (SIZE_TYPES.includes(type)) {
+    const followsFood = isNounToken(previous?.type === 'amount' ? secondPrevious : previous);
+    return followsFood || isNounToken(next) ? token : food;
   }
-  const asFood = foodReading && { ...foodReading, atoms: token.atoms };
-  // Unaccented "nho" is "small" after a food and "grapes" elsewhere.
-  if (SIZE_TYPES.includes(type) && grammar.isHeadInitial && asFood) {
-    return isNounToken(previous) || isNounToken(next) ? token : asFood;
-  }
+  // "I" and "mother" are far more common than garlic and sesame.
+  if (['toi', 'me', 'gan'].includes(atoms[0].text))
+    return previous?.type === 'modifier' ? food : token;
+  return atoms[0].text === 'cua' && next?.type === 'filler' ? token : food;
+}
+
+function refineToken(token, neighbors, grammar) {
+  const [, previous, next] = neighbors;
+  if (token.type === 'unknown')
+    return isJapanesePredicate(token, next) ? toUnknownFiller(token) : token;
   // A unit without a number ends a name: "burrito bowl", "granola bar", 肉包.
-  const isBareUnit = type === 'amount' && count === undefined && !token.size;
-  if (isBareUnit && isNounToken(previous) && !SIZE_TYPES.includes(next?.type)) {
-    if (next?.atoms[0].text === 'of') return token;
-    return asFood || { type: isHeadWord(token, grammar) ? 'head' : 'modifier', atoms: token.atoms };
+  const isBareUnit = token.type === 'amount' && token.count === undefined && !token.size;
+  const startsAmount =
+    SIZE_TYPES.includes(next?.type) ||
+    next?.atoms[0].text === 'of' ||
+    (grammar.isHeadInitial && next?.type === 'food');
+  if (isBareUnit && isNounToken(previous) && !startsAmount) {
+    return (
+      toFood(token) ?? {
+        type: isHeadWord(token, grammar) ? 'head' : 'modifier',
+        atoms: token.atoms,
+      }
+    );
   }
-  // So does a number word: "chín" in "phở tái chín", unaccented "nam" in "chao nam".
-  const isNumberWord = type === 'amount' && !unit && token.atoms[0].script === 'latin' && count > 2;
-  if (
-    isNumberWord &&
-    grammar.isHeadInitial &&
-    (isNounToken(previous) || !isNounToken(next) || next.type === 'modifier')
-  ) {
-    return asFood || { type: isNounToken(previous) ? 'modifier' : 'filler', atoms: token.atoms };
-  }
-  return token;
+  return grammar.language === 'vi' ? refineVietnameseToken(token, neighbors) : token;
 }
 
 /** Returns the tokens of `reading` (the result of `tokenize`) with unknown characters as words. */
 export function refineTokens(reading) {
-  const tokens = mergeUnknownTokens(reading.tokens);
+  const { grammar } = reading;
+  const mergedTokens = mergeUnknownTokens(reading.tokens);
+  const tokens = grammar.predicatePattern
+    ? markKoreanPredicates(mergedTokens, reading)
+    : mergedTokens;
   return tokens.map((token, index) =>
-    refineToken(token, tokens[index - 1], tokens[index + 1], reading),
+    refineToken(
+      token,
+      [-2, -1, 1].map((offset) => tokens[index + offset]),
+      grammar,
+    ),
   );
 }

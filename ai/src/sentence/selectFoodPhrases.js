@@ -1,8 +1,9 @@
-import { areJoined } from './tokens.js';
+import { areJoined, CLAUSE_BOUNDARY_TYPES } from './tokens.js';
 
-const BOUNDARY_TYPES = ['separator', 'conjunction', 'alternative'];
+const BOUNDARY_TYPES = [...CLAUSE_BOUNDARY_TYPES, 'alternative'];
 const AMOUNT_TYPES = ['amount', 'small', 'large', 'smallNext', 'largeNext'];
 const DETERMINERS = ['the', 'some', 'a', 'an', '了', '的', '些'];
+const COMITATIVES = ['with', '跟', '和', 'với', 'cùng'];
 const LOCATIVE_PARTICLES = ['で', 'に', 'から', '에'];
 
 const getText = (element) => element?.atoms.map(({ text }) => text).join('');
@@ -15,7 +16,13 @@ function isInFoodPosition(elements, index, grammar) {
   const previous = elements
     .slice(0, index)
     .findLast((other) => !DETERMINERS.includes(getText(other)));
-  if (previous?.type === 'placeNext' || next?.type === 'placePrevious') return false;
+  if (['placeNext', 'subordinator'].includes(previous?.type) || next?.type === 'placePrevious')
+    return false;
+  // Before any food, "with" introduces a companion.
+  const followsFood = elements
+    .slice(0, index)
+    .some(({ tokens }) => tokens?.some(({ terms }) => terms));
+  if (COMITATIVES.includes(getText(previous)) && !followsFood) return false;
   if (grammar.isVerbFinal) {
     if (LOCATIVE_PARTICLES.includes(getText(next)) || /^(し|했|함)/.test(getText(next)))
       return false;
@@ -45,7 +52,7 @@ function classifyPhrase(elements, index, grammar) {
       /party|buffet|breakfast/.test(phrase.tokens.at(-1).terms[0].id));
   if (isVenue || isOccasion) return isKnown ? 'venuePhrase' : 'filler';
   if (isKnown) return 'phrase';
-  const isName = (hasType('unknown') || phrase.atoms.length > 1) && getText(phrase).length > 1;
+  const isName = (hasType('unknown') || previous?.type === 'verb') && getText(phrase).length > 1;
   return isName && isInFoodPosition(elements, index, grammar) ? 'phrase' : 'filler';
 }
 
@@ -58,5 +65,6 @@ export function selectFoodPhrases(elements, grammar) {
   return elements.map((element, index) => ({
     ...element,
     type: types[index] === 'venuePhrase' ? venueType : types[index],
+    isUnknown: element.isUnknown || (element.type === 'phrase' && types[index] === 'filler'),
   }));
 }

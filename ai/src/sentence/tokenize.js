@@ -9,6 +9,7 @@ import { matchEntries, matchLexicon } from './matchEntries.js';
 
 const WORD_COST = 0.97;
 const FOOD_COST = 1;
+const PATTERN_COST = 1.05;
 const MODIFIER_COST = 1.08;
 const HEAD_COST = 1.1;
 const UNKNOWN_WORD_COST = 1.6;
@@ -16,6 +17,7 @@ const UNKNOWN_CHARACTER_COST = 1.25;
 const SPLIT_WORD_COST = 0.3;
 const SPLIT_KATAKANA_COST = 0.6;
 const SPLIT_HANGUL_COST = 0.2;
+const KNOWN_BOUNDARY_WEIGHT = 0.3;
 const SPANNED_SPACE_COST = 1.2;
 const SECOND_LANGUAGE_COST = 0.7;
 const MAX_NAME_ATOM_COUNT = 40;
@@ -65,7 +67,8 @@ function matchPatterns({ text, atoms, grammar }, index) {
   return grammar.patterns.flatMap(([type, pattern]) => {
     pattern.lastIndex = atoms[index].start;
     const match = pattern.exec(text);
-    return match ? { type, endIndex: index + match[0].length, cost: FOOD_COST + 0.05 } : [];
+    const atomCount = match?.[0].replaceAll(' ', '').length;
+    return match ? { type, endIndex: index + atomCount, cost: PATTERN_COST } : [];
   });
 }
 
@@ -92,31 +95,36 @@ function listCandidates(source, index) {
 }
 
 /** A Korean particle is attached to the end of a word. */
-function getSyllableCost({ type, endIndex }, index, atoms, boundaryCosts) {
-  if (atoms[index].script !== 'hangul' || endIndex > index + 1) return 0;
-  if (PARTICLE_TYPES.includes(type)) return boundaryCosts[index] === 0 ? 0.25 : -SPLIT_HANGUL_COST;
-  return 0;
-}
+const isKoreanParticle = ({ type, endIndex }, index, atoms) =>
+  atoms[index].script === 'hangul' && endIndex === index + 1 && PARTICLE_TYPES.includes(type);
 
 function findCheapestTokens(source) {
   const { atoms } = source;
   const boundaryCosts = listBoundaryCosts(source);
-  const paths = [{ cost: 0 }];
+  // For each position, the cheapest path that ends in a known token and in an unknown one.
+  const paths = boundaryCosts.map(() => [{ cost: Infinity }, { cost: Infinity }]);
+  paths[0][0].cost = 0;
   atoms.forEach((_, index) => {
     for (const token of listCandidates(source, index)) {
-      const { type, endIndex } = token;
-      const boundaryCost = type === 'unknown' ? 0 : boundaryCosts[index] + boundaryCosts[endIndex];
-      const syllableCost = getSyllableCost(token, index, atoms, boundaryCosts);
-      const cost = paths[index].cost + token.cost + boundaryCost + syllableCost;
-      if (cost < (paths[endIndex]?.cost ?? Infinity)) paths[endIndex] = { cost, token, index };
+      const state = Number(token.type === 'unknown');
+      paths[index].forEach((previous, previousState) => {
+        // Cutting a known word out of an unknown one is suspect; two known words in a row are not.
+        const splitWeight = state === previousState ? KNOWN_BOUNDARY_WEIGHT * (1 - state) : 1;
+        const splitCost = isKoreanParticle(token, index, atoms)
+          ? SPLIT_HANGUL_COST - boundaryCosts[index]
+          : splitWeight * boundaryCosts[index];
+        const cost = previous.cost + token.cost + splitCost;
+        const endPaths = paths[token.endIndex];
+        if (cost < endPaths[state].cost) endPaths[state] = { cost, token, index, previous };
+      });
     }
   });
+  const [best] = paths.at(-1).sort((first, second) => first.cost - second.cost);
   const tokens = [];
-  for (let path = paths.at(-1); path.token; path = paths[path.index]) {
-    const tokenAtoms = atoms.slice(path.index, path.token.endIndex);
-    tokens.push({ ...path.token, atoms: tokenAtoms });
+  for (let path = best; path.token; path = path.previous) {
+    tokens.push({ ...path.token, atoms: atoms.slice(path.index, path.token.endIndex) });
   }
-  return { tokens: tokens.reverse(), cost: paths.at(-1).cost };
+  return { tokens: tokens.reverse(), cost: best.cost };
 }
 
 function readWithGrammar(source) {

@@ -1,6 +1,11 @@
+import { getDish, getIngredient } from '@tsugimeshi/catalog';
 import { joinKeys } from '../text/atoms.js';
 
 const NOUN_TYPES = ['food', 'head', 'modifier', 'unknown'];
+const FILLING_GROUPS = ['meat', 'fish', 'shellfish', 'vegetable', 'mushroom', 'seaweed'];
+const FILLING_IDS = ['cheese', 'tofu', 'egg', 'peanut-butter', 'potato', 'tofu-pouch'];
+
+export const CLAUSE_BOUNDARY_TYPES = ['separator', 'conjunction', 'subordinator'];
 
 /** Returns whether `token` can be part of a food's name. */
 export const isNounToken = (token) => NOUN_TYPES.includes(token?.type);
@@ -14,6 +19,16 @@ export const sliceText = (text, atoms) => text.slice(atoms[0].start, atoms.at(-1
 
 /** Returns the reading of `token` as an ingredient, or undefined. */
 export const findIngredientTerm = (token) => token.terms?.find(({ kind }) => kind === 'ingredient');
+
+/** Returns the catalog dish that `token` is read as, or undefined. */
+export const getTokenDish = ({ terms }) =>
+  terms?.[0].kind === 'dish' ? getDish(terms[0].id, 'en') : undefined;
+
+/** Returns whether `token` is a savoury ingredient that dishes are named after. */
+export function isFilling(token) {
+  const { id, group } = getIngredient(findIngredientTerm(token)?.id, 'en') ?? {};
+  return (FILLING_GROUPS.includes(group) && id !== 'kimchi') || FILLING_IDS.includes(id);
+}
 
 /** Returns whether `headAtoms` stand where `grammar` puts the head noun of the name `atoms`. */
 export function hasHead(atoms, headAtoms, grammar) {

@@ -24,6 +24,22 @@ function stemWord(word) {
     .replace(/([^su])s$/, '$1');
 }
 
+/** Korean ㅐ, ㅔ and ㅖ sound alike and are often confused (찌게), so they differ like accents. */
+const HANGUL_E_PATTERN = /[\u1162\u1166\u1168]/;
+
+function foldAtom(text, script) {
+  if (script === 'latin') {
+    return { key: stemWord(removeAccents(text).replace(/['’]/, '')), accents: listAccents(text) };
+  }
+  if (script !== 'hangul')
+    return { key: text === '&' ? 'and' : foldText(text) || text, accents: '' };
+  const jamo = text.normalize('NFD');
+  return {
+    key: jamo.replace(HANGUL_E_PATTERN, '\u1162').normalize('NFC'),
+    accents: jamo.match(HANGUL_E_PATTERN)?.[0] ?? '',
+  };
+}
+
 /** Sorted, because Vietnamese has two conventions for the vowel that carries the tone. */
 const listAccents = (word) =>
   (word.normalize('NFD').match(/[\u0300-\u036fđ]/g) ?? []).sort().join('');
@@ -44,16 +60,7 @@ export function splitAtoms(normalizedText) {
     }
     const text = match.toLowerCase();
     const script = getScript(text);
-    const isLatin = script === 'latin';
-    const key = isLatin ? stemWord(removeAccents(text).replace(/['’]/, '')) : foldText(text);
-    atoms.push({
-      text,
-      key: text === '&' ? 'and' : key || text,
-      accents: isLatin ? listAccents(text) : '',
-      script,
-      start,
-      end: start + match.length,
-    });
+    atoms.push({ text, ...foldAtom(text, script), script, start, end: start + match.length });
   }
   return atoms;
 }

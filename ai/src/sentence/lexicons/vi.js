@@ -41,7 +41,7 @@ export const VIETNAMESE = {
     large: 'lớn to bự đầy size-l cỡ-lớn size-lớn khổng-lồ',
     smallNext: 'ít một-ít chút một-chút 1-ít 1-chút tí xíu',
     largeNext: 'nhiều',
-    negateNext: 'không ko k hông chẳng chưa bỏ khỏi nhịn thay-vì thay-cho trừ chừa kiêng',
+    negateNext: 'không ko k hông chẳng chưa-ăn chưa-uống bỏ khỏi nhịn thay-vì thay-cho trừ kiêng',
     conjunction:
       'và với vs cùng kèm thêm rồi sau-đó xong nhưng mà còn nên vì chấm cộng lẫn với-lại',
     alternative: 'hay hoặc',
