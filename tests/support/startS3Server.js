@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -11,6 +10,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
+import { findFreePorts } from './findFreePorts.js';
 
 const BUCKET = 'photos';
 const ACCESS_KEY = 'test-access-key';
@@ -24,14 +24,6 @@ const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((name) => [
 ]);
 const INSTALL_HINT =
   'SeaweedFS is required: `weed` is not on PATH. It is the conda-forge package `seaweedfs`.';
-
-async function findFreePorts(length) {
-  const servers = Array.from({ length }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
-}
 
 async function sendWithRetries(client, command) {
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;

@@ -62,18 +62,21 @@ function removeIngredients(entry, partEntry, language) {
 const isSetMeal = ({ food, match }) =>
   match.isExact && food?.source === 'standard' && food.items.length > 1;
 
-const containsRice = ({ food }) =>
-  food?.category === 'meal' && getDishIngredients(food.id).some(({ id }) => id === 'rice');
+/** Returns whether `entry` names the rice or noodles that the meal of `dishEntry` includes. */
+const isStapleOf = (entry, { food }) =>
+  food?.category === 'meal' &&
+  entry.food?.category !== 'meal' &&
+  getDishIngredients(food.id).some(({ id }) => /rice|noodles/.test(id) && refersTo(entry, id));
 
-/** Returns the entries that replace `dishEntry` and the rice that is named after it. */
-function applyRice(dishEntry, riceEntry, language) {
-  const { size, count } = riceEntry.mention;
+/** Returns the entries that replace `dishEntry` and its staple, which is named after it. */
+function applyStaple(dishEntry, stapleEntry, language) {
+  const { size, count } = stapleEntry.mention;
   if (size && count === undefined)
     return [{ ...dishEntry, mention: { ...dishEntry.mention, size } }];
   // The catalog's curries come with rice, which would otherwise count twice.
-  if (!(count < 1) && !/curry/.test(dishEntry.food.id)) return [dishEntry, riceEntry];
-  const dishWithoutRice = removeIngredients(dishEntry, riceEntry, language);
-  return [{ ...dishWithoutRice, customName: dishEntry.mention.name }, riceEntry];
+  if (!(count < 1) && !/curry/.test(dishEntry.food.id)) return [dishEntry, stapleEntry];
+  const dishWithoutStaple = removeIngredients(dishEntry, stapleEntry, language);
+  return [{ ...dishWithoutStaple, customName: dishEntry.mention.name }, stapleEntry];
 }
 
 /**
@@ -94,8 +97,8 @@ export function adjustDishes(entries, foodIndex) {
       results.splice(partIndex, 1, ...(isExcluded ? [] : [{ ...entry, parentDish }]));
     } else if (isExcluded) {
       if (lastEntry?.food) results.push(removeIngredients(results.pop(), entry, language));
-    } else if (entry.food?.id === 'rice' && lastEntry && containsRice(lastEntry)) {
-      results.push(...applyRice(results.pop(), entry, language));
+    } else if (lastEntry && isStapleOf(entry, lastEntry)) {
+      results.push(...applyStaple(results.pop(), entry, language));
     } else {
       results.push(...(isSetMeal(entry) ? splitSetMeal(entry, foodIndex) : [entry]));
     }

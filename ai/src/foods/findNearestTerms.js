@@ -69,6 +69,6 @@ export function findNearestTerms(query, tokens, candidates, context) {
   const isBase =
     headFood.isStaple ||
     PLAIN_BASE_PATTERN.test(headFood.id) ||
-    (isFilling(head) && otherFoods.every(isFilling));
+    (headFood.kind !== 'dish' && [head, ...otherFoods].every(isFilling));
   return [...(isBase ? otherFoods.map(({ terms }) => terms[0]) : []), headTerm];
 }

@@ -11,10 +11,12 @@ import {
 import { groupBy } from '@tsugimeshi/core';
 import { createTerm } from '../text/atoms.js';
 import { listFeatures } from '../text/similarity.js';
+import { listGenericTerms } from './genericNames.js';
 import { getIngredientFood, listAllIngredientTerms } from './ingredientFoods.js';
 
 const KIND_COSTS = { own: -0.1, dish: 0, rough: 0.02, ingredient: 0.03 };
 const ALIAS_COST = 0.01;
+const GENERIC_NAME_COST = 0.005;
 const OTHER_CUISINE_COST = 0.004;
 const OTHER_SCRIPT_VARIANT_COST = 0.015;
 const OTHER_LANGUAGE_COST = 0.15;
@@ -23,6 +25,8 @@ const MIN_FOREIGN_LATIN_LENGTH = 5;
 
 // A set that is named by listing its dishes would swallow the amounts written for each of them.
 const LIST_NAME_PATTERN = / (and|with|và|với) |[와과] |.と.|配/;
+
+const CHOICE_SEPARATOR_PATTERN = /[・·或]| or | hoặc /;
 
 const isChinese = (language) => language.startsWith('zh');
 
@@ -67,18 +71,24 @@ let catalogIndex;
 export function getCatalogIndex() {
   catalogIndex ??= indexTerms([
     ...listDishEntries(listDishes('en'), 'dish'),
-    ...listDishEntries(listRoughEstimates('en'), 'rough'),
+    ...listDishEntries(listRoughEstimates('en'), 'rough').flatMap((entry) =>
+      entry.text.split(CHOICE_SEPARATOR_PATTERN).map((text) => ({ ...entry, text })),
+    ),
+    ...listGenericTerms().map((term) => ({ ...term, kind: 'dish' })),
     ...listAllIngredientTerms().map((term) => ({ ...term, kind: 'ingredient' })),
   ]);
   return catalogIndex;
 }
 
 /** Returns the cost of reading `term` in a text in `textLanguage`; a lower cost wins a tie. */
-export function getTermCost({ kind, id, key, atoms, language, isAlias }, textLanguage) {
+export function getTermCost({ kind, id, key, atoms, language, isAlias, isGeneric }, textLanguage) {
   if (kind === 'own') return KIND_COSTS.own;
   const isOtherCuisine = getDish(id, 'en')?.cuisine !== getCuisineForLanguage(textLanguage);
   const cost =
-    KIND_COSTS[kind] + (isAlias ? ALIAS_COST : 0) + (isOtherCuisine ? OTHER_CUISINE_COST : 0);
+    KIND_COSTS[kind] +
+    (isAlias ? ALIAS_COST : 0) +
+    (isGeneric ? GENERIC_NAME_COST : 0) +
+    (isOtherCuisine ? OTHER_CUISINE_COST : 0);
   if (language === textLanguage) return cost;
   if (isChinese(language) && isChinese(textLanguage)) return cost + OTHER_SCRIPT_VARIANT_COST;
   const minLatinLength = MIN_FOREIGN_LATIN_LENGTH - (language === 'en' ? 1 : 0);

@@ -8,7 +8,7 @@ import { getTermCost } from './foodIndex.js';
 
 const MAX_SIMILAR_TERM_COUNT = 150;
 const FOREIGN_CUISINE_PENALTY = 0.05;
-const MIN_TYPO_LENGTHS = { hangul: 6, katakana: 4, hiragana: 4 };
+const MIN_TYPO_LENGTHS = { hangul: 7, katakana: 4, hiragana: 4 };
 
 /** Returns `{term, similarity}` for the terms nearest to `query`, by Dice coefficient, best first. */
 function rankSimilarTerms(query, foodIndex, { language }) {
@@ -30,15 +30,21 @@ function rankSimilarTerms(query, foodIndex, { language }) {
     .slice(0, MAX_SIMILAR_TERM_COUNT);
 }
 
+/** Spells Hangul as letters, with each tense consonant as the plain one that precedes it in Unicode. */
+const toPlainJamo = (key) =>
+  key
+    .normalize('NFD')
+    .replace(/[\u1101\u1104\u1108\u110a\u110d\u11a9]/g, (jamo) =>
+      String.fromCharCode(jamo.charCodeAt(0) - 1),
+    );
+
 /** Latin words are corrected one by one in the tokenizer; this covers kana and Hangul. */
 function isTypoOf(query, term) {
   const { script } = query.atoms.at(-1);
-  const keys = [query.key, term.key].map((key) =>
-    key.normalize(script === 'hangul' ? 'NFD' : 'NFC'),
-  );
+  const keys = [query.key, term.key].map((key) => (script === 'hangul' ? toPlainJamo(key) : key));
   const [typedKanji, kanji] = keys.map((key) => key.replace(/\P{sc=Han}/gu, ''));
   const isLongEnough = keys.some((key) => key.length >= MIN_TYPO_LENGTHS[script]);
-  return isLongEnough && typedKanji === kanji && countEdits(...keys) === 1;
+  return isLongEnough && typedKanji === kanji && countEdits(...keys) <= 1;
 }
 
 /** Returns the catalog food that is just the ingredient `term`, which has a real serving; or `term`. */

@@ -1,5 +1,5 @@
 import { getDish, getServingLabel } from '@tsugimeshi/catalog';
-import { countServings } from '@tsugimeshi/core';
+import { countServings, roundTo } from '@tsugimeshi/core';
 
 // These are cut into pieces for serving, so "two sandwiches" means two servings.
 const WHOLE_DISH_PATTERN = /sandwich|sando|pizza|quesadilla|omelet|tamagoyaki|dashimaki|maki$/;
@@ -79,5 +79,5 @@ export function describePortion(mention, food) {
   const { count, unit } = mention;
   if (count === undefined) return undefined;
   const impliedUnit = food?.pieceCount && isCountedInPieces(mention, food) ? 'piece' : 'serving';
-  return { count, unit: STATED_UNITS[unit] ?? unit ?? impliedUnit };
+  return { count: roundTo(count, 2), unit: STATED_UNITS[unit] ?? unit ?? impliedUnit };
 }

@@ -28,21 +28,21 @@ function composeFood({ name, ingredients = [] }, foodIndex) {
     kcal += ingredient.grams * findKcalPerGram(ingredient.name, foodIndex);
     grams += ingredient.grams;
   }
-  return grams > 0 && Number.isFinite(kcal) ? { name, kcal: roundTo(kcal), grams } : undefined;
+  return grams > 0 && Number.isFinite(kcal)
+    ? { name, kcal: roundTo(kcal), grams, pieceCount: 1 }
+    : undefined;
 }
 
-/** Two slices of "bánh mì" are bread, not two sandwiches. */
-function selectTerms({ terms, readings }, { unit }, foodIndex) {
+/** Two slices of "bánh mì" are bread, not sandwiches, and 30 g of "oatmeal" are oats, not porridge. */
+function selectTerms({ terms, readings }, { count, unit }, foodIndex) {
   const ingredientTerm = readings.find(({ kind }) => kind === 'ingredient');
-  const isSlicedMeal =
-    ingredientTerm &&
-    unit === 'slice' &&
-    foodIndex.getFood(terms[0]).pieceCount === 1 &&
-    foodIndex.getFood(terms[0]).category === 'meal';
-  return isSlicedMeal ? [ingredientTerm] : terms;
+  if (!ingredientTerm) return terms;
+  const { category, pieceCount, grams } = foodIndex.getFood(terms[0]);
+  const isPartOfMeal = (unit === 'slice' && pieceCount === 1) || (unit === 'g' && count < grams);
+  return category === 'meal' && isPartOfMeal ? [ingredientTerm] : terms;
 }
 
-function createEntries(mention, foodIndex) {
+function createEntries(mention, foodIndex, isMenu) {
   const matches = [mention.name, mention.englishName]
     .filter(Boolean)
     .map((name) => matchFood(name, foodIndex));
@@ -53,6 +53,10 @@ function createEntries(mention, foodIndex) {
   const composedFood = isKnown ? undefined : composeFood(mention, foodIndex);
   if (composedFood) return [{ mention, match, food: composedFood, isComposed: true }];
   if (foods.length < 2) return [{ mention, match, food: foods[0] }];
+  // A dish on rice is logged like a set meal, so that the rice can be resized alone.
+  if (foods.at(-1).id === 'rice' && mention.unit !== 'g' && !isMenu) {
+    return foods.map((food) => ({ mention, match: matchFood(food.name, foodIndex), food }));
+  }
   const kcal = foods.some((food) => food.kcal === null)
     ? null
     : foods.reduce((sum, food) => sum + food.kcal, 0);
@@ -96,7 +100,7 @@ export async function resolveMentions(mentions, foodIndex, { isFromModel, isMenu
   }
   const entries = [];
   for (const mention of mentions) {
-    entries.push(...createEntries(mention, foodIndex));
+    entries.push(...createEntries(mention, foodIndex, isMenu));
     // A long menu would otherwise delay every other request of the process.
     await yieldToEventLoop();
   }

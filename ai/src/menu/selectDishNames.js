@@ -39,13 +39,11 @@ function interpretRun(run, foodIndex) {
   const reading = readings.find(isSpelledAsKnown) ?? readings[0];
   const letterCount = reading.name.match(/\p{L}/gu)?.length ?? 0;
   const minLetterCount = /\p{sc=Latin}/u.test(reading.name) ? 3 : 2;
-  const isName =
-    letterCount >= minLetterCount &&
-    (reading.confidence >= MIN_CONFIDENCE || reading.match.isExact);
+  const isName = letterCount >= minLetterCount && reading.name.length < 2 * letterCount;
   return { ...run, ...reading, isName, height: run.bottom - run.top };
 }
 
-/** Returns whether the next run on the row of `line` is no name, and so its price. */
+/** Returns whether the next run on the row of `line` is a price. */
 function isFollowedByPrice(line, lines) {
   const middle = (line.top + line.bottom) / 2;
   const [next] = lines
@@ -54,9 +52,13 @@ function isFollowedByPrice(line, lines) {
         left >= line.right && Math.abs((top + bottom) / 2 - middle) < 0.7 * line.height,
     )
     .sort((first, second) => first.left - second.left);
+  const pattern = next?.isName ? /^\S?\d[\d.,]+\S{0,3}$/ : /\d/;
   return (
-    Boolean(next) &&
-    (!next.isName || next.readings.some(({ text }) => /^\S?\d[\d.,]+\S{0,3}$/.test(text)))
+    Boolean(
+      next?.readings.some(
+        ({ text, confidence }) => confidence >= MIN_CONFIDENCE && pattern.test(text),
+      ),
+    ) && next.height < 2 * line.height
   );
 }
 
@@ -84,7 +86,12 @@ export async function selectDishNames(runs, foodIndex) {
     .filter(({ isName }) => isName)
     .map((line) => ({ ...line, hasPrice: line.hasPrice || isFollowedByPrice(line, lines) }));
   // Text without one recognizable food is no menu, or was read in the wrong language.
-  if (!candidates.some(({ match }) => match.terms.length > 0)) return [];
+  if (
+    !candidates.some(
+      ({ match, confidence }) => match.terms.length > 0 && confidence >= MIN_CONFIDENCE,
+    )
+  )
+    return [];
 
   const pricedLines = candidates.filter(({ hasPrice }) => hasPrice);
   const isPricedMenu = pricedLines.length >= candidates.length / 3;

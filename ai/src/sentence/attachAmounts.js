@@ -2,6 +2,7 @@
 // elements between two conjunctions or punctuation marks. Each rule takes a position:
 // `{element, before, after, earlierPhrases, grammar, isTrailing}`, where `before` and `after` are
 // the rest of the clause, nearest element first.
+import { joinKeys } from '../text/atoms.js';
 import { CLAUSE_BOUNDARY_TYPES, getTokenDish } from './tokens.js';
 
 const LEFTOVER_PATTERN = /^(left|残|남|剩|bo)/;
@@ -60,7 +61,8 @@ function attachAmount(position) {
   );
   const isRemark = !element.unit && element.count >= 1 && before.length + after.length > 2;
   const target = clauseTarget ?? (isRemark ? undefined : earlierPhrases.at(-1));
-  if (!target) return;
+  // "A three egg omelette" is one omelette.
+  if (!target || (!element.unit && /^eggomelet/.test(joinKeys(target.atoms)))) return;
   const isShared = hasType(after.slice(0, 2), 'each') || before[0]?.type === 'eachNext';
   const sharingPhrases = isShared ? [...earlierPhrases, ...before.filter(isPhrase)] : [];
   for (const phrase of new Set([target, ...sharingPhrases.filter(({ amount }) => !amount)])) {

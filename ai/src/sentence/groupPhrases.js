@@ -53,6 +53,9 @@ function continuesHeadInitialPhrase(phraseTokens, token, next, grammar) {
     return isIngredient(token) && !isStaple(token) && next?.type !== 'modifier';
   if (getTokenDish(head)?.category === 'meal' && isTopping)
     return !isDrink(token) && !isStaple(token);
+  // "Cơm" before a main dish names a rice plate.
+  if (getTokenDish(head)?.id === 'rice')
+    return phraseTokens.length === 1 && token.type === 'food' && !isDrink(token);
   return isCompound(token, head, false, grammar);
 }
 

@@ -2,7 +2,10 @@ import { areJoined, CLAUSE_BOUNDARY_TYPES } from './tokens.js';
 
 const BOUNDARY_TYPES = [...CLAUSE_BOUNDARY_TYPES, 'alternative'];
 const AMOUNT_TYPES = ['amount', 'small', 'large', 'smallNext', 'largeNext'];
-const DETERMINERS = ['the', 'some', 'a', 'an', '了', '的', '些'];
+/** Fillers that can stand between a verb and its food. */
+const DETERMINERS =
+  `the some a an my our just hot cold warm fresh frozen plain quick nice tasty delicious
+  homemade leftover regular medium usual of 了 的 些 一些 热 熱 冰 mỗi món`.split(/\s+/);
 const COMITATIVES = ['with', '跟', '和', 'với', 'cùng'];
 const LOCATIVE_PARTICLES = ['で', 'に', 'から', '에'];
 
@@ -52,7 +55,9 @@ function classifyPhrase(elements, index, grammar) {
       /party|buffet|breakfast/.test(phrase.tokens.at(-1).terms[0].id));
   if (isVenue || isOccasion) return isKnown ? 'venuePhrase' : 'filler';
   if (isKnown) return 'phrase';
-  const isName = (hasType('unknown') || previous?.type === 'verb') && getText(phrase).length > 1;
+  const isName =
+    (hasType('unknown') || previous?.type === 'verb' || next?.type === 'amount') &&
+    getText(phrase).length > 1;
   return isName && isInFoodPosition(elements, index, grammar) ? 'phrase' : 'filler';
 }
 
@@ -65,6 +70,8 @@ export function selectFoodPhrases(elements, grammar) {
   return elements.map((element, index) => ({
     ...element,
     type: types[index] === 'venuePhrase' ? venueType : types[index],
-    isUnknown: element.isUnknown || (element.type === 'phrase' && types[index] === 'filler'),
+    isUnknown:
+      element.isUnknown ||
+      (types[index] === 'filler' && element.tokens?.some(({ type }) => type === 'unknown')),
   }));
 }

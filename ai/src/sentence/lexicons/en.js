@@ -95,7 +95,7 @@ export const ENGLISH = {
       toasted buttered pickled raw dried iced spicy crispy creamy salted breaded glazed stuffed bbq sliced
       chopped diced shredded mixed sweet sour green red white black brown dark diet vegan veggie vegetarian
       low-fat nonfat fat-free sugar-free unsweetened skim skimmed decaf whole-wheat whole-grain double`,
-    filler: `didn't-finish couldn't-finish i i'm i've i'd we we've me my our us you your he she his her him they them their it it's its the
+    filler: `didn't-finish couldn't-finish i i'm i've i'd we we've me my myself our us you your he she his her him they them their it it's its the
       that this these those there here some any of for as up down out off back away home work office desk
       school today yesterday tonight tomorrow morning afternoon evening night noon midday midnight last
       late later early earlier just only about roughly approx approximately maybe probably like almost

@@ -55,7 +55,7 @@ export const VIETNAMESE = {
     modifier: `luộc chiên rán xào nướng hấp kho rang rim hầm om quay trộn sốt nấu áp-chảo tái sống khô tươi chua cay ngọt muối đá
       không-đường ít-đường có-đường không-đá ít-đá nhiều-đá ít-ngọt thập-cẩm đặc-biệt chay dầm ép`,
     filler: `tôi mình em anh chị tớ tui bạn bạn-bè đồng-nghiệp gia-đình cả-nhà mẹ vợ chồng hôm-nay hôm-qua nay tối-qua đêm buổi lúc hồi nãy vừa mới đã đang sẽ chỉ mỗi cũng lại được bị
-      hết cả nguyên khoảng tầm chừng cỡ độ hơn thôi nữa luôn nha nhé nè ạ à á quá lắm rất hơi khá thì đi về đi-làm đi-học nhà công-ty cơ-quan văn-phòng căng-tin căn-tin trường chợ vỉa-hè đầu-ngõ
+      hết cả nguyên khoảng tầm chừng cỡ độ hơn thôi nữa luôn nha nhé nè ạ à á quá lắm rất hơi khá thì đi về đi-làm đi-học nhà tủ-lạnh công-ty cơ-quan văn-phòng căng-tin căn-tin trường chợ vỉa-hè đầu-ngõ
       ngon no đói bụng mệt thèm bận vội nóng lạnh ấm nguội nhẹ tạm tự sau trước khi ngủ tập gym giảm-cân cho của này đó kia gì như thường mọi-khi đơn-giản tổng-cộng size size-m loại món x hihi haha`,
   },
   heads: `bánh bánh-mì bánh-bao bánh-canh bánh-cuốn phở bún mì miến hủ-tiếu nui cháo xôi cơm-chiên cơm-rang cơm-tấm canh súp lẩu gỏi nộm salad chè kem sinh-tố
