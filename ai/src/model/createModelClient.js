@@ -47,7 +47,13 @@ function parseAnswer(responseText, schema) {
  * Returns a client of the OpenAI-compatible server at `baseUrl`, with or without its `/v1`, that
  * runs at most `concurrency` requests at a time.
  */
-export function createModelClient({ baseUrl, name: modelName = 'diary', apiKey, concurrency = 2 }) {
+export function createModelClient({
+  baseUrl,
+  name: modelName = 'diary',
+  apiKey,
+  concurrency = 2,
+  fetch = globalThis.fetch,
+}) {
   const url = `${baseUrl.replace(/(\/v1)?\/*$/, '')}/v1/chat/completions`;
   const queue = new PQueue({ concurrency });
 

@@ -70,7 +70,7 @@ test('an omitted ingredient is taken out of its dish', async () => {
 
 test.each([
   ['en', 'homemade bobotie and rice', 'Bobotie'],
-  ['ja', 'ご飯とボボティーを食べた', 'ボボティー'],
+  ['ja', 'ご飯とジョロフを食べた', 'ジョロフ'],
   ['zh-Hans', '吃了一份蚂蚱和米饭', '蚂蚱'],
 ])('%s: an unknown food keeps its name and gets no figure', async (language, text, name) => {
   const items = await readItems(language, text);

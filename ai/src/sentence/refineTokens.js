@@ -14,8 +14,8 @@ const toFood = ({ foodReading, atoms }) => foodReading && { ...foodReading, atom
 /** A Korean particle cannot start a word or stand inside one. */
 function isInsideUnknownWord(token, previous, next) {
   if (token.atoms.length > 1 || !PARTICLE_TYPES.includes(token.type)) return false;
-  // Many food names end in 이, and a food is seldom the subject.
-  if (token.atoms[0].text === '이' && previous?.type === 'unknown')
+  // Many food names end in 이, and most polite verbs in 요.
+  if (/[이요]/.test(token.atoms[0].text) && previous?.type === 'unknown')
     return areJoined(previous, token);
   if (!isScript(token, 'hangul') || !areJoined(token, next)) return false;
   return next.type === 'unknown' || (!areJoined(previous, token) && isNounToken(next));
