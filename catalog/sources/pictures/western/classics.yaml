@@ -27,7 +27,7 @@ hamburger:
   template: [dessertPlate, {style: red}]
   utensil: none
   layers:
-    - [burger, {at: [0, -2, 0, 0.94]}]
+    - [filledBun, {at: [0, -2, 0, 0.96], fillings: [patty, onion, tomato, lettuce]}]
 
 margherita-pizza:
   template: [plate, {style: green, radii: [140, 140]}]
