@@ -24,6 +24,7 @@ function openPhotoDirectory(userId) {
 /** Stands in for expo-file-system: files are blobs in IndexedDB, and URIs are object URLs. */
 export const browserFileStore = {
   openPhotoDirectory,
+  readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
   createUploadPart: readBlob,
   deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
   // The server's `Cache-Control: no-store` keeps photos out of the browser's cache.

@@ -44,7 +44,7 @@ test('body photos need authentication, compare two dates and lock in the backgro
   const panes = comparison.getByRole('group');
   await expect(panes).toContainText(['Oct 1, 2026', 'Jan 7, 2027']);
   await expectLoadedPhoto(comparison);
-  await getButton(page, 'Dec 1, 2026').click();
+  await page.getByRole('checkbox', { name: 'Dec 1, 2026' }).click();
   await expect(comparison).toContainText('37 days apart');
   await expect
     .poll(() =>

@@ -49,19 +49,21 @@ test('acceptance check 8: bulk photos land in breakfast, lunch and snack', async
     ]);
 });
 
-test('the preview reports a bad file, and a corrected photo joins a log until Undo', async ({
+test('the preview reports bad files, and a corrected photo joins a log until Undo', async ({
   createDieter,
   openApp,
 }) => {
   const account = await createDieter({ mutations: [putMealLog({ slot: 'breakfast' })] });
   const page = await openApp({ account, time: '12:00' });
   await openAddPhotos(page);
+  const validFile = await createPhotoFile();
   await chooseFromLibrary(page, [
+    { ...validFile, buffer: validFile.buffer.subarray(0, -500) },
     { name: 'text.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('plain text') },
     await createPhotoFile({ dateTimeOriginal: '0000:00:00 00:00:00' }),
     ...(await createPhotoFiles('19:00')),
   ]);
-  await expect(page.getByText("1 file couldn't be opened as a photo")).toBeVisible();
+  await expect(page.getByText("2 files couldn't be opened as photos")).toBeVisible();
   await getButton(getGroup(page, 'Tue, Jan 5 · Dinner'), 'Remove photo').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();

@@ -109,7 +109,7 @@ describe('fileStore', () => {
 
     const uri = await directory.findFileUri('a.jpg');
     expect(uri).toBe(`${Paths.document.uri}photos/user-1/a.jpg`);
-    expect(await new File(uri).text()).toBe('pixels');
+    expect(Buffer.from(await fileStore.readBytes(uri)).toString()).toBe('pixels');
     expect(source.exists).toBe(false);
     expect(await otherDirectory.findFileUri('a.jpg')).toBeNull();
 

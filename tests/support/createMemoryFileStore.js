@@ -19,6 +19,7 @@ export function createMemoryFileStore() {
         deleteAllFiles: () => deleteFiles(prefix),
       };
     },
+    readBytes: async (uri) => files.get(uri),
     createUploadPart: async (uri) => new Blob([files.get(uri)], { type: 'image/jpeg' }),
     deleteTemporaryFile: (uri) => files.delete(uri),
     clearCaches: () => deleteFiles('cache/'),

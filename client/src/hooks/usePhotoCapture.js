@@ -4,9 +4,9 @@ import { useErrorToast } from './useErrorToast.js';
 import { useServices } from './useRuntime.js';
 
 /**
- * Takes or chooses up to `maxCount` photos and passes them to `onCapture(photos)`, prepared and not
- * yet saved: `{uri, capturedAt}`, where `capturedAt` is the EXIF `{date, time}` or null. Each `uri`
- * is a temporary JPEG that is deleted when the calling component unmounts.
+ * Takes or chooses up to `maxCount` photos and passes them to `onCapture(photos, {failureCodes})`,
+ * prepared and not yet saved: `{uri, capturedAt}`, where `capturedAt` is the EXIF `{date, time}` or
+ * null. Each `uri` is a temporary JPEG that is deleted when the calling component unmounts.
  * Render the result with `<PhotoCaptureControls capture={…} />`.
  */
 export function usePhotoCapture({ maxCount, onCapture }) {

@@ -3,7 +3,7 @@ import { preparePhotos } from './preparePhotos.js';
 
 test('each skipped source is reported, the rest are prepared and all sources are deleted', async () => {
   const services = {
-    fileStore: { deleteTemporaryFile: vi.fn() },
+    fileStore: { deleteTemporaryFile: vi.fn(), readBytes: async () => new Uint8Array() },
     preparePhoto: vi.fn(async (uri) => {
       if (uri === 'text') throw new Error('Cannot decode');
       return `${uri}.jpg`;

@@ -44,8 +44,8 @@ export function BodyPhotoGallery({ bodyPhotos }) {
     const isSelected = comparedPhotos.includes(item);
     return (
       <Touchable
-        aria-pressed={isSelected}
-        accessibilityState={{ selected: isSelected }}
+        role="checkbox"
+        aria-checked={isSelected}
         onPress={() => handleChoose(item)}
         style={[styles.cell, isSelected && styles.selected]}
       >

@@ -43,6 +43,8 @@ export const fileStore = {
   /** Returns the directory of `userId`, which the system never purges. */
   openPhotoDirectory,
 
+  readBytes: (uri) => new File(uri).bytes(),
+
   /** Resolves to the FormData value of the JPEG at `uri`, which React Native streams from disk. */
   createUploadPart: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
 
