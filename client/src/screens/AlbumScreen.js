@@ -21,13 +21,13 @@ export function AlbumScreen({ navigation }) {
   const handleSelect = (photo) =>
     navigation.navigate('PhotoViewer', { photos, initialIndex: photos.indexOf(photo) });
 
-  if (photos.length === 0 && !isLoading) {
+  if (photos.length === 0) {
     return (
       <Screen title={t('navigation.album')}>
         <Card>
           <EmptyState
             icon="images"
-            title={t('album.empty.title')}
+            title={t(isLoading ? 'album.searching' : 'album.empty.title')}
             message={t('album.empty.message')}
           >
             <Button icon="camera" label={t('photos.add')} onPress={handleAdd} />
