@@ -71,6 +71,16 @@ const createHistoryArbitrary = ({ hasClockChanges }) =>
 
 const getDeviceId = (deviceIndex) => deriveUuid(`device ${deviceIndex}`);
 
+/** Returns the confirmed writes of `deviceId` for which its `records` show a replaced version. */
+function listHiddenWrites(writes, deviceId, records) {
+  return writes.filter((write) => {
+    if (!write.isConfirmed || write.deviceId !== deviceId) return false;
+    const record = records.find(({ id }) => id === write.id);
+    const hasDelete = writes.some(({ id, kg }) => id === write.id && !kg);
+    return record ? record.kg === write.replacedKg : !hasDelete;
+  });
+}
+
 /** Performs `step`, and appends what it tries to write to `writes`. Each write has its own `kg`. */
 async function performStep({ clock, devices, writes }, step) {
   const device = devices[step.deviceIndex];
@@ -106,6 +116,9 @@ async function performStep({ clock, devices, writes }, step) {
   else await device.syncThrough(interceptRequest);
   await device.waitForSave();
   if (step.writeCountBeforeKill < Infinity) await device.restart();
+
+  const records = await device.loadRecords('weightLog');
+  expect(listHiddenWrites(writes, getDeviceId(step.deviceIndex), records)).toEqual([]);
 }
 
 /** Runs a history on three phones, asserts convergence and resolves to `{writes, changes}`. */

@@ -106,7 +106,7 @@ export function openShardStore({ userStorage, keys, recoverChanges }) {
           isModified = true;
         }
         if (!isModified) continue;
-        registerShard(key);
+        if (!unsavedShards.has(key)) registerShard(key);
         unsavedShards.set(key, shard);
         if (loadedShards.has(key)) retainShard(key, shard);
       }
