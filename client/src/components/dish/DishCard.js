@@ -16,7 +16,11 @@ export function DishCard({ dish, badge, pictureHeight, onPress, tabIndex, style,
   return (
     <View role="group" aria-label={dish.name} style={[styles.card, style]}>
       <Touchable onPress={onPress} tabIndex={tabIndex} style={styles.summary}>
-        <DishPicture dish={dish} style={[styles.picture, { minHeight: pictureHeight }]} />
+        <DishPicture
+          dish={dish}
+          photoSize="full"
+          style={[styles.picture, { minHeight: pictureHeight }]}
+        />
         <View style={styles.text}>
           <AppText variant="section" numberOfLines={2}>
             {dish.name}
