@@ -1,3 +1,4 @@
+import { listDishes } from '@tsugimeshi/catalog';
 import { unzipSync } from 'fflate';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import {
@@ -138,22 +139,60 @@ test('the export holds CSV in six scripts with inert formulas, all records and t
   const files = await downloadExport();
   const readLines = (name) => files[name].toString().split('\r\n').slice(0, -1);
   expect(readLines('meals.csv')).toEqual([
-    '\ufeffdate,slot,localTime,name,amount,quantity,kcal,method,photoKeys',
+    '\ufeffDate,Meal,Time,Dish,Amount,Quantity,Calories (kcal),Logged with,Photos',
     ...["'=1+1", ...names.slice(1, -1), '"Phở ""bò"", tái"'].map(
-      (cell) => `2025-01-07,lunch,,${cell},,,100,pick,`,
+      (cell) => `2025-01-07,Lunch,,${cell},Normal,1,100,Pick,`,
     ),
-    `2025-01-08,lunch,,,,,,pick,${mealKey}`,
+    `2025-01-08,Lunch,,,,,,Pick,2025-01-08_${mealKey}.jpg`,
   ]);
-  expect(readLines('plans.csv')[1]).toBe("2025-01-07,dinner,,,,,'@party,user,planned");
-  expect(readLines('weights.csv')).toEqual(['\ufeffdate,kg', '2025-01-07,61.5']);
-  expect(readLines('exercise.csv')[1]).toBe('2025-01-07,walking,30,3.5,108');
+  expect(readLines('plans.csv').slice(1)).toEqual([
+    "2025-01-07,Dinner,,,,,'@party,Own choice,Planned",
+  ]);
+  expect(readLines('weights.csv')).toEqual(['\ufeffDate,Weight (kg)', '2025-01-07,61.5']);
+  expect(readLines('exercise.csv')[1]).toBe('2025-01-07,Walking,30,3.5,108');
   expect(JSON.parse(files['data.json'])).toMatchObject({
     account: { user: account.user },
     records: { profile: [{ heightCm: 158 }], mealLog: [{ id: log.id, ...log.data }, {}], dish: [] },
   });
   const { body: photoBytes } = await account.request('GET', `/media/${mealKey}`);
-  expect(files[`photos/meal/${mealKey}.jpg`]).toEqual(photoBytes);
+  expect(files[`photos/meal/2025-01-08_${mealKey}.jpg`]).toEqual(photoBytes);
   expect(files[`photos/body/${bodyKey}.jpg`]).toEqual(photoBytes);
+});
+
+test.each([
+  ['ja', '日付,食事,時刻', '昼食', '体重'],
+  ['ko', '날짜,끼니,시간', '점심', '체중'],
+  ['zh-Hans', '日期,餐次,时间', '午餐', '体重'],
+  ['zh-Hant', '日期,餐別,時間', '午餐', '體重'],
+  ['vi', 'Ngày,Bữa ăn,Giờ', 'Bữa trưa', 'Cân nặng'],
+])(
+  'the CSV files follow the language %s and the unit',
+  async (language, headers, lunch, weight) => {
+    const [dish] = listDishes(language);
+    await patchAccount({ language });
+    await pushChanges(
+      account,
+      createMealLogChange({ items: [{ dishId: dish.id, name: 'Name when logged', kcal: 100 }] }),
+      createWeightChange({ kg: 68.04 }),
+      createProfileChange({ units: 'imperial' }),
+    );
+    const files = await downloadExport();
+    expect(files['meals.csv'].toString()).toContain(`\ufeff${headers},`);
+    expect(files['meals.csv'].toString()).toContain(`2025-01-07,${lunch},,${dish.name},`);
+    expect(files['weights.csv'].toString()).toContain(`${weight} (lb)\r\n2025-01-07,150\r\n`);
+  },
+);
+
+test("a professional's export holds the links and labels, and no client's records", async () => {
+  const dieter = await signIn(backend);
+  await pushChanges(dieter, createPlanChange({ eventNote: 'client-note' }));
+  await patchAccount({ role: 'pro' });
+  const link = await linkAccounts(dieter, account);
+  await account.request('PATCH', `/links/${link.id}`, { label: 'Mondays' });
+  const files = await downloadExport();
+  expect(Object.keys(files)).toEqual(['data.json']);
+  expect(JSON.parse(files['data.json']).links).toMatchObject([{ label: 'Mondays' }]);
+  expect(files['data.json'].toString()).not.toContain('client-note');
 });
 
 test('the export of 1,001 records holds each once', async () => {

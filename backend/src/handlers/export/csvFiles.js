@@ -1,5 +1,13 @@
-import { compareMealLogs, SLOTS } from '@tsugimeshi/core';
+import { getExercise, localizeItems } from '@tsugimeshi/catalog';
+import {
+  compareMealLogs,
+  getWeightUnit,
+  selectVisiblePlan,
+  SLOTS,
+  toDisplayWeight,
+} from '@tsugimeshi/core';
 import { stringify } from 'csv-stringify/sync';
+import { getLabel } from './csvLabels.js';
 
 // Excel reads UTF-8 only after a byte order mark, and evaluates a cell that starts with = + - or @.
 const CSV_OPTIONS = {
@@ -9,42 +17,81 @@ const CSV_OPTIONS = {
 };
 const ITEM_COLUMNS = ['name', 'amount', 'quantity', 'kcal'];
 
-// A photo-only meal or an event-only plan has no items and still gets a row.
-const listItemRows = (record) =>
-  (record.items?.length ? record.items : [{}]).map((item) => ({ ...record, ...item }));
+function listItemRows({ items, slot, ...fields }, language) {
+  const row = { ...fields, slot: getLabel('slot', slot, language) };
+  // A photo-only meal or an event-only plan has no items and still gets a row.
+  if (!items?.length) return [row];
+  return localizeItems(items, language).map(({ name, amount, quantity, kcal }) => ({
+    ...row,
+    name,
+    amount: getLabel('amount', amount ?? 'normal', language),
+    quantity: quantity ?? 1,
+    kcal,
+  }));
+}
 
-const compareSlots = (first, second) => SLOTS.indexOf(first.slot) - SLOTS.indexOf(second.slot);
+const listMealRows = (logs, { language, getPhotoFileName }) =>
+  logs.sort(compareMealLogs).flatMap((log) => {
+    const method = getLabel('method', log.method, language);
+    const photos = log.photoKeys.map(getPhotoFileName).join(' ');
+    return listItemRows({ ...log, method, photos }, language);
+  });
 
-/** The CSV files of an export. `listRows` maps the records of one date to rows. */
+// A slot can also hold entries that its visible plan replaced; only data.json lists those.
+const listPlanRows = (plans, { language }) =>
+  SLOTS.flatMap((slot) => {
+    const plan = selectVisiblePlan(plans.filter((entry) => entry.slot === slot));
+    if (!plan) return [];
+    const origin = getLabel('origin', plan.origin, language);
+    const state = getLabel('state', plan.state, language);
+    return listItemRows({ ...plan, origin, state }, language);
+  });
+
+/** The CSV files of an export. `listRows(records, options)` maps the records of one date to rows. */
 export const CSV_FILES = [
   {
     name: 'meals.csv',
     type: 'mealLog',
-    columns: ['date', 'slot', 'localTime', ...ITEM_COLUMNS, 'method', 'photoKeys'],
-    listRows: (logs) =>
-      logs
-        .sort(compareMealLogs)
-        .flatMap((log) => listItemRows({ ...log, photoKeys: log.photoKeys.join(' ') })),
+    columns: ['date', 'slot', 'localTime', ...ITEM_COLUMNS, 'method', 'photos'],
+    listRows: listMealRows,
   },
   {
     name: 'plans.csv',
     type: 'planEntry',
     columns: ['date', 'slot', ...ITEM_COLUMNS, 'eventNote', 'origin', 'state'],
-    listRows: (plans) => plans.sort(compareSlots).flatMap(listItemRows),
+    listRows: listPlanRows,
   },
-  { name: 'weights.csv', type: 'weightLog', columns: ['date', 'kg'] },
+  {
+    name: 'weights.csv',
+    type: 'weightLog',
+    columns: ['date', 'weight'],
+    listRows: (logs, { units }) =>
+      logs.map(({ date, kg }) => ({ date, weight: toDisplayWeight(kg, units) })),
+  },
   {
     name: 'exercise.csv',
     type: 'exerciseLog',
-    columns: ['date', 'type', 'minutes', 'met', 'kcal'],
+    columns: ['date', 'exercise', 'minutes', 'met', 'kcal'],
+    listRows: (logs, { language }) =>
+      logs.map((log) => ({ ...log, exercise: getExercise(log.type, language)?.name ?? log.type })),
   },
 ];
 
-/** Yields the text of one of `CSV_FILES` from `records`, an async iterable in date order. */
-export async function* generateCsv({ columns, listRows = (rows) => rows }, records) {
+function getHeader(column, { language, units }) {
+  const unit = { kcal: 'kcal', met: 'MET', weight: getWeightUnit(units) }[column];
+  const label = getLabel('column', column, language);
+  return unit ? `${label} (${unit})` : label;
+}
+
+/**
+ * Yields the text of one of `CSV_FILES` from `records`, an async iterable in date order.
+ * `options` is `{language, units, getPhotoFileName}`.
+ */
+export async function* generateCsv({ columns, listRows }, records, options) {
   const formatRecords = (dateRecords) =>
-    stringify(listRows(dateRecords), { ...CSV_OPTIONS, columns });
-  yield stringify([columns], { ...CSV_OPTIONS, bom: true });
+    stringify(listRows(dateRecords, options), { ...CSV_OPTIONS, columns });
+  const headers = columns.map((column) => getHeader(column, options));
+  yield stringify([headers], { ...CSV_OPTIONS, bom: true });
   let dateRecords = [];
   for await (const record of records) {
     if (dateRecords.length > 0 && dateRecords[0].date !== record.date) {

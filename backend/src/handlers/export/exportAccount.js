@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import { RECORD_TYPES } from '@tsugimeshi/core';
+import { listPhotoKeys, RECORD_TYPES } from '@tsugimeshi/core';
 import { ZipArchive } from 'archiver';
 import { getAccount } from '../accountHandlers.js';
 import { getPhotoPath } from '../mediaHandlers.js';
@@ -20,8 +20,19 @@ async function* generateJson({ account, links }, iterateRecords) {
   yield '}}\n';
 }
 
+/** Returns a function from a photo key to its file name, which starts with its record's date. */
+async function loadPhotoFileNames(iterateRecords) {
+  const datePrefixes = new Map();
+  for (const type of ['mealLog', 'bodyPhoto']) {
+    for await (const record of iterateRecords(type)) {
+      for (const photoKey of listPhotoKeys(record)) datePrefixes.set(photoKey, `${record.date}_`);
+    }
+  }
+  return (photoKey) => `${datePrefixes.get(photoKey) ?? ''}${photoKey}.jpg`;
+}
+
 async function writeEntries(archive, { repositories, mediaStore }, { account, links }) {
-  const userId = account.user.id;
+  const { id: userId, role, language } = account.user;
   const iterateRecords = (type) => repositories.records.iterateRecords(userId, type);
   // Waiting for each entry passes the download's backpressure on to the database and media store.
   const appendEntry = (source, options) => once(archive.append(source, options), 'entry');
@@ -31,13 +42,16 @@ async function writeEntries(archive, { repositories, mediaStore }, { account, li
       { name },
     );
 
-  for (const file of CSV_FILES) {
-    await appendText(generateCsv(file, iterateRecords(file.type)), file.name);
+  const getPhotoFileName = await loadPhotoFileNames(iterateRecords);
+  const profile = await repositories.records.findProfile(userId);
+  const csvOptions = { language, units: profile?.units, getPhotoFileName };
+  for (const file of role === 'dieter' ? CSV_FILES : []) {
+    await appendText(generateCsv(file, iterateRecords(file.type), csvOptions), file.name);
   }
   await appendText(generateJson({ account, links }, iterateRecords), 'data.json');
   for await (const photo of repositories.photos.iteratePhotos(userId)) {
     const bytes = await mediaStore.readFile(getPhotoPath(photo.storagePrefix, 'full'));
-    const name = `photos/${photo.purpose}/${photo.photoKey}.jpg`;
+    const name = `photos/${photo.purpose}/${getPhotoFileName(photo.photoKey)}`;
     if (bytes) await appendEntry(bytes, { name, store: true });
   }
   await archive.finalize();
