@@ -10,6 +10,9 @@ export function toZonedWallClock(instant, timeZone) {
   return { date, time: time.slice(0, 5) };
 }
 
+/** Returns the minutes by which `timeZone` is ahead of UTC at the Date `instant`. */
+export const getUtcOffsetMinutes = (instant, timeZone) => toZonedTime(instant, timeZone).offset;
+
 /**
  * Returns the Date at which the premium day that contains `now` ends: the next midnight in
  * `timeZone`. After a change of zone it is the first midnight at least 24 hours after

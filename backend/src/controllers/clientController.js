@@ -1,6 +1,11 @@
 import { z } from '@hono/zod-openapi';
-import { DATE_RANGE, isValidDate } from '@tsugimeshi/core';
-import { getClientWeights, listClientRecords } from '../handlers/clientHandlers.js';
+import { DATE_RANGE, isValidDate, UNIT_SYSTEMS } from '@tsugimeshi/core';
+import {
+  getClientLogs,
+  getClientWeights,
+  listClientRecords,
+  listClients,
+} from '../handlers/clientHandlers.js';
 import { idParamsSchema, instantSchema, uuidSchema } from './commonSchemas.js';
 
 const dateSchema = z.string().refine(isValidDate, 'must be a YYYY-MM-DD date');
@@ -19,6 +24,7 @@ const LIST_CLIENTS_ROUTE = {
         linkId: uuidSchema,
         linkedAt: instantSchema,
         lastRecordAt: instantSchema.nullable(),
+        utcOffsetMinutes: z.number(),
       }),
     ),
   }),
@@ -37,10 +43,11 @@ const defineRecordsRoute = (name, replyFields) => ({
 });
 
 const PLANS_ROUTE = defineRecordsRoute('plans');
-const LOGS_ROUTE = defineRecordsRoute('logs');
+const LOGS_ROUTE = defineRecordsRoute('logs', { previousDate: dateSchema.nullable() });
 const WEIGHTS_ROUTE = defineRecordsRoute('weights', {
   startWeightKg: z.number().nullable(),
   targetWeightKg: z.number().nullable(),
+  units: z.enum(UNIT_SYSTEMS),
 });
 
 const readClientQuery = (context) => ({
@@ -53,7 +60,7 @@ const readClientQuery = (context) => ({
 export function addClientRoutes(addRoute, dependencies) {
   addRoute(LIST_CLIENTS_ROUTE, async (context) => {
     const { userId } = context.get('session');
-    return context.json({ clients: await dependencies.repositories.links.listClients(userId) });
+    return context.json({ clients: await listClients(dependencies, userId) });
   });
 
   addRoute(PLANS_ROUTE, async (context) => {
@@ -61,10 +68,9 @@ export function addClientRoutes(addRoute, dependencies) {
     return context.json({ plans });
   });
 
-  addRoute(LOGS_ROUTE, async (context) => {
-    const logs = await listClientRecords(dependencies, 'mealLog', readClientQuery(context));
-    return context.json({ logs });
-  });
+  addRoute(LOGS_ROUTE, async (context) =>
+    context.json(await getClientLogs(dependencies, readClientQuery(context))),
+  );
 
   addRoute(WEIGHTS_ROUTE, async (context) =>
     context.json(await getClientWeights(dependencies, readClientQuery(context))),

@@ -42,7 +42,13 @@ test('a professional in Los Angeles gets the dates and times of a client in Toky
   await pushChanges(dieter, ...logs, plan, createTombstone(logs[4]));
   expect(await readClient('logs?from=2025-01-07&to=2025-01-08')).toEqual({
     logs: logs.slice(1, 3).map(toRecord),
+    previousDate: '2025-01-06',
   });
+  expect(await readClient('logs?from=2026-01-01')).toEqual({
+    logs: [],
+    previousDate: '2025-01-09',
+  });
+  expect((await readClient('logs')).previousDate).toBeNull();
   expect(await readClient('plans')).toEqual({ plans: [toRecord(plan)] });
 });
 
@@ -57,6 +63,7 @@ test('weights are absolute even with Hide weight on, and come with the start and
     weights: [toRecord(weight)],
     startWeightKg: 64,
     targetWeightKg: 58,
+    units: 'metric',
   });
 });
 
@@ -74,6 +81,7 @@ test('the time of the last record ignores body photos', async () => {
       linkId: link.id,
       linkedAt: link.createdAt,
       lastRecordAt: new Date(log.updatedAt).toISOString(),
+      utcOffsetMinutes: 540,
     },
   ]);
 });

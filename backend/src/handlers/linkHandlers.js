@@ -1,8 +1,7 @@
-import { isStorableText, normalizeCode } from '@tsugimeshi/core';
+import { isStorableText, LINK_CODE_LENGTH, normalizeCode } from '@tsugimeshi/core';
 import { ApiError } from '../ApiError.js';
 import { generateReadableCode } from '../secrets.js';
 
-const LINK_CODE_LENGTH = 8;
 const LINK_CODE_LIFETIME_MS = 7 * 86_400_000;
 
 function requireLink(link) {

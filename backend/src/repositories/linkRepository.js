@@ -62,6 +62,7 @@ export function createLinkRepository(db) {
           linkId: links.id,
           linkedAt: links.createdAt,
           lastRecordAt: users.lastRecordAt,
+          timeZone: users.timeZone,
         })
         .from(links)
         .innerJoin(users, eq(users.id, links.clientId))
