@@ -7,13 +7,14 @@ export { TEST_LOGINS };
 /** Creates the accounts of `TEST_LOGINS` on `backend` and extends their histories up to today. */
 export async function seedTestLogins(backend) {
   const now = toWallClock(Date.now());
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   for (const { email, role, displayName, isRelativeToToday, seed } of TEST_LOGINS) {
-    let account = await signIn(backend, { email, role, displayName });
+    let account = await signIn(backend, { email, role, displayName, timeZone });
     if (isRelativeToToday && toWallClock(account.user.createdAt).date !== now.date) {
       await account.request('DELETE', '/account');
-      account = await signIn(backend, { email, role, displayName });
+      account = await signIn(backend, { email, role, displayName, timeZone });
     }
-    await seed?.({ backend, account, now });
+    await seed?.({ backend, account, now, timeZone });
     await account.request('DELETE', '/auth/session');
   }
 }

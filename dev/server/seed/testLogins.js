@@ -1,44 +1,21 @@
-import { addDays, putRecord } from '@tsugimeshi/core';
-import { createSampleProfile, generateHistory } from './generateHistory.js';
-import { pushMutations } from './pushMutations.js';
-
-/** The lowest stamp, so that seeding again never replaces what a developer changed. */
-const SEED_UPDATED_AT = 1;
-
-/** Gives `account` a profile and a diary of the `dayCount` days before today. */
-export const seedDiary = ({ account, now }, { dayCount, ...options }) =>
-  pushMutations(
-    account,
-    [
-      putRecord('profile', createSampleProfile(now.date)),
-      ...generateHistory({ today: now.date, dayCount, ...options }),
-    ],
-    SEED_UPDATED_AT,
-  );
-
-/** Logs today's breakfast for `account` once its time has passed. */
-const seedTodayBreakfast = ({ account, now }) =>
-  pushMutations(
-    account,
-    generateHistory({ today: addDays(now.date, 1), dayCount: 1 }).filter(
-      ({ data }) => data.slot === 'breakfast' && data.localTime < now.time,
-    ),
-    SEED_UPDATED_AT,
-  );
+import { seedClients } from './seedClients.js';
+import { seedDiary } from './seedDiary.js';
 
 /**
- * `seed({backend, account, now})` runs at each start. A login that `isRelativeToToday` is recreated
- * on the first start of each day.
+ * `seed({backend, account, now, timeZone})` runs at each start. A login that `isRelativeToToday` is
+ * recreated on the first start of each day.
  */
 export const TEST_LOGINS = [
   {
     email: 'demo@example.com',
     displayName: 'Mika',
-    description: 'Three months of history',
-    async seed(context) {
-      await seedDiary(context, { dayCount: 91 });
-      await seedTodayBreakfast(context);
-    },
+    description: 'Three months of history and a few plans',
+    seed: (context) =>
+      seedDiary(context, {
+        dayCount: 91,
+        todaySlots: ['breakfast'],
+        plans: { planProbability: 0.3, eventNote: 'Dinner with friends' },
+      }),
   },
   { email: 'new@example.com', description: 'A new dieter' },
   {
@@ -47,5 +24,12 @@ export const TEST_LOGINS = [
     description: "Six logged days, yesterday's lunch among them",
     isRelativeToToday: true,
     seed: (context) => seedDiary(context, { dayCount: 6 }),
+  },
+  {
+    email: 'pro@example.com',
+    role: 'pro',
+    displayName: 'Aoba Clinic',
+    description: 'A professional with five clients, Mika among them',
+    seed: seedClients,
   },
 ];
