@@ -1,5 +1,6 @@
 import { Screen } from '../components/common/Screen.js';
 import { AccountHeader } from '../components/settings/AccountHeader.js';
+import { AccountSettingsCard } from '../components/settings/AccountSettingsCard.js';
 import { AppSettingsCard } from '../components/settings/AppSettingsCard.js';
 import { BodySettingsCard } from '../components/settings/BodySettingsCard.js';
 import { InformationCard } from '../components/settings/InformationCard.js';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
       {hasDiary && <BodySettingsCard />}
       {hasDiary && <MealSettingsCard />}
       <AppSettingsCard />
+      <AccountSettingsCard />
       <InformationCard />
       <SignOutButton />
     </Screen>

@@ -2,6 +2,8 @@ import { createHttpClient } from '../services/api/httpClient.js';
 import { createDeviceStore } from './deviceStore.js';
 import { createOverlayStore } from './overlayStore.js';
 import { createPreferencesStore } from './preferencesStore.js';
+import { createQueryCache } from './queryCache.js';
+import { startRealtime } from './realtime.js';
 import { createReminderStore } from './reminderStore.js';
 import { createSessionStore } from './sessionStore.js';
 
@@ -14,11 +16,14 @@ export function createRuntime(services) {
   const preferences = createPreferencesStore(services);
   const overlay = createOverlayStore();
   const reminders = createReminderStore(services);
+  const queryCache = createQueryCache(services);
+  const { apiUrl } = services;
+  const onUnauthorized = ({ code }) =>
+    session.endSession(code === 'account_deleted' ? code : 'unauthorized');
   const http = createHttpClient({
-    apiUrl: services.apiUrl,
+    apiUrl,
     getToken: () => session.store.getState().token,
-    onUnauthorized: ({ code }) =>
-      session.endSession(code === 'account_deleted' ? code : 'unauthorized'),
+    onUnauthorized,
   });
   const session = createSessionStore({ services, device, http });
 
@@ -40,12 +45,15 @@ export function createRuntime(services) {
     const unsubscribers = [
       device.start(),
       device.subscribeToResume(syncAccount),
+      device.subscribeToResume(() => queryCache.refetchLinks()),
+      startRealtime({ apiUrl, device, session, queryCache, onUnauthorized }),
       preferences.store.subscribe((state, previousState) => {
         if (state.language !== previousState.language) syncAccount();
       }),
       session.store.subscribe((state, previousState) => {
         if (state.status === previousState.status) return;
         overlay.resetOverlays();
+        if (previousState.status === 'signedIn') queryCache.clearQueries();
         if (state.status === 'signedOut') reminders.cancelAll();
         syncAccount();
       }),
@@ -58,5 +66,5 @@ export function createRuntime(services) {
     };
   }
 
-  return { services, http, device, preferences, overlay, reminders, session, start };
+  return { services, http, device, preferences, overlay, reminders, queryCache, session, start };
 }

@@ -8,8 +8,8 @@ import { BoardCellPicture } from './BoardCellPicture.js';
 
 const ORIGIN_LABEL_KEYS = { user: 'ahead.ownPlan', treat: 'navigation.treatDay' };
 
-/** One `meal` of the board. With `onPress` it is a button. */
-export function BoardCell({ meal, today, hasSlotLabel, onPress, style }) {
+/** One `meal` of the board. With `onPress` it is a button, unless it `isReadOnly` and is empty. */
+export function BoardCell({ meal, today, hasSlotLabel, isReadOnly, onPress, style }) {
   const { t, language, formatDate } = useTranslation();
   const content = getMealContent(meal, today);
   const dishNames = describeItems(content.items, language);
@@ -19,8 +19,9 @@ export function BoardCell({ meal, today, hasSlotLabel, onPress, style }) {
     .filter(Boolean)
     .join(', ');
   const caption = content.kind === 'skipped' ? statusLabel : dishNames || content.eventNote;
-  const Container = onPress ? Touchable : View;
-  const containerProps = onPress
+  const isButton = Boolean(onPress) && (!isReadOnly || ['planned', 'eaten'].includes(content.kind));
+  const Container = isButton ? Touchable : View;
+  const containerProps = isButton
     ? { onPress: () => onPress(meal) }
     : { accessible: true, role: 'img' };
 
@@ -31,7 +32,7 @@ export function BoardCell({ meal, today, hasSlotLabel, onPress, style }) {
           {slotLabel}
         </AppText>
       )}
-      <BoardCellPicture content={content} isAddable={Boolean(onPress) && !(meal.date < today)} />
+      <BoardCellPicture content={content} isAddable={isButton && !(meal.date < today)} />
       {Boolean(caption) && (
         <AppText variant="tiny" align="center" numberOfLines={2} style={styles.caption}>
           {caption}

@@ -16,9 +16,10 @@ const MAX_GRID_FONT_SCALE = 1.3;
  * The grid of days and slots. It reads no diary, so it can show anyone's week.
  * @param {object[]} props.days Results of `buildDayMeals`.
  * @param {string} [props.today] Is highlighted; earlier dates show only what was eaten.
- * @param {(meal: object) => void} [props.onPressMeal] Without it the board is read-only.
+ * @param {(meal: object) => void} [props.onPressMeal] Without it no cell is a button.
+ * @param {boolean} [props.isReadOnly] Only a cell with a plan or a log is a button.
  */
-export function WeekBoard({ days, today, onPressMeal }) {
+export function WeekBoard({ days, today, isReadOnly, onPressMeal }) {
   const styles = useStyles();
   const { t, formatDate } = useTranslation();
   const isStacked = useWindowDimensions().fontScale > MAX_GRID_FONT_SCALE;
@@ -53,6 +54,7 @@ export function WeekBoard({ days, today, onPressMeal }) {
                 meal={dayMeals[slot]}
                 today={today}
                 hasSlotLabel={isStacked}
+                isReadOnly={isReadOnly}
                 onPress={onPressMeal}
                 style={isStacked ? styles.half : styles.quarter}
               />

@@ -3,14 +3,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
-import { useUser } from '../../hooks/useSession.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
-import { Avatar } from '../common/Avatar.js';
 import { IconButton } from '../common/IconButton.js';
-import { Touchable } from '../common/Touchable.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
+import { SettingsButton } from './SettingsButton.js';
 
 /** Menu or back, the centred `title`, then the sync indicator and avatar, or `action`. */
 export function TopBar({ title, action, isTab }) {
@@ -18,7 +16,6 @@ export function TopBar({ title, action, isTab }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openSidePanel } = useOverlay();
-  const user = useUser();
   const insets = useSafeAreaInsets();
 
   return (
@@ -42,15 +39,7 @@ export function TopBar({ title, action, isTab }) {
       <View style={[styles.side, styles.end]}>
         {action}
         {isTab && <SyncIndicator />}
-        {isTab && (
-          <Touchable
-            aria-label={t('navigation.settings')}
-            onPress={() => navigation.navigate('Settings')}
-            style={styles.avatarButton}
-          >
-            <Avatar name={user.displayName} />
-          </Touchable>
-        )}
+        {isTab && <SettingsButton />}
       </View>
     </View>
   );
@@ -73,5 +62,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   end: { justifyContent: 'flex-end' },
   title: { flex: 1 },
-  avatarButton: { padding: SPACING.xs },
 }));

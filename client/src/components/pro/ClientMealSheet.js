@@ -1,0 +1,55 @@
+import { localizeItems } from '@tsugimeshi/catalog';
+import { sumKcal } from '@tsugimeshi/core';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../constants/theme.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { ListRow } from '../common/ListRow.js';
+import { ItemRow } from '../meal/ItemRow.js';
+import { SheetLayout } from '../overlay/SheetLayout.js';
+import { Photo } from '../photos/Photo.js';
+
+/** The photos and items that a client logged for `meal` or, with `isPlan`, its planned ones. */
+export function ClientMealSheet({ meal, today, isPlan }) {
+  const { t, language, formatDay, formatKcal, formatTime } = useTranslation();
+  const {
+    items = [],
+    photoKeys = [],
+    eventNote,
+    localTime,
+  } = isPlan
+    ? meal.plan
+    : { items: meal.loggedItems, photoKeys: meal.photoKeys, localTime: meal.logs[0].localTime };
+  const details = [
+    t(isPlan ? 'meal.status.planned' : 'meal.status.eaten'),
+    localTime && formatTime(localTime),
+    items.length > 0 && formatKcal(sumKcal(items)),
+  ];
+
+  return (
+    <SheetLayout
+      title={`${formatDay(meal.date, today)} · ${t(`common.slot.${meal.slot}`)}`}
+      subtitle={details.filter(Boolean).join(' · ')}
+    >
+      {photoKeys.map((photoKey, index) => (
+        <Photo
+          key={index}
+          photoKey={photoKey}
+          size="full"
+          contentFit="contain"
+          label={t('photos.position', { number: index + 1, total: photoKeys.length })}
+          style={styles.photo}
+        />
+      ))}
+      <View>
+        {Boolean(eventNote) && <ListRow icon="people" accent="orange" title={eventNote} />}
+        {localizeItems(items, language).map((item, index) => (
+          <ItemRow key={index} item={item} />
+        ))}
+      </View>
+    </SheetLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.md },
+});

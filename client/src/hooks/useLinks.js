@@ -1,0 +1,34 @@
+import { createLinkApi } from '../services/api/linkApi.js';
+import { LINKS_QUERY_KEY } from '../store/queryCache.js';
+import { useRuntime } from './useRuntime.js';
+import { useServerQuery } from './useServerQuery.js';
+
+/** Returns the query of the user's `{links, pendingCodes}`. */
+export function useLinks() {
+  const { fetchLinks } = createLinkApi(useRuntime().http);
+  return useServerQuery({ queryKey: LINKS_QUERY_KEY, queryFn: fetchLinks });
+}
+
+function ignoreNotFound(error) {
+  if (error.code !== 'not_found') throw error;
+}
+
+/** Returns the link actions. Each resolves once the lists show its result, or rejects with an `ApiError`. */
+export function useLinkActions() {
+  const { http, queryCache } = useRuntime();
+  const linkApi = createLinkApi(http);
+
+  async function refetchAfter(request) {
+    const reply = await request;
+    await queryCache.refetchLinks();
+    return reply;
+  }
+
+  return {
+    issueCode: () => refetchAfter(linkApi.issueCode()),
+    redeemCode: (code) => refetchAfter(linkApi.redeemCode(code)),
+    updateLabel: (linkId, label) => refetchAfter(linkApi.updateLabel(linkId, label)),
+    // The other side may have ended the link first.
+    deleteLink: (id) => refetchAfter(linkApi.deleteLink(id).catch(ignoreNotFound)),
+  };
+}
