@@ -47,8 +47,12 @@ await runCommand(async () => {
   const changedDocuments = composeDocuments(selectedScenes, scenes).filter(
     ({ id, svg }) => !existsSync(getPicturePath(id)) || !isRenderedFrom(readPicture(id), svg),
   );
-  for (const { id, svg } of changedDocuments)
-    writeFileSync(getPicturePath(id), await renderPicture(svg));
+  // The libuv thread pool limits how many pictures sharp renders concurrently.
+  await Promise.all(
+    changedDocuments.map(async ({ id, svg }) =>
+      writeFileSync(getPicturePath(id), await renderPicture(svg)),
+    ),
+  );
   listRenderedPictureIds()
     .filter((id) => !scenes.has(id))
     .forEach((id) => rmSync(getPicturePath(id)));
