@@ -16,7 +16,8 @@ const OMISSION_FORMATS = {
 };
 
 /** Returns whether `entry` names the catalog dish or ingredient `id`, or a general word for it. */
-function refersTo({ match, mention }, id) {
+function refersTo({ match, mention, food }, id) {
+  if (food?.isStaple && getDishIngredients(food.id)[0]?.id === id) return true;
   const ids = [id, ...listIngredientAncestorIds(id)];
   if ([...match.terms, ...match.readings].some((term) => ids.includes(term.id))) return true;
   // "No soup" and "no bun" name a part by its head noun alone.

@@ -1,4 +1,9 @@
-import { getCuisineForLanguage, listDishes } from '@tsugimeshi/catalog';
+import {
+  getCuisineForLanguage,
+  getDishIngredients,
+  getIngredient,
+  listDishes,
+} from '@tsugimeshi/catalog';
 import {
   isInRange,
   ITEM_KCAL_RANGE,
@@ -11,6 +16,7 @@ import {
 import { convertToServings } from './portions.js';
 
 const ALTERNATIVE_COUNT = 3;
+const DIFFERENCE_PENALTY_KCAL = 100;
 
 /** Returns `text` as an item's name: storable, within the length limit, with a capital. */
 export function toItemName(text) {
@@ -49,14 +55,25 @@ export function createFoodItem(food, mention) {
   return isStorable ? item : undefined;
 }
 
-function* iterateAlternativeFoods({ readings, similarTerms }, food, foodIndex) {
-  for (const term of [...readings, ...similarTerms]) yield foodIndex.getFood(term);
+const getMainGroup = ({ id }) => getIngredient(getDishIngredients(id)[0]?.id, 'en')?.group;
+
+function* iterateAlternativeFoods({ readings, closeTerms, similarTerms }, food, foodIndex) {
+  for (const term of [...readings, ...(food ? closeTerms : similarTerms)])
+    yield foodIndex.getFood(term);
   if (!food) return;
-  const { category, kcal, cuisine = getCuisineForLanguage(foodIndex.language) } = food;
-  const getDistance = (dish) => Math.abs(dish.kcal - kcal) + (dish.cuisine === cuisine ? 0 : 100);
+  const { category = 'meal', kcal, cuisine = getCuisineForLanguage(foodIndex.language) } = food;
+  const group = getMainGroup(food);
   yield* listDishes(foodIndex.language)
-    .filter((dish) => dish.category === (category ?? 'meal'))
-    .sort((first, second) => getDistance(first) - getDistance(second));
+    .filter((dish) => dish.category === category)
+    .map((dish) => {
+      const differenceCount = (dish.cuisine !== cuisine) + (getMainGroup(dish) !== group);
+      return {
+        dish,
+        distance: Math.abs(dish.kcal - kcal) + DIFFERENCE_PENALTY_KCAL * differenceCount,
+      };
+    })
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ dish }) => dish);
 }
 
 /**

@@ -65,6 +65,8 @@ export function findNearestTerms(query, tokens, candidates, context) {
       nouns.some((token) => token !== head && term.key.includes(joinKeys(token.atoms))),
   );
   if (variant) return [variant.term];
+  // "Nước mía" is sugarcane juice, which water says nothing about.
+  if (headTerm.id === 'water' && nouns.length > 1) return [];
   // Plain rice or lettuce alone would leave out the energy of what is on it.
   const isBase =
     headFood.isStaple ||

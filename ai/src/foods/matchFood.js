@@ -7,8 +7,9 @@ import { findNearestTerms } from './findNearestTerms.js';
 import { getTermCost } from './foodIndex.js';
 
 const MAX_SIMILAR_TERM_COUNT = 150;
+const MIN_CLOSE_SIMILARITY = 0.3;
 const FOREIGN_CUISINE_PENALTY = 0.05;
-const MIN_TYPO_LENGTHS = { hangul: 7, katakana: 4, hiragana: 4 };
+const MIN_TYPO_LENGTHS = { hangul: 7, katakana: 5, hiragana: 5 };
 
 /** Returns `{term, similarity}` for the terms nearest to `query`, by Dice coefficient, best first. */
 function rankSimilarTerms(query, foodIndex, { language }) {
@@ -38,13 +39,17 @@ const toPlainJamo = (key) =>
       String.fromCharCode(jamo.charCodeAt(0) - 1),
     );
 
+/** Removes voicing marks, long vowels and small kana, which is where spellings of a word differ. */
+const toPlainKana = (key) => key.normalize('NFD').replace(/[\u3099\u309aーっぁぃぅぇぉ]/g, '');
+
 /** Latin words are corrected one by one in the tokenizer; this covers kana and Hangul. */
 function isTypoOf(query, term) {
   const { script } = query.atoms.at(-1);
-  const keys = [query.key, term.key].map((key) => (script === 'hangul' ? toPlainJamo(key) : key));
+  if (!(script in MIN_TYPO_LENGTHS)) return false;
+  const keys = [query.key, term.key].map(script === 'hangul' ? toPlainJamo : toPlainKana);
   const [typedKanji, kanji] = keys.map((key) => key.replace(/\P{sc=Han}/gu, ''));
-  const isLongEnough = keys.some((key) => key.length >= MIN_TYPO_LENGTHS[script]);
-  return isLongEnough && typedKanji === kanji && countEdits(...keys) <= 1;
+  const maxEditCount = keys.some((key) => key.length >= MIN_TYPO_LENGTHS[script]) ? 1 : 0;
+  return keys[0].length >= 3 && typedKanji === kanji && countEdits(...keys) <= maxEditCount;
 }
 
 /** Returns the catalog food that is just the ingredient `term`, which has a real serving; or `term`. */
@@ -59,7 +64,8 @@ function preferServedFood(term, similarTerms) {
 
 /**
  * Looks up the food `name` among the user's dishes and the catalog.
- * @returns {{key: string, terms: object[], isExact: boolean, readings: object[], similarTerms: object[]}}
+ * @returns {{key: string, terms: object[], isExact: boolean, readings: object[],
+ *   similarTerms: object[], closeTerms: object[]}}
  *   `terms` is empty if nothing fits, and has several entries for toppings on a base. `isExact` is
  *   false if they are only the same kind of food. `readings` are all the terms spelled like `name`.
  */
@@ -79,5 +85,8 @@ export function matchFood(name, foodIndex) {
   const terms = isExact
     ? [preferServedFood(readings[0], similarTerms)]
     : findNearestTerms(query, refineTokens(reading), candidates, { foodIndex, grammar });
-  return { key: query.key, terms, isExact, readings, similarTerms };
+  const closeTerms = similarTerms.filter(
+    (_, index) => candidates[index].similarity >= MIN_CLOSE_SIMILARITY,
+  );
+  return { key: query.key, terms, isExact, readings, similarTerms, closeTerms };
 }

@@ -81,8 +81,7 @@ export function suggestDishes({ ingredientIds, language, slot, diary }) {
       const missing = ingredients.filter((ingredient) => !isAvailable(ingredient));
       // A single food is fully covered by itself, and is hardly a dish to make.
       const coverage =
-        (sumWeights(used) / sumWeights(ingredients)) *
-        (dish.kind === 'food' || ingredients.length === 1 ? 0.5 : 1);
+        (sumWeights(used) / sumWeights(ingredients)) * (dish.kind === 'food' ? 0.5 : 1);
       const score =
         coverage +
         USED_INGREDIENT_BONUS * used.length -

@@ -16,6 +16,18 @@ const JAPANESE_LOOKALIKES = [
   [/夕(?=[ァ-ー])/g, 'タ'],
 ];
 
+/** Each entry is a culinary character, then what the Simplified Chinese model misreads it as. */
+const CHINESE_LOOKALIKES =
+  `煎彰茧竟闻划郊 饼镜 蛋绰 饺锋 卤讽 涮测 酱桨痪咨 煮者 葱获 酪栈 饨钝斌 蒸薪 噌嘲嗣噶 薯鞠 粥络旨癌弗
+  蚝昨 馍馈 煸煽灿炳 栗蔷 藕藉 蟹竖丢 鳕钙 荔劳 豌吏绽 芹痢羡 喱吗邑 笼宠党 粢窗 咾哮吡 粽烷 蚵晤 辣疗 焖炯 汤疡 鱿铠 腐诡 爪扑`
+    .split(/\s+/)
+    .map(([character, ...misreadings]) => [
+      new RegExp(`[${misreadings.join('')}]`, 'g'),
+      character,
+    ]);
+
+const LOOKALIKES = { ja: JAPANESE_LOOKALIKES, 'zh-Hans': CHINESE_LOOKALIKES };
+
 const isFoodCharacter = ({ key, script }, foodIndex) =>
   !['han', 'hangul'].includes(script) ||
   foodIndex
@@ -27,7 +39,7 @@ const isFoodCharacter = ({ key, script }, foodIndex) =>
  * character away replaces it only if no food name has that character, so 羊肉面 never becomes 牛肉面.
  */
 export function correctReading(name, foodIndex) {
-  const lookalikes = foodIndex.textLanguage === 'ja' ? JAPANESE_LOOKALIKES : [];
+  const lookalikes = LOOKALIKES[foodIndex.textLanguage] ?? [];
   const text = lookalikes.reduce((result, rule) => result.replace(...rule), name);
   const { key, atoms } = createTerm(text);
   const strayAtom = atoms.find((atom) => !isFoodCharacter(atom, foodIndex));

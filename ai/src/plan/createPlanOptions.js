@@ -22,6 +22,7 @@ import {
 import { createDishScorer, getSlotShares } from './preferences.js';
 
 const MAX_CANDIDATES_PER_SLOT = 40;
+const MAX_SNACK_KCAL = 250;
 // Seeded noise on the shortlist, so that asking again gives another week.
 const SHORTLIST_NOISE = 0.5;
 
@@ -49,7 +50,9 @@ export function createPlanOptions({ diary, language, startDate, preferences, see
   function listCandidates(slot) {
     const dishesByKey = new Map();
     const rankedDishes = [...ownDishes[slot], ...standardDishes]
-      .filter((dish) => isCardCandidate(dish, slot))
+      .filter(
+        (dish) => isCardCandidate(dish, slot) && (slot !== 'snack' || dish.kcal <= MAX_SNACK_KCAL),
+      )
       .map((dish) => {
         const key = getDishKey(dish);
         const noise = (SHORTLIST_NOISE * hashText(`${seed}:${key}`)) / 2 ** 32;

@@ -23,8 +23,8 @@ const SLOT_SHARES = {
   dinner: { breakfast: 0.28, lunch: 0.38, dinner: 0.24, snack: 0.1 },
   'breakfast,dinner': { breakfast: 0.17, lunch: 0.43, dinner: 0.27, snack: 0.13 },
 };
-const USUAL_DISH_SCORE = 0.4;
-const OWN_CUISINE_SCORE = 0.3;
+const USUAL_DISH_SCORE = 0.3;
+const OWN_CUISINE_SCORE = 0.5;
 
 export const PLAN_PREFERENCES = [
   ...Object.keys(LIGHT_SLOTS),
@@ -49,7 +49,7 @@ export function createDishScorer({ preferences, knownKeys, cuisine }) {
   return function scoreDish(dish, slot) {
     let score = knownKeys.has(getDishKey(dish))
       ? knownDishScore
-      : OWN_CUISINE_SCORE * (dish.cuisine === cuisine);
+      : OWN_CUISINE_SCORE * [cuisine, 'common'].includes(dish.cuisine);
     if (lightSlots.includes(slot)) score += 1.5 * scaleScore(dish.kcal, ...LIGHT_KCAL_RANGES[slot]);
     const totals = nutrientScores.length > 0 && summarizeItems(createItemsFromDish(dish));
     if (totals.kcal > 0) {

@@ -3,7 +3,7 @@
 // `{element, before, after, earlierPhrases, grammar, isTrailing}`, where `before` and `after` are
 // the rest of the clause, nearest element first.
 import { joinKeys } from '../text/atoms.js';
-import { CLAUSE_BOUNDARY_TYPES, getTokenDish } from './tokens.js';
+import { areJoined, CLAUSE_BOUNDARY_TYPES, getTokenDish } from './tokens.js';
 
 const LEFTOVER_PATTERN = /^(left|残|남|剩|bo)/;
 const MAX_NEGATION_DISTANCE = 3;
@@ -51,14 +51,31 @@ function suitsPreviousFood({ element, before: [previous], after: [next] }) {
   );
 }
 
+function isAmountBackward(position) {
+  const {
+    element,
+    before: [previous],
+    after: [next],
+    grammar,
+    isTrailing,
+  } = position;
+  if (joinKeys(element.atoms) === '半' && isPhrase(next)) return false;
+  // Where spaces are optional, one marks the end of an entry: 米饭200克 炒青菜.
+  const isJoinedBackward = areJoined(previous, element);
+  if (
+    grammar.isUnspaced &&
+    isPhrase(previous) &&
+    isPhrase(next) &&
+    isJoinedBackward !== areJoined(element, next)
+  ) {
+    return isJoinedBackward;
+  }
+  return isTrailing || suitsPreviousFood(position);
+}
+
 function attachAmount(position) {
-  const { element, before, after, earlierPhrases, isTrailing } = position;
-  const isHalfPrefix =
-    element.atoms.length === 1 && element.atoms[0].text === '半' && isPhrase(after[0]);
-  const clauseTarget = findTarget(
-    position,
-    (isTrailing && !isHalfPrefix) || suitsPreviousFood(position),
-  );
+  const { element, before, after, earlierPhrases } = position;
+  const clauseTarget = findTarget(position, isAmountBackward(position));
   const isRemark = !element.unit && element.count >= 1 && before.length + after.length > 2;
   const target = clauseTarget ?? (isRemark ? undefined : earlierPhrases.at(-1));
   // "A three egg omelette" is one omelette.

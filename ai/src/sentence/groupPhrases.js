@@ -1,4 +1,5 @@
 // Decides whether neighbouring nouns are one food ("tuna sandwich") or a list ("rice soup kimchi").
+import { joinKeys } from '../text/atoms.js';
 import {
   areJoined,
   findIngredientTerm,
@@ -106,7 +107,12 @@ function collectPhraseTokens(tokens, startIndex, grammar) {
   const phraseTokens = [tokens[startIndex]];
   for (;;) {
     const [token, next] = [0, 1].map((offset) => tokens[startIndex + phraseTokens.length + offset]);
-    if (token?.type === 'link' && isNounToken(next)) phraseTokens.push(token, next);
+    // 定食のご飯 is a part of that meal, not a kind of rice.
+    const isPart =
+      getTokenDish(phraseTokens.at(-1))?.category === 'meal' &&
+      next &&
+      (isStaple(next) || /^(麺|すーぷ)$/.test(joinKeys(next.atoms)));
+    if (token?.type === 'link' && isNounToken(next) && !isPart) phraseTokens.push(token, next);
     else if (isNounToken(token) && continuesPhrase(phraseTokens, token, next, grammar))
       phraseTokens.push(token);
     else return phraseTokens;
