@@ -1,6 +1,6 @@
 import { matchFood } from '../foods/matchFood.js';
 import { createTerm } from '../text/atoms.js';
-import { countEdits } from '../text/similarity.js';
+import { countEdits, listFeatures } from '../text/similarity.js';
 
 const MIN_CORRECTABLE_LENGTH = 3;
 
@@ -16,23 +16,40 @@ const JAPANESE_LOOKALIKES = [
   [/夕(?=[ァ-ー])/g, 'タ'],
 ];
 
-/** Each entry is a culinary character, then what the Simplified Chinese model misreads it as. */
-const CHINESE_LOOKALIKES =
-  `煎彰茧竟闻划郊 饼镜 蛋绰 饺锋 卤讽 涮测 酱桨痪咨 煮者 葱获 酪栈 饨钝斌 蒸薪 噌嘲嗣噶 薯鞠 粥络旨癌弗
-  蚝昨 馍馈 煸煽灿炳 栗蔷 藕藉 蟹竖丢 鳕钙 荔劳 豌吏绽 芹痢羡 喱吗邑 笼宠党 粢窗 咾哮吡 粽烷 蚵晤 辣疗 焖炯 汤疡 鱿铠 腐诡 爪扑`
+/** Each word of `table` is a culinary character, followed by what Tesseract misreads it as. */
+const parseLookalikes = (table) =>
+  table
     .split(/\s+/)
     .map(([character, ...misreadings]) => [
       new RegExp(`[${misreadings.join('')}]`, 'g'),
       character,
     ]);
 
-const LOOKALIKES = { ja: JAPANESE_LOOKALIKES, 'zh-Hans': CHINESE_LOOKALIKES };
+const LOOKALIKES = {
+  ja: JAPANESE_LOOKALIKES,
+  'zh-Hans':
+    parseLookalikes(`煎彰茧竟闻划郊 饼镜 蛋绰 饺锋 卤讽 涮测 酱桨痪咨 煮者 葱获 酪栈 饨钝斌 蒸薪
+    噌嘲嗣噶 薯鞠 粥络旨癌弗 蚝昨 馍馈 煸煽灿炳 栗蔷 藕藉 蟹竖丢 鳕钙 荔劳 豌吏绽 芹痢羡 喱吗邑 笼宠党 粢窗
+    咾哮吡 粽烷 蚵晤 辣疗 焖炯 汤疡 鱿铠 腐诡 爪扑`),
+  'zh-Hant':
+    parseLookalikes(`煎評 蔥委 粥弗繼 飩餓飾 煸煽 豆殖戰 佐估 蔬讓 酒沮泗 鹽監 蛤幅 藻漲澡 咾噬哮
+    漬潰汗 壽詞 醬臣囂 籠租篆 粽烷 剉判 蘋頻 葡蔽 翅怒 瓜挫 瓣辯辦 蒜詩 燙暘 涮測 蘇穌 茄匣徊暫 鹹賊 飯販 莓每`),
+};
 
 const isFoodCharacter = ({ key, script }, foodIndex) =>
   !['han', 'hangul'].includes(script) ||
   foodIndex
     .listTermsWithFeature(` ${key}`)
     .some(({ language }) => language === foodIndex.textLanguage);
+
+/** Returns the share, from 0 to 1, of the characters and character pairs of `name` that food names have. */
+export function measurePlausibility(name, foodIndex) {
+  const features = listFeatures(createTerm(name));
+  const knownFeatures = features.filter(
+    (feature) => foodIndex.listTermsWithFeature(feature).length > 0,
+  );
+  return knownFeatures.length / (features.length || 1);
+}
 
 /**
  * Returns the OCR result `name` with misread characters replaced. A known food that is one

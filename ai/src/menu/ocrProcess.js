@@ -17,8 +17,8 @@ const TESSERACT_LANGUAGES = {
 };
 const MAX_RUN_COUNT = 300;
 // Recognition is sensitive to scale, so a doubtful run is read again at the next size.
-const LINE_SIZES_PX = [36, 52, 28];
-const CERTAIN_CONFIDENCE = 88;
+const LINE_SIZES_PX = [36, 52, 28, 44];
+const CERTAIN_CONFIDENCE = 91;
 const MARGIN_PX = 16;
 
 const require = createRequire(import.meta.url);

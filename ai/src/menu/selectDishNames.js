@@ -1,10 +1,11 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { matchFood } from '../foods/matchFood.js';
-import { correctReading } from './correctReading.js';
+import { correctReading, measurePlausibility } from './correctReading.js';
 import { isHeading } from './headings.js';
 
 const MIN_CONFIDENCE = 40;
 const MIN_UNPRICED_CONFIDENCE = 70;
+const PLAUSIBILITY_WEIGHT = 80;
 const HEADING_HEIGHT_RATIO = 1.45;
 const DESCRIPTION_HEIGHT_RATIO = 0.8;
 const COLUMN_TOLERANCE_IN_LINES = 6;
@@ -24,7 +25,7 @@ function cleanName(text) {
     .replace(/\s+/g, ' ');
 }
 
-/** Returns `run` with its likeliest name: a reading that is a known food, else the most confident. */
+/** Returns `run` with its likeliest name: a reading that is a known food, else the most plausible. */
 function interpretRun(run, foodIndex) {
   const readings = run.readings.map(({ text, confidence }) => {
     const name = correctReading(cleanName(text), foodIndex);
@@ -33,8 +34,10 @@ function interpretRun(run, foodIndex) {
       confidence,
       hasPrice: PRICE_PATTERN.test(text.normalize('NFKC')),
       match: matchFood(name, foodIndex),
+      score: confidence + PLAUSIBILITY_WEIGHT * measurePlausibility(name, foodIndex),
     };
   });
+  readings.sort((first, second) => second.score - first.score);
   const isSpelledAsKnown = ({ match }) => match.isExact && match.terms[0].key === match.key;
   const reading = readings.find(isSpelledAsKnown) ?? readings[0];
   const letterCount = reading.name.match(/\p{L}/gu)?.length ?? 0;
@@ -52,13 +55,12 @@ function isFollowedByPrice(line, lines) {
         left >= line.right && Math.abs((top + bottom) / 2 - middle) < 0.7 * line.height,
     )
     .sort((first, second) => first.left - second.left);
-  const pattern = next?.isName ? /^\S?\d[\d.,]+\S{0,3}$/ : /\d/;
+  if (!next) return false;
+  if (next.isName) return next.readings.some(({ text }) => /^\S?\d[\d.,]+\S{0,3}$/.test(text));
+  // The edge of the page is a run too, but not one of the shape of text.
+  const heightRatio = next.height / line.height;
   return (
-    Boolean(
-      next?.readings.some(
-        ({ text, confidence }) => confidence >= MIN_CONFIDENCE && pattern.test(text),
-      ),
-    ) && next.height < 2 * line.height
+    heightRatio > 0.5 && heightRatio < 1.6 && next.readings.some(({ text }) => /\d/.test(text))
   );
 }
 
