@@ -29,13 +29,27 @@ function hasSameAmount(item, { count = 1, unit = 'serving', size = 'normal' }) {
   return isClose(item.quantity, convertToServings({ count, unit }, dish));
 }
 
+/** "Bagel with cream cheese" is one catalog dish, and can be labelled as two foods. */
+function listNamedParts(item) {
+  const names = item.sourceText.split(/ (?:with|on|and|với) /i);
+  if (names.length === 1 || item.match !== 'exact') return [];
+  return names.map((name, index) => ({
+    ...item,
+    name,
+    sourceText: name,
+    dishId: null,
+    wholeItem: item,
+    ...(index > 0 && { portion: undefined, amount: 'normal' }),
+  }));
+}
+
 /**
  * Compares result `items` with the labels `{foods, excluded?}` of one sentence.
  * @returns {{correctItems: object[], missedFoods: object[], extraItems: object[], excludedItems: object[]}}
  *   `correctItems` are the right food in the right amount. An item answers one label at most.
  */
 export function scoreSentence({ foods, excluded = [] }, items) {
-  const unclaimedItems = new Set(items);
+  const unclaimedItems = new Set([...items, ...items.flatMap(listNamedParts)]);
   const correctItems = [];
   const missedFoods = [];
   for (const food of foods) {
@@ -43,7 +57,9 @@ export function scoreSentence({ foods, excluded = [] }, items) {
       isSameFood(item, [food.name, ...food.englishNames]),
     );
     const correctItem = candidates.find((item) => hasSameAmount(item, food));
-    unclaimedItems.delete(correctItem ?? candidates[0]);
+    const claimedItem = correctItem ?? candidates[0];
+    unclaimedItems.delete(claimedItem);
+    unclaimedItems.delete(claimedItem?.wholeItem);
     if (correctItem) correctItems.push(correctItem);
     else missedFoods.push(food);
   }
@@ -53,7 +69,9 @@ export function scoreSentence({ foods, excluded = [] }, items) {
   return {
     correctItems,
     missedFoods,
-    extraItems: [...unclaimedItems].filter(({ parentDish }) => !parentDish),
+    extraItems: [...unclaimedItems].filter(
+      ({ parentDish, wholeItem }) => !parentDish && !wholeItem,
+    ),
     excludedItems: [...unclaimedItems].filter((item) => isSameFood(item, excludedNames)),
   };
 }

@@ -17,7 +17,11 @@ const OMISSION_FORMATS = {
 
 /** Returns whether `entry` names the catalog dish or ingredient `id`, or a general word for it. */
 function refersTo({ match, mention, food }, id) {
-  if (food?.isStaple && getDishIngredients(food.id)[0]?.id === id) return true;
+  if (
+    food?.category === 'side' &&
+    String(getDishIngredients(food.id).map((part) => part.id)) === id
+  )
+    return true;
   const ids = [id, ...listIngredientAncestorIds(id)];
   if ([...match.terms, ...match.readings].some((term) => ids.includes(term.id))) return true;
   // "No soup" and "no bun" name a part by its head noun alone.
@@ -69,6 +73,17 @@ const isStapleOf = (entry, { food }) =>
   entry.food?.category !== 'meal' &&
   getDishIngredients(food.id).some(({ id }) => /rice|noodles/.test(id) && refersTo(entry, id));
 
+/** Returns whether `entry` is the fries of a dish that the catalog calls "Steak with fries". */
+function isNamedSideOf(entry, { food, mention }) {
+  const [dishName, sideName] = [food, entry.food].map((dish) => getDish(dish?.id, 'en')?.name);
+  const includedName = dishName?.split(' with ')[1];
+  return (
+    Boolean(includedName) &&
+    sideName?.toLowerCase().endsWith(includedName) &&
+    mention.name !== food.name
+  );
+}
+
 /** Returns the entries that replace `dishEntry` and its staple, which is named after it. */
 function applyStaple(dishEntry, stapleEntry, language) {
   const { size, count } = stapleEntry.mention;
@@ -100,6 +115,9 @@ export function adjustDishes(entries, foodIndex) {
       if (lastEntry?.food) results.push(removeIngredients(results.pop(), entry, language));
     } else if (lastEntry && isStapleOf(entry, lastEntry)) {
       results.push(...applyStaple(results.pop(), entry, language));
+    } else if (lastEntry && isNamedSideOf(entry, lastEntry)) {
+      const dishWithoutSide = removeIngredients(results.pop(), entry, language);
+      results.push({ ...dishWithoutSide, customName: lastEntry.mention.name }, entry);
     } else {
       results.push(...(isSetMeal(entry) ? splitSetMeal(entry, foodIndex) : [entry]));
     }

@@ -27,11 +27,16 @@ function findNameVariant(query, head, candidates, { foodIndex, grammar }) {
   const dishes = candidates.filter(
     ({ term }) => !(foodIndex.getFood(term).items?.length > 1) || term.kind === 'own',
   );
-  const longerName = dishes.find(({ term }) => hasHead(term.atoms, query.atoms, grammar));
+  // Gravy is not the head noun of "mashed potatoes with gravy".
+  const isList = ({ atoms }) => atoms.some(({ key }) => key === 'with' || key === 'and');
+  const longerName = dishes.find(
+    ({ term }) => hasHead(term.atoms, query.atoms, grammar) && !isList(term),
+  );
   if (longerName && (head || query.key.length > 1)) return longerName.term;
   const [{ term, similarity } = {}] = dishes;
-  const isClose = similarity >= MIN_SIMILARITY && term.key.length >= query.key.length - 1;
-  return isClose && (!head || term.key.includes(joinKeys(head.atoms))) ? term : undefined;
+  if (!(similarity >= MIN_SIMILARITY) || term.key.length < query.key.length - 1) return undefined;
+  const sharesHead = head ? term.key.includes(joinKeys(head.atoms)) : !term.key.includes(query.key);
+  return sharesHead ? term : undefined;
 }
 
 /**

@@ -26,6 +26,7 @@ const MIN_FOREIGN_LATIN_LENGTH = 5;
 // A set that is named by listing its dishes would swallow the amounts written for each of them.
 const LIST_NAME_PATTERN = / (and|with|và|với) |[와과] |.と.|配/;
 
+const CONTAINER_NAME_PATTERN = /^(bowl|cup|glass|slice) of /i;
 const CHOICE_SEPARATOR_PATTERN = /[・·或]| or | hoặc /;
 
 const isChinese = (language) => language.startsWith('zh');
@@ -62,6 +63,7 @@ const listDishEntries = (dishes, kind) =>
   dishes.flatMap(({ id, items }) =>
     listDishTerms(id)
       .filter(({ text }) => items.length === 1 || !LIST_NAME_PATTERN.test(text))
+      .filter(({ text }) => !CONTAINER_NAME_PATTERN.test(text))
       .map((term) => ({ ...term, id, kind })),
   );
 

@@ -55,6 +55,7 @@ function isTypoOf(query, term) {
 /** Returns the catalog food that is just the ingredient `term`, which has a real serving; or `term`. */
 function preferServedFood(term, similarTerms) {
   if (term.kind !== 'ingredient') return term;
+  if (getDish(term.id, 'en')?.kind === 'food') return { ...term, kind: 'dish' };
   const isSameFood = ({ id, key }) =>
     key.includes(term.key) &&
     /^(cooked|plain|boiled|steamed)-/.test(id) &&
@@ -81,10 +82,11 @@ export function matchFood(name, foodIndex) {
   const canBeTypo = tokens.some(({ type }) => type !== 'food');
   const readings =
     spelledTerms || similarTerms.filter((term) => canBeTypo && isTypoOf(query, term));
-  const isExact = readings.length > 0;
-  const terms = isExact
-    ? [preferServedFood(readings[0], similarTerms)]
-    : findNearestTerms(query, refineTokens(reading), candidates, { foodIndex, grammar });
+  const isExact = readings.length > 0 && !readings[0].isGeneric;
+  const terms =
+    readings.length > 0
+      ? [preferServedFood(readings[0], similarTerms)]
+      : findNearestTerms(query, refineTokens(reading), candidates, { foodIndex, grammar });
   const closeTerms = similarTerms.filter(
     (_, index) => candidates[index].similarity >= MIN_CLOSE_SIMILARITY,
   );

@@ -41,6 +41,12 @@ test('a vertical Japanese menu is read from right to left', async () => {
   expect(await readNames({ language: 'ja', image })).toEqual(names);
 });
 
+test('Korean names of stacked letters are read whole', async () => {
+  const dishNames = ['유부 우동', '순두부찌개', '불고기', '군만두'];
+  const image = await renderMenu({ language: 'ko', dishNames, seed: 'test' });
+  expect(await readNames({ language: 'ko', image })).toEqual(dishNames);
+});
+
 test('pages share one worker, give only their dish names, and the idle worker is released', async () => {
   const job = await createJob();
   const results = Promise.all([readNames(job), readNames(job)]);

@@ -6,6 +6,8 @@ const MIN_GLYPH_PX = 8;
 const MAX_GLYPH_COUNT = 12_000;
 // In glyph sizes.
 const MAX_WORD_GAP = 1.15;
+const MAX_STACK_GAP = 0.25;
+const MAX_STACK_HEIGHT = 1.45;
 const MAX_DOT_SIZE = 0.3;
 const MAX_GLYPH_SIZE = 5;
 
@@ -59,7 +61,13 @@ function mergeNeighbors(boxes, glyphSize) {
       const overlap = Math.min(box.bottom, other.bottom) - Math.max(box.top, other.top);
       const minHeight = Math.min(getHeight(box), getHeight(other));
       const maxGap = MAX_WORD_GAP * Math.max(glyphSize, 0.8 * minHeight);
-      return overlap > 0.35 * minHeight && box.left - other.right < maxGap;
+      // The letters of Korean syllables such as 우동 are stacked, with no stroke that spans them.
+      const mergedHeight = getHeight(box) + getHeight(other) - overlap;
+      const isStacked =
+        box.left < other.right &&
+        overlap > -MAX_STACK_GAP * glyphSize &&
+        mergedHeight < MAX_STACK_HEIGHT * glyphSize;
+      return isStacked || (overlap > 0.35 * minHeight && box.left - other.right < maxGap);
     });
     if (run) extendBox(run, box);
     else runs.push({ ...box });

@@ -19,6 +19,7 @@ const MAX_RUN_COUNT = 300;
 // Recognition is sensitive to scale, so a doubtful run is read again at the next size.
 const LINE_SIZES_PX = [36, 52, 28, 44];
 const CERTAIN_CONFIDENCE = 91;
+const PRICE_CONFIDENCE = 75;
 const MARGIN_PX = 16;
 
 const require = createRequire(import.meta.url);
@@ -76,7 +77,8 @@ async function recognizePage({ image, language }) {
     for (const lineSize of LINE_SIZES_PX) {
       const { data } = await worker.recognize(await cropRun(page, box, lineSize, isVertical));
       readings.push({ text: data.text.trim(), confidence: data.confidence });
-      if (data.confidence >= CERTAIN_CONFIDENCE || /^.?[\d.,]{2,}.?$/.test(data.text.trim())) break;
+      const isPrice = /^.?[\d.,]{2,}.?$/.test(data.text.trim());
+      if (data.confidence >= (isPrice ? PRICE_CONFIDENCE : CERTAIN_CONFIDENCE)) break;
     }
     // Turned a quarter, a vertical page has the layout of a horizontal one.
     const { left, top, right, bottom } = box;

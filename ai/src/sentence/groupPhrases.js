@@ -11,6 +11,7 @@ import {
 } from './tokens.js';
 
 const COORDINATORS = ['and', 'と'];
+const MASS_NOUNS = ['ham', 'cheese', 'bacon', 'spinach', 'beef', 'tuna', 'mushroom'];
 const KOREAN_PARTICIPLE_PATTERN = /[운은찐긴친]/;
 
 const isNamed = ({ type }) => type === 'food' || type === 'head';
@@ -96,6 +97,8 @@ function endsInSharedFilling(elements, phraseTokens, grammar) {
   const [determiner, filling, coordinator] = [-3, -2, -1].map((index) => elements.at(index));
   if (!COORDINATORS.includes(coordinator?.atoms[0].key) || filling?.tokens?.length !== 1)
     return false;
+  // An article before a mass noun belongs to a later head noun.
+  if (determiner?.type === 'article' && MASS_NOUNS.includes(joinKeys(filling.atoms))) return true;
   if (phraseTokens.length < 2 || !isFilling(filling.tokens[0]) || !isFilling(phraseTokens[0]))
     return false;
   if (grammar.isVerbFinal) return phraseTokens.some(({ type }) => type === 'link');

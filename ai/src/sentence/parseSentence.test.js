@@ -23,6 +23,8 @@ test.each([
   ['en', 'went out with Sarah for ramen, only ate half', 'shoyu-ramen 0.5 serving'],
   ['en', 'skipped lunch. coffee with no milk or sugar', 'coffee'],
   ['en', 'salad instead of rice at the sushi place', 'green-salad'],
+  ['en', 'two fried eggs on toast', 'fried-egg 2 piece, toast'],
+  ['zh-Hans', '米饭200克 麻婆豆腐', 'rice 200 g, mapo-tofu'],
   ['ja', '昼に醤油ラーメン大盛りと餃子６個食べた', 'shoyu-ramen large, gyoza 6 piece'],
   ['ja', '朝ごはんはご飯味噌汁納豆', 'rice, miso-soup, natto'],
   ['ja', '唐揚げ定食、ご飯なし', 'karaage, miso-soup'],

@@ -74,7 +74,7 @@ function isJapanesePredicate(token, next) {
     isScript(other, 'hiragana') &&
     JAPANESE_ENDING_PATTERN.test(other.atoms.at(-1).text);
   if (isScript(token, 'han')) return areJoined(token, next) && isEnding(next);
-  const isFragment = token.atoms.length < MIN_HIRAGANA_NAME_LENGTH && next?.type !== 'head';
+  const isFragment = token.atoms.length < MIN_HIRAGANA_NAME_LENGTH && !isNounToken(next);
   return isEnding(token) || (isScript(token, 'hiragana') && isFragment);
 }
 

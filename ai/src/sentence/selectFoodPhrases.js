@@ -6,7 +6,7 @@ const AMOUNT_TYPES = ['amount', 'small', 'large', 'smallNext', 'largeNext'];
 const DETERMINERS =
   `the some a an my our just hot cold warm fresh frozen plain quick nice tasty delicious
   homemade leftover regular medium usual of 了 的 些 一些 热 熱 冰 mỗi món`.split(/\s+/);
-const COMITATIVES = ['with', '跟', '和', 'với', 'cùng'];
+const COMITATIVES = ['with', 'on', '跟', '和', 'với', 'cùng'];
 const LOCATIVE_PARTICLES = ['で', 'に', 'から', '에'];
 
 const getText = (element) => element?.atoms.map(({ text }) => text).join('');
@@ -21,7 +21,7 @@ function isInFoodPosition(elements, index, grammar) {
     .findLast((other) => !DETERMINERS.includes(getText(other)));
   if (['placeNext', 'subordinator'].includes(previous?.type) || next?.type === 'placePrevious')
     return false;
-  // Before any food, "with" introduces a companion.
+  // Before any food, "with" introduces a companion and "on" a place.
   const followsFood = elements
     .slice(0, index)
     .some(({ tokens }) => tokens?.some(({ terms }) => terms));

@@ -107,7 +107,7 @@ export const ENGLISH = {
       grandma kid coworker colleague boss team gym workout run walk meeting movie tv game party birthday
       watching working went go going came felt feel feeling wanted want think guess ended ended-up been be
       are am has do will would could should finish touch needed decided managed stopped woke started kept
-      on-the-side on-top on-the-go on-the-way to-go takeout takeaway delivery instead as-well total
+      on-the-side on-top on-the-go on-the-way on-my-way way train bus couch sofa car break to-go takeout takeaway delivery instead as-well total
       altogether in-total each-other anything nothing something else much thing food stuff bit time first
       finally next afterwards between post pre mid lol haha oops ok okay yes yeah well oh ugh yum um
       honestly actually basically literally sadly unfortunately which what who where how if than
