@@ -103,6 +103,11 @@ describe('compileCatalog', () => {
     ['circular reference', 'servedGrams: 240', 'includes: {pilaf-set: 1}'],
     ['unknown unit in serving "1 bucket"', '1 bowl', '1 bucket'],
     ['unknown or circular parent "onion"', 'group: vegetable', 'parent: onion'],
+    [
+      'unknown recipe key or ingredient "soup" in containedIn',
+      'group: vegetable',
+      'containedIn: [soup]',
+    ],
     ['Unrecognized key: "kcal"', 'servedGrams: 240', 'kcal: 400'],
   ])('fails with %s', (expectedMessage, searchText, replacement) => {
     expect(() => compileFixture(searchText, replacement)).toThrow(expectedMessage);

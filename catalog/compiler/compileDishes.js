@@ -63,6 +63,7 @@ function compileDish(dish, context) {
     nutrients,
     components,
     ingredients: listMainIngredients(foodAmounts),
+    containedIds: [...new Set(foodAmounts.flatMap(([food]) => food.containedIds))],
     servingLabels: serving.labels,
     pieceCount: dish.pieceCount ?? serving.pieceCount,
   };

@@ -32,8 +32,26 @@ function checkParents(mainIngredients, problems) {
   }
 }
 
+/** Returns whether `reference`, a recipe key or an ingredient id, selects `row`. */
+const isRowSelected = (row, reference) => reference === row.key || reference === row.id;
+
+function checkContainedIn(mainIngredients, rows, problems) {
+  for (const ingredient of mainIngredients) {
+    for (const reference of ingredient.containedIn) {
+      if (!rows.some((row) => isRowSelected(row, reference)))
+        problems.add(ingredient, `unknown recipe key or ingredient "${reference}" in containedIn`);
+    }
+  }
+}
+
+const listContainedIds = (row, mainIngredients) =>
+  mainIngredients
+    .filter(({ containedIn }) => containedIn.some((reference) => isRowSelected(row, reference)))
+    .map(({ id }) => id);
+
 /**
- * Returns the named ingredients, and a Map from recipe key to its row with `nutrientsPerGram`.
+ * Returns the named ingredients, and a Map from recipe key to its row with `nutrientsPerGram` and
+ * `containedIds`.
  * @throws {SourceError}
  */
 export function compileIngredients({ ingredients: entries, foodTable }) {
@@ -46,6 +64,7 @@ export function compileIngredients({ ingredients: entries, foodTable }) {
 
   checkUniqueNames(mainIngredients, problems);
   checkParents(mainIngredients, problems);
+  checkContainedIn(mainIngredients, rows, problems);
   for (const row of rows) {
     if (row.foodNumber && !tableRows.has(row.foodNumber)) {
       problems.add(
@@ -80,7 +99,14 @@ export function compileIngredients({ ingredients: entries, foodTable }) {
   }
 
   const foodsByKey = new Map(
-    rows.map((row) => [row.key, { ...row, nutrientsPerGram: getNutrientsPerGram(row) }]),
+    rows.map((row) => [
+      row.key,
+      {
+        ...row,
+        nutrientsPerGram: getNutrientsPerGram(row),
+        containedIds: listContainedIds(row, mainIngredients),
+      },
+    ]),
   );
   return { mainIngredients, foodsByKey };
 }

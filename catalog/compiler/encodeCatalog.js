@@ -62,6 +62,9 @@ function createSections({ dishes, ingredients, exercises }) {
     'dishes.ingredients': dishes.map((dish) =>
       dish.ingredients.map(({ id, grams }) => [ingredientIndexes.get(id), grams]),
     ),
+    'dishes.containedIngredients': dishes.map((dish) =>
+      dish.containedIds.map((id) => ingredientIndexes.get(id)),
+    ),
     'dishes.servings': dishes.map((dish) => servings.indexOf(dish.serving)),
     ...createLocalizedSections('servingLabels', (index) =>
       servings.map((serving) => labelsByServing.get(serving)[index]),

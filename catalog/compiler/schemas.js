@@ -63,6 +63,7 @@ export const ingredientSchema = z
     aisle: z.enum(AISLES),
     group: z.enum(FOOD_GROUPS),
     parent: z.string().nullish(),
+    containedIn: z.array(z.string()).default([]),
     food: foodRow.optional(),
     variants: z.record(z.string(), foodRow).default({}),
   })

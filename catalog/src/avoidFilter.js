@@ -2,12 +2,16 @@ import { createAvoidTermMatcher, foldText } from '@tsugimeshi/core';
 import { listDishTerms } from './dishes.js';
 import {
   getDishIngredients,
+  listContainedIngredientIds,
   listIngredientAncestorIds,
   listIngredients,
   listIngredientTerms,
 } from './ingredients.js';
 import { listDisplayedNames, listReferencedDishIds } from './localize.js';
 import { memoize } from './memoize.js';
+
+/** One Han character or Hangul syllable, or two kana: such a term is part of many unrelated words. */
+const SHORT_TERM_PATTERN = /^([\u4e00-\u9fff\uac00-\ud7af]|[\u3040-\u30ff]{2})$/;
 
 const foldTerms = (terms) =>
   terms.map(({ text, language }) => ({ text: foldText(text), language }));
@@ -18,11 +22,16 @@ const getIngredientTerms = memoize((id) =>
 const getEnglishIngredientNames = memoize(
   () => new Set(listIngredients('en').map(({ name }) => name.toLowerCase())),
 );
+const listDishIngredientIds = (dishId) => [
+  ...getDishIngredients(dishId).map(({ id }) => id),
+  ...listContainedIngredientIds(dishId),
+];
 
 function createTermFilter(termText, language) {
   const isMatch = createAvoidTermMatcher(termText);
+  const foldedTerm = foldText(termText);
   // English "ham" is not an unaccented spelling of Vietnamese "hầm" (stewed).
-  const isEnglish = language !== 'vi' && getEnglishIngredientNames().has(foldText(termText));
+  const isEnglish = language !== 'vi' && getEnglishIngredientNames().has(foldedTerm);
   const hasMatchingTerm = (terms) =>
     isMatch({
       displayedNames: [],
@@ -30,11 +39,17 @@ function createTermFilter(termText, language) {
         .filter((term) => !isEnglish || term.language !== 'vi')
         .map((term) => term.text),
     });
-  const isIngredientAvoided = memoize((id) => hasMatchingTerm(getIngredientTerms(id)));
+  const hasExactTerm = (terms) => terms.some(({ text }) => text === foldedTerm);
+  // A short term that names an ingredient means only that one: 牛 is beef, not 牛乳 (milk).
+  const isShortIngredientName =
+    SHORT_TERM_PATTERN.test(foldedTerm) &&
+    listIngredients('en').some(({ id }) => hasExactTerm(getIngredientTerms(id)));
+  const hasAvoidedTerm = isShortIngredientName ? hasExactTerm : hasMatchingTerm;
+  const isIngredientAvoided = memoize((id) => hasAvoidedTerm(getIngredientTerms(id)));
   const isDishAvoided = memoize(
     (dishId) =>
-      hasMatchingTerm(getDishTerms(dishId)) ||
-      getDishIngredients(dishId).some(({ id }) => isIngredientAvoided(id)),
+      hasAvoidedTerm(getDishTerms(dishId)) ||
+      listDishIngredientIds(dishId).some(isIngredientAvoided),
   );
   return (displayedNames, dishIds) =>
     isMatch({ displayedNames, relatedNames: [] }) || dishIds.some(isDishAvoided);

@@ -39,3 +39,9 @@ export function getDishIngredients(id) {
     grams,
   }));
 }
+
+/** Returns the ids of the ingredients inside the prepared foods of dish `id`: egg for mayonnaise. */
+export function listContainedIngredientIds(id) {
+  const rowIndexes = getSection('dishes.containedIngredients')[dishTable.getRowIndex(id)] ?? [];
+  return rowIndexes.map((rowIndex) => getSection('ingredients')[rowIndex][0]);
+}

@@ -11,7 +11,7 @@ import {
   scatterPoints,
   TAU,
 } from '../geometry.js';
-import { getRamp } from '../palette.js';
+import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
 import { drawCoatedSolid, drawHighlight, drawSolid, drawStrands } from '../shading.js';
 import { fillPath, strokePath } from '../svg.js';
 
@@ -82,4 +82,27 @@ export function drawRoundSlice(context, { ramp = 'cabbage', skinRamp = 'herb', r
     fillPath(createEllipsePath(radius - 2.2), context.addRadialGradient([getRamp(ramp)[1], getRamp(ramp)[0], getRamp(ramp)[1]])),
     strokePath(seedPaths, getRamp(ramp)[2], 1.8),
   ];
+}
+
+/** A heap of glossy beans, peas, kernels or berries with the half size `radii`, over an ellipse of radii `spread`. */
+export const drawGlossyHeap = (context, { count, spread, ramp, radii = [6] }) =>
+  scatterPoints(context.random, count, ...spread).map((center) =>
+    context.transformGroup([...center, context.random(0, 180)], (pieceContext) => [
+      drawSolid(pieceContext, createEllipsePath(...radii), ramp, { elevation: 1.5, bevel: radii.at(-1) * 0.25 }),
+      drawHighlight(pieceContext, radii.at(-1) * 0.5, 1.5, { opacity: 0.65 }),
+    ]),
+  );
+
+/** A cuboid of tofu or jelly in three-quarter view, about 92 by 78 units; its top face is centered at (0, -14). */
+export function drawCutBlock(context, { ramp = 'ivory' }) {
+  const [light, base, shade] = getRamp(ramp);
+  return drawSolid(context, 'M-46 -20L10 -38L46 -10V18L-10 40L-46 8Z', ramp, {
+    elevation: 4,
+    fill: context.addLinearGradient([light, base]),
+    details: [
+      fillPath('M-46 -20L-10 10V40L-46 8Z', shade, 0.5),
+      fillPath('M-10 10L46 -10V18L-10 40Z', shade),
+      strokePath('M-42 -17L-10 10L42 -8.5M-10 10V34', HIGHLIGHT_COLOR, 1.4, 0.55),
+    ],
+  });
 }

@@ -13,6 +13,7 @@ export const RAMPS = {
 };
 
 const STEM_PATH = 'M-5 30V92Q-8 102 -42 108Q0 120 42 108Q8 102 5 92V30Z';
+
 const HANDLE_PATH = 'M50 -58H78Q102 -58 102 -32V28Q102 56 76 56H50V38H72Q84 38 84 26V-28Q84 -40 72 -40H50Z';
 
 /** `rim` and `surface` are the [y, half width] of the opening and of the liquid. */

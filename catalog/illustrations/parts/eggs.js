@@ -1,8 +1,10 @@
 import { createArcPath, createBlobPath, createClosedPath, createEllipsePath, getPolarPoint, mapRange, scatterPoints, TAU } from '../geometry.js';
-import { getRamp } from '../palette.js';
+import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
 import { drawHighlight, drawSolid } from '../shading.js';
 import { fillPath, strokePath } from '../svg.js';
 import { drawBlob, drawShape, drawSlab } from './shapes.js';
+
+export const RAMPS = { omelette: ['#fff09c', '#fdd64e', '#f0b42e', '#c48a1c'] };
 
 export const drawYolk = (context, { radius = 18 }) => [
   drawSolid(context, createEllipsePath(radius), 'yolk', { elevation: 2, bevel: radius * 0.15 }),
@@ -62,4 +64,18 @@ export const drawScrambledEgg = (context, { count = 12, spread = [50], radius = 
     ]),
   );
 
-export const RAMPS = { omelette: ['#fff09c', '#fdd64e', '#f0b42e', '#c48a1c'] };
+/** A peeled tea egg with its marbling, about 60 by 78 units. */
+export const drawMarbledEgg = (context) =>
+  drawSolid(context, 'M0 -40C20 -40 30 -10 30 8C30 28 16 38 0 38S-30 28 -30 8C-30 -10 -20 -40 0 -40Z', '#dba566', {
+    elevation: 4,
+    bevel: 6,
+    details: [
+      strokePath(
+        'M-22 -24L-6 -16L8 -26L6 -40M8 -26L24 -16M-6 -16L-4 2L-20 10L-30 2M-4 2L14 6L24 -16M14 6L18 22L30 20M18 22L0 26L-4 38M0 26L-14 22L-20 10M-14 22L-22 30M-4 2L0 26',
+        '#8a4a1c',
+        1.8,
+        0.65,
+      ),
+      strokePath('M-19 -8Q-17 -24 -7 -30', HIGHLIGHT_COLOR, 3, 0.7),
+    ],
+  });

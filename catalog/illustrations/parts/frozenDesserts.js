@@ -1,6 +1,6 @@
 import { createBlobPath, createEllipsePath, mapRange } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
-import { drawSolid, drawStrands } from '../shading.js';
+import { drawSolid, drawSpeckles, drawStrands } from '../shading.js';
 import { strokePath } from '../svg.js';
 
 /** A scoop of ice cream with a ragged base, about 64 units across. */
@@ -39,4 +39,17 @@ export const drawIcePop = (context, { ramp }) => [
   drawSolid(context, 'M-22 -42C-22 -70 22 -70 22 -42L24 24Q24 31 17 31H-17Q-24 31 -24 24Z', ramp, { elevation: 4, bevel: 4 }),
   strokePath('M-8 -40V16M8 -40V16', getRamp(ramp)[2], 4.5, 0.55),
   strokePath('M-16 -30V-42Q-15 -52 -8 -55', HIGHLIGHT_COLOR, 2.6, 0.65),
+];
+
+/** A mound of shaved ice in a footed bowl, from the side, about 200 by 210 units. The summit is at (0, -90). */
+export const drawSnowIceBowl = (context, { ramp = 'ivory', bowlRamp = 'brass' }) => [
+  drawSolid(context, createEllipsePath(48, 12, [0, 100]), bowlRamp, { elevation: 4, bevel: 3 }),
+  drawSolid(context, createEllipsePath(100, 22, [0, 18]), bowlRamp, { elevation: 0 }),
+  drawSolid(context, createBlobPath(context.random, 88, 84, { center: [0, -4], jitter: 0.035, vertexCount: 44 }), ramp, {
+    elevation: 0,
+    bevel: 9,
+    details: drawSpeckles(context, { count: 130, spread: [84], color: getRamp(ramp)[2], width: 1.6, length: 5 }),
+  }),
+  drawSolid(context, 'M-100 18C-80 50 80 50 100 18C98 122 -98 122 -100 18Z', bowlRamp, { elevation: 2, bevel: 9 }),
+  strokePath('M-80 50Q-70 74 -46 83', '#fffdf4', 4, 0.6),
 ];

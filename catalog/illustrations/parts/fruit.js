@@ -1,5 +1,5 @@
 import { createEllipsePath, createSegmentPath, scatterPoints, TAU } from '../geometry.js';
-import { getRamp } from '../palette.js';
+import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
 import { drawBrowning, drawHighlight, drawSolid, drawStrands } from '../shading.js';
 import { strokePath, translateGroup } from '../svg.js';
 
@@ -48,3 +48,16 @@ export const drawBanana = (context) =>
       strokePath('M-73 -8v8M58 -42l10 5', '#6b4520', 6),
     ],
   });
+
+/** A crescent of avocado, about 70 by 28 units. */
+export const drawAvocadoCrescent = (context) =>
+  drawSolid(context, 'M-35 10C-30 -22 30 -22 35 10C20 0 -20 0 -35 10Z', 'lime', {
+    elevation: 2,
+    fill: context.addLinearGradient(['#5fa532', '#b9da5c', '#f3f2a2', '#f3f2a2'], [0, 1]),
+  });
+
+/** A sliced strawberry with its cut face upward, about 30 by 36 units. */
+export const drawStrawberrySlice = (context) => [
+  drawSolid(context, 'M0 -14C20 -24 20 6 0 20C-20 6 -20 -24 0 -14Z', 'berry', { fill: context.addRadialGradient(['#ffe3d8', '#fb7d72', '#e52f38']) }),
+  strokePath('M0 -9V10M-3 -4l-6 -3M3 -4l6 -3M-3 3l-5 1M3 3l5 1', HIGHLIGHT_COLOR, 1.2, 0.8),
+];

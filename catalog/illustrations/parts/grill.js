@@ -1,7 +1,7 @@
 import { createRectanglePath, createSegmentPath, mapRange, TAU } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
-import { drawHighlight, drawSolid, drawSpeckles, drawStrands } from '../shading.js';
-import { strokePath, translateGroup } from '../svg.js';
+import { drawSolid, drawSpeckles, drawStrands } from '../shading.js';
+import { strokePath } from '../svg.js';
 import { drawBlob, drawDisc, drawShape } from './shapes.js';
 
 export const RAMPS = {
@@ -42,29 +42,6 @@ export function drawMeatSlice(context, { ramp = 'pork', skinRamp = 'glaze', size
     ],
   });
 }
-
-/** A chicken leg with the bone to the right, about 140 by 66 units. */
-export function drawDrumstick(context, { ramp = 'glaze' }) {
-  const path = 'M-66 0C-66 -30 -34 -38 -8 -28C10 -21 22 -11 40 -9Q45 0 40 9C22 11 10 23 -8 29C-34 38 -66 30 -66 0Z';
-  return [
-    drawSolid(context, 'M34 -6H58C62 -18 78 -12 71 0C78 12 62 18 58 6H34Z', 'dough', { bevel: 2.5 }),
-    drawShape(context, { path, radii: [58, 30], ramp, elevation: 4.5, browning: 0.6 }),
-    translateGroup([-24, 0], drawSpeckles(context, { count: 30, spread: [34, 23], color: getRamp(ramp)[3], opacity: 0.5 })),
-    drawHighlight(context, 22, 3, { centers: [[-32, 0]], opacity: 0.6 }),
-  ];
-}
-
-/** A scored sausage, about 96 by 26 units. */
-export const drawSausage = (context, { ramp = 'sausage' }) =>
-  drawSolid(context, 'M-40 -6Q0 -22 40 -6C54 0 48 18 34 14Q0 2 -34 14C-48 18 -54 0 -40 -6Z', ramp, {
-    elevation: 3,
-    bevel: 4,
-    details: [
-      strokePath('M-24 -6l8 9M-4 -9l8 10M17 -7l7 10', getRamp(ramp)[3], 3.6, 0.6),
-      strokePath('M-24 -6l8 9M-4 -9l8 10M17 -7l7 10', '#fbc9a4', 1.6),
-      strokePath('M-40 0l9 -4', HIGHLIGHT_COLOR, 2, 0.7),
-    ],
-  });
 
 /** A horizontal skewer, 220 units long, whose pieces cycle through `ramps`. */
 export function drawSkewer(context, { ramps = ['glaze'], count = 5, isRound = false }) {

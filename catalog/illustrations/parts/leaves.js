@@ -1,4 +1,4 @@
-import { createBlobPath, createClosedPath, createRectanglePath, getPolarPoint, mapRange, TAU } from '../geometry.js';
+import { createBlobPath, createClosedPath, createRectanglePath, getPolarPoint, mapRange, scatterPoints, TAU } from '../geometry.js';
 import { getRamp } from '../palette.js';
 import { drawSolid, drawSpeckles } from '../shading.js';
 import { strokePath } from '../svg.js';
@@ -79,4 +79,16 @@ export const drawBokChoy = (context) => [
 export const drawShreddedCabbage = (context) => [
   context.transformGroup([0, 0, 90, 1.55], (leafContext) => drawRuffledLeaf(leafContext, { ramp: 'cabbage' })),
   drawShreds(context, { ramp: 'cabbage', count: 90, spread: [48, 34], length: 42, width: 2.8, curl: 16, disorder: 1.1, layerCount: 4, shadowOpacity: 0.05 }),
+];
+
+/** A bed of salad leaves that fills a bowl, about 224 units across. */
+export const drawSaladBed = (context) => [
+  mapRange(9, (index) =>
+    context.transformGroup([...getPolarPoint((index / 9) * TAU, 72), index * 40 + 90, 1.3], (leafContext) =>
+      drawRuffledLeaf(leafContext, { ramp: index % 3 ? 'lettuce' : '#62ab3e' }),
+    ),
+  ),
+  scatterPoints(context.random, 6, 46).map((center, index) =>
+    context.transformGroup([...center, index * 70, 1.15], (leafContext) => drawRuffledLeaf(leafContext, { ramp: index % 2 ? 'lettuce' : '#bfe078' })),
+  ),
 ];

@@ -1,7 +1,8 @@
-import { createBlobPath, createEllipsePath, scatterPoints } from '../geometry.js';
+import { createBlobPath, createEllipsePath, createOpenPath, getPolarPoint, mapRange, scatterPoints } from '../geometry.js';
 import { getRamp } from '../palette.js';
 import { drawHighlight, drawSolid, getShadowOffset } from '../shading.js';
 import { fillPath, strokePath, translateGroup } from '../svg.js';
+import { drawBlob } from './shapes.js';
 
 export function drawBroth(context, { radius = 112, ramp, oilColor = '#ffe08a' }) {
   const { random } = context;
@@ -52,4 +53,15 @@ export function drawSauce(context, { radii: [radiusX, radiusY], ramp, jitter = 0
       drawHighlight(context, 5, 1.6, { centers: centers.filter((_, index) => index % 2 === 0), opacity: 0.55, span: 0.5 }),
     ],
   });
+}
+
+/** A swirled mound of mash, cream or dip of `radius`. */
+export function drawSwirledMound(context, { radius = 20, ramp = 'ivory' }) {
+  const spiralPath = createOpenPath(mapRange(17, (index) => getPolarPoint(index * 0.75, radius * (0.08 + index * 0.044 + context.random(-0.03, 0.03)))));
+  const width = 1 + radius * 0.06;
+  return [
+    drawBlob(context, { radii: [radius], ramp, jitter: 0.08, vertexCount: 16, elevation: 2 }),
+    strokePath(spiralPath, getRamp(ramp)[2], width, 0.7),
+    translateGroup([-width * 0.6, -width * 0.8], strokePath(spiralPath, getRamp(ramp)[0], width * 0.8)),
+  ];
 }

@@ -1,7 +1,20 @@
-import { addPoints, createBlobPath, createClosedPath, createOpenPath, getPolarPoint, mapRange, scatterPoints, TAU } from '../geometry.js';
+import {
+  addPoints,
+  createBlobPath,
+  createClosedPath,
+  createEllipsePath,
+  createOpenPath,
+  createRectanglePath,
+  getPolarPoint,
+  mapRange,
+  scatterPoints,
+  TAU,
+} from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
-import { drawSolid, drawSpeckles, getShadowOffset } from '../shading.js';
+import { drawBrowning, drawHighlight, drawSolid, drawSpeckles, getShadowOffset } from '../shading.js';
 import { fillPath, strokePath, translateGroup } from '../svg.js';
+import { drawChunk } from './cuts.js';
+import { drawSlab } from './shapes.js';
 
 export function drawChashu(context) {
   const path = createBlobPath(context.random, 36, 32, { jitter: 0.05, vertexCount: 12 });
@@ -88,3 +101,56 @@ export function drawMince(context, { count, spread, ramp = 'mince', size = 3 }) 
     ),
   ];
 }
+
+/** A piece of rib with the bone to the right, about 80 by 46 units. */
+export const drawBoneInRib = (context, { ramp = 'beef' }) => [
+  context.transformGroup([12, 0], (boneContext) => drawSlab(boneContext, { size: [64, 15], cornerRadius: 5, ramp: 'dough' })),
+  context.transformGroup([-6, 0], (meatContext) => drawChunk(meatContext, { ramp, radius: 27, isFibrous: true })),
+];
+
+/** A grilled strip of short rib cut across three bones, about 150 by 50 units. */
+export const drawFlankenRib = (context) => [
+  drawSolid(context, 'M-70 -20Q-30 -27 0 -22T68 -22Q80 -4 72 18Q46 30 22 22Q0 30 -24 22Q-50 30 -72 18Q-80 0 -70 -20Z', 'mince', {
+    elevation: 4,
+    bevel: 4,
+    details: [
+      drawBrowning(context, { count: 8, spread: [62, 18], radius: 13, color: '#54200a', opacity: 0.45 }),
+      strokePath(
+        mapRange(6, (index) => `M${index * 23 - 64} 0l10 18`),
+        '#54200a',
+        4,
+        0.6,
+      ),
+      strokePath('M-52 6l14 -1M8 5l16 -1', HIGHLIGHT_COLOR, 2, 0.6),
+    ],
+  }),
+  [-46, 0, 46].map((x) => [
+    drawSolid(context, createEllipsePath(14, 8, [x, -12]), 'dough', { elevation: 1 }),
+    fillPath(createEllipsePath(8, 3.5, [x, -12]), '#d9a877'),
+  ]),
+];
+
+/** A cube of red-braised pork belly with the skin upward, 50 units across. */
+export const drawBraisedBellyCube = (context) =>
+  drawSolid(context, createRectanglePath(50, 50, 11), 'mince', {
+    elevation: 4,
+    bevel: 4,
+    details: [
+      strokePath('M-26 -5Q0 -1 26 -6', '#eeb06a', 9, 0.9),
+      strokePath('M-26 13Q0 16 26 11', '#e39c56', 4, 0.8),
+      fillPath('M-26 -26H26V-10Q0 -6 -26 -9Z', '#96290f'),
+      strokePath('M-15 -18q9 -3 19 -1', HIGHLIGHT_COLOR, 2.6, 0.75),
+    ],
+  });
+
+/** A browned meatball or falafel of `radius`. */
+export const drawBrownedBall = (context, { radius = 22, ramp = 'mince' }) => [
+  drawSolid(context, createBlobPath(context.random, radius, radius, { jitter: 0.06, vertexCount: 18 }), ramp, {
+    elevation: 3,
+    bevel: radius * 0.25,
+    details: [0, 3].map((index) =>
+      drawSpeckles(context, { count: 14, spread: [radius * 0.85], color: getRamp(ramp)[index], width: 2.2, length: 1.5, opacity: 0.45 }),
+    ),
+  }),
+  drawHighlight(context, radius * 0.62, 2.4, { opacity: 0.55 }),
+];

@@ -1,11 +1,21 @@
-import { createBlobPath, createClosedPath, createEllipsePath, createRectanglePath, getPolarPoint, TAU } from '../geometry.js';
+import {
+  createBlobPath,
+  createClosedPath,
+  createEllipsePath,
+  createOpenPath,
+  createRectanglePath,
+  getPolarPoint,
+  mapRange,
+  scatterPoints,
+  TAU,
+} from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
-import { drawSolid, drawSpeckles } from '../shading.js';
+import { drawBrowning, drawSolid, drawSpeckles } from '../shading.js';
 import { fillPath, strokePath } from '../svg.js';
-import { drawSashimi } from './fish.js';
-import { drawRice } from './grains.js';
+import { drawSashimi } from './fishCuts.js';
 import { drawNori, drawRuffledLeaf } from './leaves.js';
 import { drawMince } from './meat.js';
+import { drawRice } from './rice.js';
 import { drawSlab } from './shapes.js';
 import { drawShrimp } from './shellfish.js';
 
@@ -71,4 +81,44 @@ export const drawSpringRoll = (context) => [
   drawSpeckles(context, { count: 26, spread: [48, 12], color: '#ffe9ad', width: 2, opacity: 0.7 }),
   strokePath('M-24 -16Q-2 -4 12 16', getRamp('crumb')[3], 1.1, 0.7),
   strokePath('M-44 -9h16', HIGHLIGHT_COLOR, 2, 0.6),
+];
+
+/** A pouch of seasoned fried tofu stuffed with rice, about 60 by 104 units. */
+export const drawInari = (context) =>
+  drawSolid(context, 'M-24 -52Q0 -48 24 -52C35 -24 35 24 24 52Q0 48 -24 52C-35 24 -35 -24 -24 -52Z', '#d9923a', {
+    elevation: 5,
+    bevel: 7,
+    details: [
+      drawBrowning(context, { count: 6, spread: [24, 44], radius: 14, color: '#a8500f', opacity: 0.35 }),
+      drawSpeckles(context, { count: 60, spread: [30, 52], color: '#a9601a', width: 1.2, length: 4, opacity: 0.5 }),
+      strokePath('M-22 -50l9 13M22 -50l-9 13M-22 50l9 -13M22 50l-9 -13', '#8a4c13', 1.3, 0.7),
+      strokePath('M-19 -26q-4 12 -3 26', HIGHLIGHT_COLOR, 2.6, 0.6),
+    ],
+  });
+
+/** A roll of steamed rice sheet, about 140 by 42 units, whose filling shows through in `fillingColors`. */
+export function drawRiceSheetRoll(context, { fillingColors = ['#c98a5a'] }) {
+  const { random } = context;
+  const wrinklePaths = mapRange(4, (index) => createOpenPath(mapRange(3, (row) => [index * 32 - 48 + random(-6, 6), row * 20 - 20])));
+  const patches = scatterPoints(random, 22, 56, 10).map((center, index) =>
+    fillPath(createBlobPath(random, 9, 6, { center, jitter: 0.3 }), fillingColors[index % fillingColors.length], 0.35),
+  );
+  return drawSolid(context, createRectanglePath(140, 42, 18), 'ivory', {
+    elevation: 3,
+    bevel: 5,
+    details: [patches, strokePath(wrinklePaths, getRamp('ivory')[2], 1.5), strokePath('M-52 -12H10', '#ffffff', 3.5, 0.9)],
+  });
+}
+
+/** A glossy roll wrapped in a leaf and grilled, about 84 by 32 units. */
+export const drawLeafWrappedRoll = (context) => [
+  drawSolid(context, createRectanglePath(84, 24, 11), 'beef'),
+  drawSolid(context, createRectanglePath(70, 33, 11), '#45702c', {
+    bevel: 5,
+    details: [
+      drawBrowning(context, { count: 4, spread: [26, 8], radius: 11, color: '#3a2a0c', opacity: 0.5 }),
+      strokePath('M0 -17V17M0 10L-24 -12M0 10L24 -12M0 -3L-11 -15M0 -3L11 -15', '#9cc060', 1.1, 0.8),
+      strokePath('M-24 -8h14', HIGHLIGHT_COLOR, 2.4, 0.5),
+    ],
+  }),
 ];

@@ -1,11 +1,16 @@
-import { createEllipsePath, createSegmentPath, getPolarPoint, mapRange, TAU } from '../geometry.js';
+import { createEllipsePath, createRectanglePath, createSegmentPath, getPolarPoint, mapRange, TAU } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
-import { drawShadow, drawSolid } from '../shading.js';
+import { drawShadow, drawSolid, drawSpeckles } from '../shading.js';
 import { fillPath, strokePath } from '../svg.js';
+import { drawRings } from './garnishes.js';
 import { drawBroth } from './liquids.js';
 import { drawBowl } from './vessels.js';
 
-export const RAMPS = { bamboo: ['#f3d9a0', '#e2bb74', '#c4964c', '#8f672c'] };
+export const RAMPS = {
+  bamboo: ['#f3d9a0', '#e2bb74', '#c4964c', '#8f672c'],
+  turmeric: ['#ffe36e', '#f9c633', '#e5a01c', '#ad7010'],
+  caramelSauce: ['#d9853a', '#b45a1e', '#8c3f12', '#642a0b'],
+};
 
 export function drawSteamer(context) {
   const [, , shade, outline] = getRamp('bamboo');
@@ -43,3 +48,22 @@ export function drawCloche(context, { ramp = 'porcelain', bandRamp = 'indigo' })
     strokePath('M-72 -4Q-62 -36 -32 -47', HIGHLIGHT_COLOR, 6),
   ];
 }
+
+/** A square of banana leaf that lines a plate, `size` units across. */
+export const drawBananaLeafLiner = (context, { size = 200 }) =>
+  drawSolid(context, createRectanglePath(size, size, size * 0.2), 'herb', {
+    elevation: 1.5,
+    details: strokePath(
+      mapRange(27, (index) => `M-130 ${index * 10 - 136}q130 2 260 14`),
+      getRamp('herb')[2],
+      1,
+      0.45,
+    ),
+  });
+
+/** A small dish of fish sauce with chili and garlic. */
+export const drawNuocChamDip = (context, { radius = 42, bowlRamp }) => [
+  drawDip(context, { radius, bowlRamp, ramp: '#eb9f3c' }),
+  drawSpeckles(context, { count: 14, spread: [radius * 0.52], color: '#fff6dc', width: 2.6 }),
+  drawRings(context, { count: 4, spread: [radius * 0.42], ramp: 'tomato' }),
+];

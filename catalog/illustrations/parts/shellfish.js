@@ -1,7 +1,7 @@
-import { createArcPath, createBlobPath, createSegmentPath, getPolarPoint, mapRange } from '../geometry.js';
+import { createEllipsePath, createArcPath, createBlobPath, createSegmentPath, getPolarPoint, mapRange } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
 import { drawSolid } from '../shading.js';
-import { strokePath } from '../svg.js';
+import { fillPath, strokePath } from '../svg.js';
 
 export const RAMPS = {
   shrimp: ['#ffe0c4', '#ffab7e', '#f0784a', '#bd4a26'],
@@ -35,4 +35,33 @@ export function drawClam(context, { ramp = 'shell' }) {
     drawValve(context),
     drawSolid(context, createBlobPath(context.random, 13, 8, { center: [0, 15] }), 'glazedTofu', { elevation: 1.2, bevel: 2 }),
   ];
+}
+
+/** A curled, crosshatched piece of squid, about 58 by 26 units. */
+export const drawCrosshatchedSquid = (context, { ramp = 'ivory' }) =>
+  drawSolid(context, 'M-28 -8Q0 -19 28 -8Q33 2 26 12Q0 5 -26 12Q-33 2 -28 -8Z', ramp, {
+    bevel: 3,
+    details: strokePath(
+      mapRange(8, (index) => `M${index * 10 - 44} -16l20 30m0 -30l-20 30`),
+      getRamp(ramp)[3],
+      1.1,
+      0.55,
+    ),
+  });
+
+/** A cooked, shucked oyster, about 46 by 32 units. */
+export const drawCookedOyster = (context) => [
+  drawSolid(context, createBlobPath(context.random, 22, 16, { jitter: 0.14, vertexCount: 26, center: [3, 2] }), '#a8957a', { elevation: 1.5 }),
+  drawSolid(context, 'M-22 0C-22 -18 4 -17 18 -4C14 10 -22 18 -22 0Z', 'dough', { elevation: 0, bevel: 3 }),
+  strokePath('M-15 -4q4 -6 12 -5', '#ffffff', 2.2, 0.9),
+];
+
+/** A curled octopus arm with a row of suckers, about 70 by 56 units. */
+export function drawOctopusArm(context, { ramp = '#f58a66' }) {
+  const suckerPaths = mapRange(7, (index) => createEllipsePath(4 - index * 0.3, 4 - index * 0.3, getPolarPoint(2.9 + index * 0.52, 25 - index * 0.5)));
+  return drawSolid(context, 'M-34 22C-44 -14 -20 -34 4 -31C34 -27 38 10 16 18C2 22 -4 8 6 4C8 12 20 8 18 -2C14 -20 -20 -16 -13 18Q-22 27 -34 22Z', ramp, {
+    elevation: 3,
+    bevel: 3,
+    details: [fillPath(suckerPaths, '#ffe6cf'), strokePath(suckerPaths, getRamp(ramp)[2], 1)],
+  });
 }

@@ -9,9 +9,9 @@ const ROUND_LAYOUTS = {
 // prettier-ignore
 const WIDE_LAYOUTS = {
   2: [[-40, -50, 0.82], [116, 70, 0.45]],
-  3: [[0, -60, 0.76], [-80, 66, 0.39], [80, 66, 0.39]],
-  4: [[-50, -60, 0.76], [-84, 66, 0.39], [66, 66, 0.39], [132, -52, 0.34]],
-  5: [[-50, -60, 0.76], [-110, 66, 0.39], [14, 66, 0.39], [132, -66, 0.34], [128, 44, 0.34]],
+  3: [[0, -64, 0.72], [-76, 60, 0.37], [76, 60, 0.37]],
+  4: [[-52, -64, 0.72], [-84, 60, 0.37], [66, 60, 0.37], [128, -52, 0.34]],
+  5: [[-52, -64, 0.72], [-110, 60, 0.37], [14, 60, 0.37], [132, -66, 0.34], [128, 44, 0.34]],
 };
 
 /** A set meal: the drawings of two to five `scenes` on a tray, the main dish first. `utensil` is a part name. */
@@ -20,7 +20,7 @@ export function arrangeTray({ scenes, ramp = 'birch', utensil = 'chopsticks' }, 
   const layout = (isWide ? WIDE_LAYOUTS : ROUND_LAYOUTS)[scenes.length];
   if (!layout) throw new Error(`A tray holds 2 to 5 scenes, not ${scenes.length}`);
   const hasUtensil = isWide || scenes.length < 5;
-  const utensilLayer = [utensil, { at: isWide && scenes.length > 2 ? [0, 126, -90, 0.7] : [-94, 114, -90, 0.7] }];
+  const utensilLayer = [utensil, { at: isWide && scenes.length > 2 ? [0, 124, -90, 0.7] : [-94, 114, -90, 0.7] }];
   const sceneLayers = layout.map(([x, y, scale], index) => ['scene', { id: scenes[index], at: [x, y, 0, scale] }]);
   return { layers: [['tray', { size: [384, 286], ramp }, [hasUtensil && utensilLayer, ...sceneLayers, ...layers]]] };
 }

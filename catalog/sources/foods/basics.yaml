@@ -31,7 +31,7 @@ fried-egg:
   recipe: {egg: 50, oil: 2, salt: 0.2}
 
 boiled-egg:
-  names: [Boiled egg/egg/hard-boiled egg, ゆで卵/ゆでたまご/卵/たまご, 삶은 달걀/삶은 계란/달걀/계란, 水煮蛋/鸡蛋/煮鸡蛋, 水煮蛋/雞蛋, Trứng luộc/trứng]
+  names: [Boiled egg/egg/hard-boiled egg, ゆで卵/ゆでたまご/卵/たまご, 삶은 달걀/삶은 계란/달걀/계란, 水煮蛋/鸡蛋/煮鸡蛋, 水煮蛋/雞蛋/蛋, Trứng luộc/trứng]
   category: side
   slots: [breakfast, lunch, snack]
   serving: 1 egg

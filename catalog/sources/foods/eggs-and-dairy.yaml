@@ -96,3 +96,9 @@ parmesan:
   serving: 1 tablespoon
   picture: cheese
   recipe: {parmesan: 6}
+
+balut:
+  names: [Balut, ホビロン, 발롯, 毛蛋, 鴨仔蛋, Trứng vịt lộn/hột vịt lộn]
+  serving: 1 egg
+  picture: boiled-egg
+  recipe: {egg-boiled: 45, egg-yolk: 15}

@@ -39,7 +39,7 @@ jasmine-rice:
   serving: 1 rice-bowl
   isStaple: true
   picture: rice
-  recipe: {rice-long-grain: 140}
+  recipe: {rice-long-grain-raw: 56, water: 84}
 
 microwave-rice:
   names: [Microwave rice/instant rice, パックご飯/ぱっくごはん, 즉석밥/햇반, 即食米饭/方便米饭, 微波白飯/即食飯, Cơm ăn liền]
@@ -49,7 +49,7 @@ microwave-rice:
   recipe: {rice: 200}
 
 plain-porridge:
-  names: [Plain rice porridge/plain congee/rice porridge, 白がゆ/おかゆ/お粥/白粥, 흰죽/쌀죽, 白粥/稀饭/大米粥, 白粥/稀飯/清粥, Cháo trắng]
+  names: [Plain rice porridge/plain congee/rice porridge, 白がゆ/おかゆ/お粥/白粥, 흰죽/쌀죽, 白粥/稀饭/大米粥, 白粥/稀飯/清粥, Cháo trắng/cháo]
   serving: 1 bowl
   isStaple: true
   recipe: {rice-porridge: 280}
@@ -84,3 +84,9 @@ rolled-oats:
   serving: 40 g
   picture: cereal
   recipe: {oats: 40}
+
+sekihan:
+  names: [Red bean sticky rice/sekihan, 赤飯/せきはん/お赤飯, 팥찰밥, 红豆糯米饭, 紅豆糯米飯, Xôi đậu đỏ]
+  serving: 1 rice-bowl
+  picture: brown-rice
+  recipe: {sekihan: 150, sesame: 1, salt: 0.4}

@@ -11,7 +11,7 @@ chocolate-ice-cream:
   names: [Chocolate ice cream, チョコアイス, 초코 아이스크림, 巧克力冰淇淋, 巧克力冰淇淋, Kem sô cô la]
   serving: 1 scoop
   picture: ice-cream
-  recipe: {ice-cream: 72, chocolate: 6, cocoa: 2}
+  recipe: {ice-cream: 72, milk-chocolate: 6, cocoa: 2}
 
 strawberry-ice-cream:
   names: [Strawberry ice cream, ストロベリーアイス/いちごアイス, 딸기 아이스크림, 草莓冰淇淋, 草莓冰淇淋, Kem dâu]
@@ -48,4 +48,4 @@ ice-cream-bar:
   names: [Ice cream bar, チョコアイスバー/アイスバー, 초코 아이스바, 雪糕/脆皮雪糕, 雪糕, Kem que sô cô la/kem que]
   serving: 1 stick
   picture: ice-pops
-  recipe: {ice-cream: 60, chocolate: 18}
+  recipe: {ice-cream: 60, milk-chocolate: 18}

@@ -48,14 +48,14 @@ cooked-duck:
   recipe: {duck: 115, salt: 0.5}
 
 cooked-pork-loin:
-  names: [Pork loin/pork, 豚ロース/豚肉/ぶたにく, 돼지 등심/돼지고기, 猪肉/猪外脊, 豬肉/豬里肌, Thịt lợn/thịt heo]
+  names: [Pork loin/pork, 豚ロース/豚肉/ぶたにく, 돼지 등심/돼지고기, 猪肉/猪外脊, 豬肉/豬里肌, Thịt lợn/thịt heo/thịt]
   serving: 100 g
   servedGrams: 100
   picture: cooked-pork
   recipe: {pork-loin: 70, pork-lean: 55, salt: 0.5}
 
 cooked-pork-belly:
-  names: [Plain pork belly, 豚バラ肉/ぶたばら/豚バラ, 돼지 뱃살, 五花肉, 五花肉/三層肉, Thịt ba chỉ/ba rọi]
+  names: [Plain pork belly, 豚バラ肉/ぶたばら/豚バラ, 돼지 삼겹살, 五花肉, 五花肉/三層肉, Thịt ba chỉ/ba rọi]
   serving: 100 g
   servedGrams: 100
   picture: cooked-pork

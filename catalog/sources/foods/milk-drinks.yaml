@@ -31,7 +31,7 @@ drinking-yogurt:
   recipe: {yogurt-drink: 210}
 
 probiotic-drink:
-  names: [Probiotic drink/yakult, 乳酸菌飲料/ヤクルト, 요구르트/야쿠르트, 乳酸菌饮料/养乐多, 養樂多/乳酸菌飲料, Sữa uống lên men/yakult]
+  names: [Probiotic drink/yakult, 乳酸菌飲料/ヤクルト, 요구르트/야쿠르트, 乳酸菌饮料/养乐多, 乳酸菌飲料/養樂多, Sữa uống lên men/yakult]
   serving: 1 bottle
   picture: milk
   recipe: {probiotic-drink: 70}
@@ -78,3 +78,15 @@ berry-smoothie:
   serving: 1 glass
   picture: smoothie
   recipe: {strawberry: 70, blueberry: 30, banana: 60, yogurt: 70, milk: 60, honey: 7}
+
+milkshake:
+  names: [Milkshake/shake, ミルクシェイク/シェイク, 밀크셰이크/밀크쉐이크, 奶昔, 奶昔, Sữa lắc]
+  serving: 1 glass
+  picture: smoothie
+  recipe: {ice-cream: 190, milk: 130, sugar: 12}
+
+rice-peanut-milk:
+  names: [Rice and peanut milk, ミージャン, 대만식 쌀 땅콩 음료, 米浆, 米漿, Sữa gạo đậu phộng]
+  serving: 1 glass
+  picture: misugaru
+  recipe: {rice-raw: 16, peanut: 9, sugar: 20, water: 255}

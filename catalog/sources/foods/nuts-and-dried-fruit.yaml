@@ -64,7 +64,7 @@ trail-mix:
   names: [Trail mix, トレイルミックス, 트레일 믹스, 坚果果干, 堅果果乾, Hạt trộn trái cây sấy]
   serving: 1 handful
   picture: mixed-nuts
-  recipe: {peanut: 12, almond: 6, raisin: 12, chocolate: 5}
+  recipe: {peanut: 12, almond: 6, raisin: 12, milk-chocolate: 5}
 
 walnuts:
   names: [Walnuts/walnut, くるみ/胡桃, 호두, 核桃, 核桃, Hạt óc chó]
@@ -79,7 +79,7 @@ cashews:
   recipe: {cashew: 25}
 
 peanuts:
-  names: [Peanuts/peanut, ピーナッツ/落花生, 땅콩, 花生/花生米, 花生, Lạc rang/đậu phộng/lạc]
+  names: [Peanuts/peanut, ピーナッツ/落花生, 땅콩, 花生/花生米, 花生/土豆, Lạc rang/đậu phộng/lạc]
   serving: 1 handful
   picture: mixed-nuts
   recipe: {peanut: 25}

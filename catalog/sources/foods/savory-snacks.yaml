@@ -20,7 +20,7 @@ corn-puffs:
   recipe: {corn-snack: 50}
 
 shrimp-crackers:
-  names: [Shrimp crackers/prawn crackers, えびせん/えびせんべい, 새우 과자/새우깡, 虾条/虾片, 蝦味先/蝦餅, Bánh phồng tôm/snack tôm]
+  names: [Shrimp crackers/prawn crackers, えびせん/えびせんべい, 새우 과자/새우깡, 虾条/虾片, 蝦餅/蝦味先, Bánh phồng tôm/snack tôm]
   serving: 1 handful
   servedGrams: 25
   picture: potato-chips
@@ -51,7 +51,7 @@ crackers:
   recipe: {cracker: 20}
 
 plain-biscuits:
-  names: [Plain biscuits/Marie biscuits/graham crackers, ビスケット/マリービスケット, 비스킷, 玛丽饼干/饼干, 瑪莉餅乾/牛奶餅, Bánh quy sữa]
+  names: [Plain biscuits/Marie biscuits/graham crackers/biscuit, ビスケット/マリービスケット, 비스킷, 玛丽饼干/饼干, 瑪莉餅乾/牛奶餅, Bánh quy sữa]
   serving: 4 sheet
   picture: crackers
   recipe: {hard-biscuit: 24}

@@ -162,3 +162,29 @@ fish-sausage:
   serving: 1 stick
   picture: fish-cakes
   recipe: {fish-sausage: 70}
+
+grilled-capelin:
+  names: [Grilled capelin/shishamo/smelt, ししゃも, 열빙어구이/시샤모, 烤多春鱼, 烤柳葉魚, Cá trứng nướng]
+  serving: 3 fish
+  servedGrams: 42
+  picture: grilled-saury
+  recipe: {capelin: 51}
+
+milkfish:
+  names: [Milkfish, サバヒー, 밀크피시, 虱目鱼, 虱目魚/虱目魚肚, Cá măng]
+  serving: 1 fillet
+  servedGrams: 100
+  picture: fish-fillet
+  recipe: {milkfish: 125}
+
+spicy-crayfish:
+  names: [Spicy crayfish/crawfish, ザリガニの麻辣炒め/ざりがに, 마라룽샤, 小龙虾/麻辣小龙虾, 麻辣小龍蝦, Tôm hùm đất sốt cay]
+  serving: 1 plate
+  picture: shellfish
+  recipe: {lobster: 130, chili-oil: 12, doubanjiang: 8, garlic: 6, sugar: 3}
+
+soy-marinated-crab:
+  names: [Soy-marinated crab/ganjang gejang, カンジャンケジャン, 간장게장/게장, 韩式酱蟹, 韓式醬蟹, Ghẹ ngâm tương]
+  serving: 1 serving
+  picture: shellfish
+  recipe: {blue-crab: 100, soy-sauce: 22, sugar: 4, garlic: 2}

@@ -30,7 +30,7 @@ coconut-water:
   recipe: {coconut-water: 300}
 
 cola:
-  names: [Cola/coke/soda/pop/pepsi, コーラ/コカコーラ, 콜라/탄산음료, 可乐, 可樂, Coca/cô ca/nước ngọt/pepsi]
+  names: [Cola/coke/soda/pop/pepsi, コーラ/コカコーラ, 콜라/탄산음료, 可乐, 可樂, Nước ngọt cola/Coca/cô ca/nước ngọt/pepsi]
   serving: 1 can
   recipe: {cola: 355}
 
@@ -104,3 +104,15 @@ watermelon-juice:
   serving: 1 glass
   picture: smoothie
   recipe: {watermelon: 280, sugar: 5}
+
+peach-tea:
+  names: [Peach iced tea, ピーチティー, 복숭아 아이스티, 蜜桃茶/水果茶, 水蜜桃茶/水果茶, Trà đào/trà đào cam sả]
+  serving: 1 glass
+  picture: iced-tea
+  recipe: {black-tea: 280, peach-canned: 50, orange-juice: 20, sugar: 25}
+
+winter-melon-tea:
+  names: [Winter melon tea, 冬瓜茶/とうがんちゃ, 동과차, 冬瓜茶, 冬瓜茶, Trà bí đao]
+  serving: 1 cup
+  picture: iced-tea
+  recipe: {water: 440, winter-melon: 15, brown-sugar: 45}

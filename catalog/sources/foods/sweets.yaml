@@ -5,7 +5,7 @@ milk-chocolate:
   slots: [snack]
   serving: 6 chunk
   picture: chocolate
-  recipe: {chocolate: 25}
+  recipe: {milk-chocolate: 25}
 
 dark-chocolate:
   names: [Dark chocolate, ダークチョコレート/ビターチョコ/高カカオチョコ, 다크 초콜릿, 黑巧克力/黑巧, 黑巧克力, Sô cô la đen]
@@ -35,13 +35,13 @@ candy-bar:
   names: [Candy bar/snickers, チョコバー/スニッカーズ, 초코바/스니커즈, 花生夹心巧克力/士力架, 花生巧克力棒/士力架, Thanh sô cô la đậu phộng]
   serving: 1 bar
   picture: chocolate
-  recipe: {chocolate: 20, caramel: 19, peanut: 11}
+  recipe: {milk-chocolate: 20, caramel: 19, peanut: 11}
 
 chocolate-pie:
   names: [Chocolate marshmallow pie/choco pie, チョコパイ, 초코파이, 巧克力派, 巧克力派, Bánh Choco Pie/chocopie]
   serving: 1 piece
   picture: chocolate
-  recipe: {chocolate: 11, cookie: 8, sponge-cake: 9, marshmallow: 8}
+  recipe: {milk-chocolate: 11, cookie: 8, sponge-cake: 9, marshmallow: 8}
 
 gummies:
   names: [Gummies/gummy bears/gummy candy, グミ, 구미 젤리/하리보, 软糖/橡皮糖, 軟糖/QQ糖, Kẹo dẻo]
@@ -85,4 +85,22 @@ protein-bar:
   slots: [snack]
   serving: 1 bar
   picture: snack-bars
-  recipe: {soy-protein: 15, kinako: 4, chocolate: 18, granola: 4, starch-syrup: 4}
+  recipe: {soy-protein: 15, kinako: 4, milk-chocolate: 18, granola: 4, starch-syrup: 4}
+
+castella:
+  names: [Castella, カステラ, 카스텔라/카스테라, 长崎蛋糕, 蜂蜜蛋糕, Bánh bông lan]
+  serving: 1 slice
+  picture: banana-bread
+  recipe: {castella: 50}
+
+wheel-cake:
+  names: [Wheel cake/imagawayaki, 今川焼き/いまがわやき/大判焼き/回転焼き, 오방떡, 车轮饼, 車輪餅/紅豆餅, Bánh imagawayaki]
+  serving: 1 piece
+  picture: dorayaki
+  recipe: {imagawayaki: 85}
+
+fruit-jelly:
+  names: [Fruit jelly/jello, ゼリー/フルーツゼリー, 과일 젤리, 果冻, 果凍, Thạch trái cây/rau câu]
+  serving: 1 tub
+  picture: gummies
+  recipe: {jelly: 120}

@@ -76,3 +76,15 @@ avocado:
   names: [Avocado, アボカド, 아보카도, 牛油果, 酪梨, Quả bơ/trái bơ]
   serving: 1/2 fruit
   recipe: {avocado: 70}
+
+rambutans:
+  names: [Rambutans/rambutan, ランブータン, 람부탄, 红毛丹, 紅毛丹, Chôm chôm]
+  serving: 6 berry
+  picture: tropical-fruit
+  recipe: {rambutan: 90}
+
+jackfruit:
+  names: [Jackfruit, ジャックフルーツ, 잭프루트, 菠萝蜜, 波羅蜜, Mít]
+  serving: 5 segment
+  picture: tropical-fruit
+  recipe: {jackfruit: 110}

@@ -1,6 +1,6 @@
 defaults: {aisle: snacks, group: confectionery}
 
-chocolate: {names: [Chocolate, チョコレート/チョコ, 초콜릿, 巧克力, 巧克力, Sô cô la], food: 15116, variants: {dark-chocolate: 15187, white-chocolate: 15115, almond-chocolate: 15137, chocolate-biscuit: 15114, chocolate-cream: 15180}}
+chocolate: {names: [Chocolate, チョコレート/チョコ, 초콜릿, 巧克力, 巧克力, Sô cô la], variants: {milk-chocolate: 15116, dark-chocolate: 15187, white-chocolate: 15115, almond-chocolate: 15137, chocolate-biscuit: 15114, chocolate-cream: 15180}}
 cookie: {names: [Cookies/cookie/biscuits, クッキー/ビスケット, 쿠키, 饼干/曲奇, 餅乾, Bánh quy], food: 15098, variants: {hard-biscuit: 15097, wafer: 15141, pretzel: 15099}}
 cracker: {names: [Crackers/cracker, クラッカー, 크래커, 苏打饼干, 蘇打餅乾, Bánh quy giòn], food: 15094}
 rice-cracker: {names: [Rice crackers, せんべい/煎餅, 쌀과자, 米饼, 仙貝, Bánh gạo giòn], food: 15060, variants: {arare: 15059}}

@@ -13,7 +13,7 @@ anchovy: {names: [Anchovies/anchovy, 煮干し/にぼし/アンチョビ, 멸치
 whitebait: {names: [Whitebait, しらす/ちりめんじゃこ, 잔멸치, 小银鱼, 吻仔魚, Cá cơm trắng], food: 10055}
 tuna: {names: [Tuna, まぐろ/鮪, 참치, 金枪鱼, 鮪魚, Cá ngừ], food: 10425, variants: {tuna-fatty: 10254}}
 canned-tuna: {names: [Canned tuna/tinned tuna, ツナ缶/ツナ, 참치캔, 金枪鱼罐头, 鮪魚罐頭, Cá ngừ hộp], aisle: pantry, parent: tuna, food: 10263, variants: {canned-tuna-in-water: 10260}}
-bonito: {names: [Bonito/skipjack, かつお/鰹, 가다랑어, 鲣鱼, 鰹魚, Cá ngừ vằn], food: 10086}
+bonito: {names: [Bonito/skipjack, かつお/鰹, 가다랑어, 鲣鱼, 鰹魚, Cá ngừ vằn], food: 10086, containedIn: [bonito-flakes]}
 yellowtail: {names: [Yellowtail, ぶり/鰤/はまち, 방어, 鰤鱼, 青魽, Cá cam], food: 10241, variants: {yellowtail-sashimi: 10411}}
 cod: {names: [Cod/white fish, たら/鱈/白身魚, 대구, 鳕鱼, 鱈魚, Cá tuyết], food: 10205, variants: {black-cod: 10115}}
 pollock: {names: [Pollock, すけとうだら, 명태/동태/북어/황태, 明太鱼, 明太魚, Cá minh thái], food: 10199, variants: {pollock-dried: 10209}}
@@ -30,5 +30,6 @@ capelin: {names: [Capelin/shishamo, ししゃも, 열빙어, 多春鱼, 柳葉�
 eel: {names: [Eel/unagi, うなぎ/鰻/あなご, 장어, 鳗鱼, 鰻魚, Lươn], food: 10067, variants: {eel-kabayaki: 10070, conger-steamed: 10016}}
 salmon-roe: {names: [Salmon roe/roe, いくら/魚卵, 연어알, 三文鱼籽, 鮭魚卵, Trứng cá hồi], food: 10140}
 cod-roe: {names: [Cod roe/mentaiko, たらこ/明太子/めんたいこ, 명란/명란젓, 明太子, 明太子, Trứng cá tuyết], food: 10202, variants: {mentaiko: 10204}}
-fish-cake: {names: [Fish cake/fish cakes/fish balls, 練り物/さつま揚げ/かまぼこ/ちくわ/はんぺん, 어묵/오뎅, 鱼饼/鱼丸, 甜不辣/魚板/魚丸, Chả cá/cá viên], aisle: chilled, food: 10386, variants: {kamaboko: 10379, chikuwa: 10381, fish-ball: 10383, naruto: 10384, hanpen: 10385, fish-sausage: 10388}}
+fish-cake: {names: [Fish cake/fish cakes/fish balls, 練り物/さつま揚げ/かまぼこ/ちくわ/はんぺん, 어묵/오뎅, 鱼饼/鱼丸, 甜不辣/魚板/魚丸, Chả cá/cá viên], aisle: chilled, food: 10386, variants: {eomuk: {fish-cake: 85, flour: 12, oil: 3}, kamaboko: 10379, chikuwa: 10381, fish-ball: 10383, naruto: 10384, hanpen: 10385, fish-sausage: 10388}}
 crab-stick: {names: [Crab sticks/imitation crab, カニカマ, 게맛살/맛살, 蟹棒, 蟹味棒, Thanh cua], aisle: chilled, food: 10376}
+milkfish: {names: [Milkfish, サバヒー, 밀크피시, 虱目鱼, 虱目魚, Cá măng], food: {spanish-mackerel: 100}}

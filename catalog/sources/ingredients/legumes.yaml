@@ -10,7 +10,7 @@ natto: {names: [Natto, 納豆/なっとう, 낫토/낫또, 纳豆, 納豆, Natto
 okara: {names: [Okara, おから, 콩비지, 豆渣, 豆渣, Bã đậu], parent: soybean, food: 04051}
 soy-milk: {names: [Soymilk, 豆乳/とうにゅう, 두유, 豆浆, 豆漿, Sữa đậu nành], parent: soybean, food: 04052, variants: {soy-milk-sweetened: 04053}}
 edamame: {names: [Edamame, 枝豆/えだまめ, 풋콩, 毛豆, 毛豆, Đậu nành Nhật], aisle: produce, parent: soybean, food: 06016}
-red-bean: {names: [Red beans/red bean/azuki, 小豆/あずき/あんこ, 팥, 红豆/豆沙, 紅豆/豆沙, Đậu đỏ], aisle: pantry, food: [04002, 0.4], variants: {red-bean-paste: [04006, 0.3], red-bean-sweetened: [04003, 0.25]}}
+red-bean: {names: [Red beans/red bean/azuki, 小豆/あずき/あんこ, 팥, 红豆/豆沙, 紅豆/豆沙, Đậu đỏ], aisle: pantry, food: [04002, 0.4], variants: {red-bean-paste: [04006, 0.3], red-bean-sweetened: [04003, 0.25]}, containedIn: [anpan, daifuku, dorayaki, imagawayaki, manju, monaka, yokan, sakura-mochi, anman]}
 mung-bean: {names: [Mung beans/mung bean, 緑豆, 녹두, 绿豆, 綠豆, Đậu xanh/đỗ xanh], aisle: pantry, food: [04072, 0.4], variants: {mung-bean-dry: 04071}}
 kidney-bean: {names: [Kidney beans/beans/bean, いんげん豆/金時豆, 강낭콩, 芸豆, 腰豆, Đậu tây], aisle: pantry, food: 04008}
 chickpea: {names: [Chickpeas/chickpea, ひよこ豆, 병아리콩, 鹰嘴豆, 鷹嘴豆, Đậu gà], aisle: pantry, food: 04066}

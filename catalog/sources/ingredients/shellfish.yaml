@@ -9,7 +9,7 @@ lobster: {names: [Lobster/crayfish, 伊勢えび/ロブスター, 바닷가재/�
 squid: {names: [Squid/calamari/cuttlefish, いか/烏賊, 오징어, 鱿鱼, 魷魚/花枝/透抽, Mực], parent: seafood, food: 10345, variants: {squid-dried: 10353, squid-shredded: 10354}}
 octopus: {names: [Octopus, たこ/蛸, 문어/낙지/주꾸미, 章鱼, 章魚, Bạch tuộc], parent: seafood, food: 10361, variants: {octopus-boiled: 10362}}
 clam: {names: [Clams/clam, あさり/はまぐり/しじみ, 바지락, 蛤蜊/花甲, 蛤蜊/蜆, Nghêu/ngao/hến], food: 10281, variants: {freshwater-clam: 10297, hard-clam: 10306}}
-oyster: {names: [Oysters/oyster, 牡蠣/かき, 굴, 生蚝/牡蛎, 蚵仔/牡蠣, Hàu], food: 10292}
+oyster: {names: [Oysters/oyster, 牡蠣/かき, 굴, 生蚝/牡蛎, 蚵仔/牡蠣, Hàu], food: 10292, containedIn: [oyster-sauce]}
 scallop: {names: [Scallops/scallop, ほたて/帆立, 가리비/관자, 扇贝/干贝, 干貝, Sò điệp], food: 10313}
 mussel: {names: [Mussels/mussel, ムール貝, 홍합, 青口/贻贝, 淡菜, Vẹm], food: 10289}
 abalone: {names: [Abalone, あわび, 전복, 鲍鱼, 鮑魚, Bào ngư], food: 10427}

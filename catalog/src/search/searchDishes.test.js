@@ -16,6 +16,18 @@ describe('searchDishes', () => {
       expect(searchDishes(query, 'en')[0], query).toBe(getDish(expectedId, 'en'));
   });
 
+  it.each([
+    ['cereal', 'en', 'cereal-with-milk'],
+    ['焼肉', 'ja', 'yakiniku'],
+    ['핫도그', 'ko', 'korean-corn-dog'],
+    ['方便面', 'zh-Hans', 'instant-noodles'],
+    ['土豆', 'zh-Hans', 'boiled-potato'],
+    ['土豆', 'zh-Hant', 'peanuts'],
+    ['banh my', 'vi', 'banh-mi'],
+  ])('gives "%s" in %s its local meaning, %s', (query, language, expectedId) => {
+    expect(searchDishes(query, language)[0].id).toBe(expectedId);
+  });
+
   it.each(LANGUAGES)('ranks every dish first for its own name in %s', (language) => {
     const outrankedDishes = listDishes(language).filter(
       (dish) => searchDishes(dish.name, language, { limit: 1 })[0] !== dish,

@@ -57,7 +57,7 @@ danbing-set:
   picture: danbing
 
 fantuan:
-  names: [Sticky rice roll/fantuan/cifantuan, ファントワン/台湾おにぎり, 판퇀/대만식 주먹밥, 粢饭团/粢饭/糯米饭团, 台式飯糰/傳統飯糰, Xôi cuộn Đài Loan]
+  names: [Sticky rice roll/fantuan/cifantuan, ファントワン/台湾おにぎり, 판퇀/대만식 주먹밥, 粢饭团/粢饭/糯米饭团, 台式飯糰/傳統飯糰/飯糰, Xôi cuộn Đài Loan]
   category: meal
   slots: [breakfast]
   serving: 1 piece
@@ -73,7 +73,7 @@ shaobing:
   recipe: {flour: 48, water: 26, oil: 8, sesame: 3, salt: 0.7}
 
 shaobing-youtiao:
-  names: [Flatbread with youtiao, 焼餅と油条, 사오빙과 유탸오, 大饼油条/烧饼油条, 燒餅油條, Bánh nướng mè kẹp quẩy]
+  names: [Flatbread with youtiao, シャオビンと油条/焼餅と油条, 사오빙과 유탸오, 大饼油条/烧饼油条, 燒餅油條, Bánh nướng mè kẹp quẩy]
   category: meal
   slots: [breakfast]
   serving: 1 set

@@ -105,7 +105,7 @@ sweet-and-sour-ribs:
   recipe: {pork-rib: 115, sugar: 15, black-vinegar: 14, soy-sauce: 10, oil: 5, sesame: 1}
 
 red-braised-ribs:
-  names: [Red-braised pork ribs, スペアリブの醤油煮/ホンシャオパイグー, 훙사오파이구, 红烧排骨, 紅燒排骨, Sườn kho xì dầu]
+  names: [Red-braised pork ribs, スペアリブの醤油煮/ホンシャオパイグー, 훙사오파이구, 红烧排骨/排骨, 紅燒排骨, Sườn kho xì dầu]
   category: side
   slots: [lunch, dinner]
   serving: 6 chunk
@@ -168,3 +168,21 @@ cumin-lamb-skewers:
   serving: 5 skewer
   servedGrams: 105
   recipe: {lamb: 135, oil: 3, chili-powder: 1, curry-powder: 1, salt: 1.2}
+
+cola-chicken-wings:
+  names: [Cola chicken wings, 手羽のコーラ煮/てばのこーらに, 콜라 닭날개 조림, 可乐鸡翅/红烧鸡翅, 可樂雞翅/滷雞翅, Cánh gà kho cola]
+  category: side
+  slots: [lunch, dinner]
+  serving: 4 piece
+  servedGrams: 125
+  picture: buffalo-wings
+  recipe: {chicken-wing: 120, cola: 90, soy-sauce: 10, ginger: 3, oil: 3}
+
+tomato-beef-brisket:
+  names: [Beef brisket with tomato, 牛バラのトマト煮/ぎゅうばらのとまとに, 토마토 소고기찜, 番茄牛腩/西红柿炖牛腩/土豆炖牛肉, 番茄燉牛腩/紅燒牛腩, Nạm bò hầm cà chua]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  servedGrams: 270
+  picture: beef-stew
+  recipe: {beef-rib: 45, beef: 55, tomato: 130, potato: 40, onion: 20, soy-sauce: 10, sugar: 3, oil: 4, water: 40}

@@ -80,7 +80,7 @@ cantonese-wonton-noodles:
   recipe: {wheat-noodles: 170, wonton-wrapper: 24, shrimp: 35, ground-pork: 25, bok-choy: 30, light-soy-sauce: 12, sesame-oil: 2, chicken-stock: 300}
 
 yangchun-noodles:
-  names: [Plain noodle soup/yangchun noodles, 陽春麺/ヤンチュンメン, 양춘면, 阳春面/清汤面/汤面/面条, 陽春麵/湯麵, Mì nước Dương Xuân]
+  names: [Plain noodle soup/yangchun noodles, 陽春麺/ヤンチュンメン, 양춘면, 阳春面/清汤面/汤面/面条/面, 陽春麵/湯麵/麵, Mì nước Dương Xuân]
   category: meal
   slots: [breakfast, lunch, dinner]
   serving: 1 bowl
@@ -109,7 +109,7 @@ suanlafen:
   recipe: {glass-noodles-dry: 75, peanut: 10, zha-cai: 10, bok-choy: 25, chili-oil: 13, black-vinegar: 18, soy-sauce: 14, water: 380}
 
 luosifen:
-  names: [River snail rice noodles/luosifen, 螺蛳粉/ルオスーフェン/タニシ麺, 뤄쓰펀, 螺蛳粉, 螺螄粉, Bún ốc Liễu Châu]
+  names: [River snail rice noodles/luosifen, ルオスーフェン/螺蛳粉/タニシ麺, 뤄쓰펀, 螺蛳粉, 螺螄粉, Bún ốc Liễu Châu]
   category: meal
   slots: [lunch, dinner]
   serving: 1 bowl
@@ -135,3 +135,20 @@ fried-rice-vermicelli:
   slots: [breakfast, lunch, dinner]
   serving: 1 plate
   recipe: {rice-vermicelli-dry: 75, water: 90, pork: 30, cabbage: 45, carrot: 12, shiitake: 10, soy-sauce: 13, oil: 11}
+
+instant-noodles:
+  names: [Instant noodles/instant ramen, インスタントラーメン/袋麺/ふくろめん, 인스턴트 라면, 方便面/泡面, 泡麵/速食麵, Mì ăn liền]
+  category: meal
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: cup-ramen
+  recipe: {instant-noodles-dry: 100, scallion: 3, water: 450}
+
+teppan-noodles:
+  names: [Black pepper noodles/teppan noodles, 台湾鉄板麺/てっぱんめん, 대만식 철판면, 黑椒铁板面, 鐵板麵/黑胡椒鐵板麵/蘑菇麵, Mì xào tiêu đen]
+  category: meal
+  slots: [breakfast, lunch]
+  serving: 1 plate
+  servedGrams: 270
+  picture: chow-mein
+  recipe: {wheat-noodles-steamed: 180, ground-pork: 20, onion: 30, mixed-vegetables: 15, oyster-sauce: 12, ketchup: 10, black-pepper: 1.5, oil: 8, water: 20}

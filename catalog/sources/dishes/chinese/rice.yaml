@@ -67,3 +67,11 @@ claypot-rice:
   slots: [lunch, dinner]
   serving: 1 pot
   recipe: {rice: 250, salami: 40, pork-belly: 20, bok-choy: 45, soy-sauce: 10, sugar: 6, oil: 6}
+
+you-fan:
+  names: [Taiwanese sticky oil rice/you fan, 台湾おこわ/たいわんおこわ/中華おこわ, 대만식 찹쌀밥, 台式油饭, 油飯/米糕, Xôi mặn Đài Loan]
+  category: side
+  slots: [breakfast, lunch, dinner]
+  serving: 1 bowl
+  picture: takikomi-rice
+  recipe: {sticky-rice: 160, pork: 25, shiitake: 12, shrimp-dried: 3, soy-sauce: 8, sesame-oil: 6}

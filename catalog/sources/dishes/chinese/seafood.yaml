@@ -35,3 +35,12 @@ chili-shrimp:
   serving: 1 plate
   servedGrams: 170
   recipe: {shrimp: 115, leek: 18, ketchup: 18, doubanjiang: 5, sugar: 4, starch: 6, oil: 10, chicken-stock: 30}
+
+red-braised-fish:
+  names: [Red-braised fish, 魚の中華醤油煮/ホンシャオユイ, 중국식 생선조림, 红烧鱼/红烧鲫鱼, 紅燒魚/紅燒吳郭魚, Cá kho xì dầu]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 serving
+  servedGrams: 165
+  picture: ca-chien
+  recipe: {tilapia: 150, scallion: 8, ginger: 4, soy-sauce: 14, shaoxing-wine: 8, sugar: 5, oil: 9}

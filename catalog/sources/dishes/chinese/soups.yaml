@@ -6,7 +6,7 @@ hot-and-sour-soup:
   recipe: {tofu: 35, egg: 20, pork-leg: 15, bamboo-shoot: 15, wood-ear: 12, carrot: 10, starch: 7, black-vinegar: 10, soy-sauce: 10, sesame-oil: 2, chicken-stock: 190}
 
 egg-drop-soup:
-  names: [Egg drop soup/tomato egg soup, 中華卵スープ/ちゅうかたまごすーぷ, 계란국/달걀국/계란탕, 番茄蛋花汤/蛋花汤/紫菜蛋花汤, 番茄蛋花湯/蛋花湯, Súp trứng kiểu Hoa]
+  names: [Egg drop soup/tomato egg soup, 中華卵スープ/ちゅうかたまごすーぷ, 계란국/달걀국/계란탕, 番茄蛋花汤/蛋花汤/紫菜蛋花汤/汤, 番茄蛋花湯/蛋花湯/湯, Súp trứng kiểu Hoa]
   category: side
   slots: [lunch, dinner]
   serving: 1 bowl
@@ -26,3 +26,11 @@ pork-ball-soup:
   serving: 1 bowl
   pieceCount: 4
   recipe: {ground-pork: 60, lard: 3, starch: 3, celery: 6, salt: 2, chinese-stock: 230}
+
+pork-thick-soup:
+  names: [Taiwanese thick pork soup/rou geng, 台湾風豚肉とろみスープ/ローゴン, 러우겅, 肉羹汤, 肉羹/肉焿/肉羹湯, Súp thịt heo Đài Loan]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: hot-and-sour-soup
+  recipe: {pork-leg: 55, fish-ball: 25, bamboo-shoot: 25, daikon: 25, wood-ear: 10, starch: 14, soy-sauce: 8, black-vinegar: 5, sugar: 3, chinese-stock: 230}

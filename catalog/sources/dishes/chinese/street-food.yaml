@@ -60,3 +60,11 @@ ba-wan:
   slots: [lunch, snack]
   serving: 1 piece
   recipe: {sweet-potato-starch: 40, rice-flour: 10, water: 65, pork: 35, bamboo-shoot: 15, oil: 9, chili-sauce: 15, soy-sauce: 6, sugar: 3}
+
+run-bing:
+  names: [Taiwanese popiah/run bing, 潤餅/ルンビン, 룬빙, 润饼, 潤餅/潤餅捲, Bò bía Đài Loan]
+  category: side
+  slots: [breakfast, lunch, dinner]
+  serving: 1 roll
+  picture: chicken-wrap
+  recipe: {spring-roll-wrapper: 45, cabbage: 70, bean-sprouts: 40, char-siu: 30, tofu-pressed: 20, egg: 15, peanut: 12, sugar: 8, oil: 5}

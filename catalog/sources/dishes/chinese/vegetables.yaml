@@ -83,3 +83,11 @@ century-egg-tofu:
   slots: [lunch, dinner]
   serving: 1 plate
   recipe: {silken-tofu: 150, century-egg: 55, soy-sauce: 10, sesame-oil: 2, scallion: 4}
+
+chinese-steamed-egg:
+  names: [Chinese steamed egg, 中華風茶碗蒸し/ちゅうかふうちゃわんむし, 중국식 달걀찜, 鸡蛋羹/蒸蛋/蒸水蛋/炖蛋, 蒸蛋, Trứng hấp kiểu Hoa]
+  category: side
+  slots: [breakfast, lunch, dinner]
+  serving: 1 bowl
+  picture: chawanmushi
+  recipe: {egg: 75, water: 110, soy-sauce: 5, sesame-oil: 1.5, scallion: 2}

@@ -46,3 +46,12 @@ fried-chicken-fillet:
   serving: 1 piece
   servedGrams: 95
   recipe: {chicken-thigh: 78, flour: 11, starch: 4, oil: 6, salt: 1.2}
+
+corn-dog:
+  names: [Corn dog, アメリカンドッグ, 콘도그, 玉米热狗, 炸熱狗, Xúc xích tẩm bột chiên]
+  category: side
+  slots: [snack]
+  serving: 1 stick
+  servedGrams: 100
+  picture: korean-corn-dog
+  recipe: {pancake-mix: 38, milk: 22, egg: 6, frankfurter: 30, oil: 9, ketchup: 6}

@@ -1,5 +1,5 @@
 salt-grilled-mackerel:
-  names: [Salt-grilled mackerel/saba shioyaki/grilled mackerel, さばの塩焼き/さばのしおやき/鯖の塩焼き/焼きさば/焼き鯖/塩さば, 사바 시오야키/고등어 소금구이, 盐烤青花鱼/盐烤鲭鱼, 鹽烤鯖魚/烤鯖魚, Cá saba nướng muối/cá saba nướng]
+  names: [Salt-grilled mackerel/saba shioyaki/grilled mackerel, さばの塩焼き/さばのしおやき/鯖の塩焼き/焼きさば/焼き鯖/塩さば/さば/鯖, 사바 시오야키/고등어 소금구이, 盐烤青花鱼/盐烤鲭鱼, 鹽烤鯖魚/烤鯖魚, Cá saba nướng muối/cá saba nướng]
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 fillet
@@ -87,7 +87,7 @@ fried-oysters:
   recipe: {oyster: 90, flour: 8, egg: 10, breadcrumbs: 15, oil: 17, mayonnaise: 10, cabbage: 35, lemon: 5}
 
 assorted-tempura:
-  names: [Assorted tempura/mixed tempura/tempura platter, 天ぷらの盛り合わせ/てんぷらのもりあわせ/天ぷら盛り合わせ/天盛り, 모둠 덴푸라/일본식 모둠 튀김, 天妇罗拼盘, 綜合天婦羅, Tempura thập cẩm]
+  names: [Assorted tempura/mixed tempura/tempura platter, 天ぷらの盛り合わせ/てんぷらのもりあわせ/天ぷら盛り合わせ/天盛り, 모둠 덴푸라/일본식 모둠 튀김/튀김/모둠튀김, 天妇罗拼盘, 綜合天婦羅, Tempura thập cẩm]
   category: side
   slots: [lunch, dinner]
   serving: 1 plate

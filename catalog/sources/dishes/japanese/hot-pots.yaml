@@ -28,11 +28,25 @@ mizutaki:
   slots: [dinner]
   serving: 1 pot
   recipe: {chicken-thigh: 140, tofu: 60, napa-cabbage: 110, leek: 30, shiitake: 18, enoki: 20, carrot: 15, chicken-stock: 150, ponzu: 30}
-  picture: hot-pot
 
 oden:
-  names: [Oden/fish cake stew, おでん/関東煮, 일본식 오뎅/오뎅 나베, 关东煮, 關東煮/黑輪, Lẩu oden/oden]
+  names: [Oden/fish cake stew, おでん/関東煮, 일본식 오뎅/오뎅 나베, 关东煮, 關東煮/黑輪/甜不辣, Lẩu oden/oden]
   category: meal
   slots: [lunch, dinner]
   serving: 1 bowl
   recipe: {daikon: 100, egg-boiled: 50, konjac: 50, chikuwa: 35, fish-cake: 45, fried-tofu: 55, hanpen: 35, dashi: 130, light-soy-sauce: 9, mirin: 8, mustard: 2}
+
+kimchi-nabe:
+  names: [Kimchi hot pot/kimchi nabe, キムチ鍋/きむちなべ/チゲ鍋, 김치전골, 日式泡菜火锅, 日式泡菜火鍋, Lẩu kim chi]
+  category: meal
+  slots: [dinner]
+  serving: 1 pot
+  picture: kimchi-stew
+  recipe: {pork-belly: 70, kimchi: 80, tofu: 100, napa-cabbage: 100, garlic-chives: 20, enoki: 30, miso: 12, sesame-oil: 3, dashi: 200}
+
+motsunabe:
+  names: [Motsunabe/offal hot pot, もつ鍋/もつなべ, 모츠나베, 日式牛肠锅, 日式牛腸鍋, Lẩu lòng bò motsunabe]
+  category: meal
+  slots: [dinner]
+  serving: 1 pot
+  recipe: {beef-offal: 130, cabbage: 150, garlic-chives: 40, tofu: 60, garlic: 6, chili-dried: 1, hot-pot-broth: 220}

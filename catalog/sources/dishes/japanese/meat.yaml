@@ -48,7 +48,7 @@ nikujaga:
   recipe: {potato: 110, beef: 55, onion: 50, carrot: 25, shirataki: 20, snow-pea: 5, soy-sauce: 15, mirin: 9, sugar: 5, oil: 3, dashi: 40}
 
 yasai-itame:
-  names: [Pork and vegetable stir-fry/yasai itame, 野菜炒め/やさいいため/肉野菜炒め/にくやさいいため/もやし炒め, 돼지고기 채소볶음/야채볶음, 日式肉片炒蔬菜, 日式肉片炒蔬菜, Rau xào thịt kiểu Nhật]
+  names: [Pork and vegetable stir-fry/yasai itame/stir-fry, 野菜炒め/やさいいため/肉野菜炒め/にくやさいいため/もやし炒め, 돼지고기 채소볶음/야채볶음, 日式肉片炒蔬菜, 日式肉片炒蔬菜, Rau xào thịt kiểu Nhật]
   category: side
   slots: [lunch, dinner]
   serving: 1 plate
@@ -94,3 +94,21 @@ kakuni:
   serving: 3 chunk
   servedGrams: 135
   recipe: {pork-belly: 100, egg-boiled: 25, soy-sauce: 13, sugar: 6, cooking-wine: 10, ginger: 3}
+
+yakiniku:
+  names: [Yakiniku/Japanese barbecue, 焼肉/焼き肉/やきにく/カルビ, 야키니쿠, 日式烤肉, 日式燒肉/燒肉, Thịt nướng yakiniku]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 serving
+  servedGrams: 190
+  picture: barbecue
+  recipe: {beef-rib: 80, beef-skirt: 70, onion: 30, bell-pepper: 20, shiitake: 15, yakiniku-sauce: 25}
+
+grilled-beef-tongue:
+  names: [Grilled beef tongue/gyutan, 牛タン/ぎゅうたん/タン塩, 우설구이, 烤牛舌, 烤牛舌, Lưỡi bò nướng]
+  category: side
+  slots: [lunch, dinner]
+  serving: 6 slice
+  servedGrams: 70
+  picture: barbecue
+  recipe: {beef-tongue: 80, leek: 8, lemon-juice: 3, salt: 0.8}

@@ -26,7 +26,6 @@ kombu-onigiri:
   slots: [breakfast, lunch]
   serving: 1 piece
   recipe: {rice: 100, kombu-tsukudani: 9, sesame: 0.5, nori: 1, salt: 0.5}
-  picture: okaka-onigiri
 
 okaka-onigiri:
   names: [Bonito flake rice ball/okaka onigiri, おかかおにぎり/おかかのおにぎり, 가쓰오부시 주먹밥, 木鱼花饭团/柴鱼饭团, 柴魚飯糰, Cơm nắm cá bào]

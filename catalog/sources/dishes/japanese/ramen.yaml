@@ -79,3 +79,11 @@ yakisoba:
   serving: 1 plate
   servedGrams: 300
   recipe: {wheat-noodles-steamed: 160, pork-belly: 35, cabbage: 65, carrot: 12, bean-sprouts: 25, worcestershire-sauce: 28, oil: 8, red-ginger: 5, aonori: 0.3}
+
+tantanmen:
+  names: [Tantanmen/tantan ramen, 担々麺/担担麺/坦々麺/たんたんめん, 탄탄멘, 日式担担面, 日式擔擔麵, Mì tantanmen]
+  category: meal
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: dandan-noodles
+  recipe: {wheat-noodles: 230, ground-pork: 60, bok-choy: 40, leek: 10, sesame-paste: 22, soy-sauce: 18, sweet-bean-sauce: 6, chili-oil: 6, chicken-stock: 320}

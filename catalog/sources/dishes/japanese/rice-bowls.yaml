@@ -64,7 +64,7 @@ soboro-bowl:
   recipe: {rice: 190, ground-chicken: 65, egg: 50, snow-pea: 20, soy-sauce: 11, mirin: 7, sugar: 6, ginger: 3, oil: 2}
 
 chukadon:
-  names: [Chukadon/chop suey rice bowl, 中華丼/ちゅうかどん/中華飯/五目あんかけご飯, 중화 덮밥/츄카동, 什锦烩饭/中华盖饭, 什錦燴飯/中華丼, Cơm sốt thập cẩm chukadon]
+  names: [Chukadon/chop suey rice bowl, 中華丼/ちゅうかどん/中華飯/五目あんかけご飯, 중화 덮밥/츄카동, 什锦烩饭/中华盖饭/盖浇饭, 什錦燴飯/中華丼, Cơm sốt thập cẩm chukadon]
   category: meal
   slots: [lunch, dinner]
   serving: 1 bowl

@@ -4,7 +4,6 @@ chirashi-sushi:
   slots: [lunch, dinner]
   serving: 1 bowl
   recipe: {rice: 210, sushi-vinegar: 22, egg-rolled: 30, shrimp-boiled: 20, tuna: 20, salmon-sashimi: 20, salmon-roe: 8, cucumber: 15, soy-sauce: 6}
-  picture: kaisendon
 
 salmon-nigiri:
   names: [Salmon nigiri/salmon sushi, サーモンの握り/さーもんのにぎり/サーモン寿司, 연어 초밥, 三文鱼寿司/三文鱼握寿司, 鮭魚握壽司/鮭魚壽司, Sushi cá hồi]
@@ -28,7 +27,7 @@ inari-sushi:
   recipe: {rice: 120, sushi-vinegar: 12, tofu-pouch-seasoned: 51, sesame: 2, sushi-ginger: 5}
 
 futomaki:
-  names: [Futomaki/thick sushi roll/maki/sushi roll, 太巻き/ふとまき/巻き寿司/まきずし/恵方巻/のり巻き, 후토마키, 太卷寿司/寿司卷, 太卷壽司/花壽司/壽司捲, Sushi cuộn futomaki/sushi cuộn]
+  names: [Futomaki/thick sushi roll/maki/sushi roll, 太巻き/ふとまき/巻き寿司/まきずし/恵方巻/のり巻き, 후토마키, 太卷寿司/寿司卷, 太捲壽司/太卷壽司/花壽司/壽司捲, Sushi cuộn futomaki/sushi cuộn]
   category: meal
   slots: [lunch, dinner]
   serving: 6 wedge

@@ -37,7 +37,7 @@ bean-sprout-namul:
   recipe: {soybean-sprouts: 55, sesame-oil: 2, sesame: 0.5, scallion: 2, salt: 0.6}
 
 spicy-cucumber-salad:
-  names: [Spicy cucumber salad/oi muchim/cucumber kimchi, オイキムチ/オイムチム, 오이무침/오이김치/오이소박이, 韩式辣拌黄瓜, 韓式辣拌小黃瓜, Dưa leo trộn cay]
+  names: [Spicy cucumber salad/oi muchim/cucumber kimchi, オイムチム/オイキムチ, 오이무침/오이김치/오이소박이, 韩式辣拌黄瓜, 韓式辣拌小黃瓜, Dưa leo trộn cay]
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 small-dish
@@ -87,4 +87,4 @@ stir-fried-fish-cake:
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 small-dish
-  recipe: {fish-cake: 45, onion: 10, carrot: 5, soy-sauce: 3, starch-syrup: 3, oil: 2}
+  recipe: {eomuk: 45, onion: 10, carrot: 5, soy-sauce: 3, starch-syrup: 3, oil: 2}

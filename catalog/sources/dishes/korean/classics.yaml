@@ -47,7 +47,7 @@ tteokbokki:
   category: meal
   slots: [lunch, dinner, snack]
   serving: 1 plate
-  recipe: {rice-cake: 140, fish-cake: 35, egg-boiled: 25, leek: 15, gochujang: 25, sugar: 7, soy-sauce: 4, anchovy-stock: 70}
+  recipe: {rice-cake: 140, eomuk: 35, egg-boiled: 25, leek: 15, gochujang: 25, sugar: 7, soy-sauce: 4, anchovy-stock: 70}
 
 seaweed-soup:
   names: [Seaweed soup/miyeokguk, わかめスープ, 미역국/소고기 미역국, 韩式海带汤, 韓式海帶芽湯, Canh rong biển]

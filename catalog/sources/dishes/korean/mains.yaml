@@ -136,7 +136,6 @@ spicy-octopus:
   serving: 1 plate
   servedGrams: 200
   recipe: {octopus: 140, onion: 40, cabbage: 25, leek: 12, gochujang: 16, chili-powder: 5, soy-sauce: 7, sugar: 5, oil: 7}
-  picture: spicy-squid
 
 spicy-braised-mackerel:
   names: [Spicy braised mackerel/godeungeo jorim, サバの韓国風煮付け/コドゥンオジョリム, 고등어조림/고등어무조림, 韩式辣炖青花鱼, 韓式辣燉鯖魚, Cá thu kho cay Hàn Quốc]
@@ -227,3 +226,10 @@ grilled-gopchang:
   serving: 1 serving
   servedGrams: 200
   recipe: {beef-offal: 180, onion: 35, potato: 30, garlic-chives: 15, salt: 1.2}
+
+yukhoe:
+  names: [Korean beef tartare/yukhoe, ユッケ, 육회, 韩式生拌牛肉, 韓式生拌牛肉, Gỏi bò sống Hàn Quốc]
+  category: side
+  slots: [dinner]
+  serving: 1 plate
+  recipe: {beef-lean: 110, pear: 40, egg-yolk: 17, soy-sauce: 7, sugar: 5, sesame-oil: 6, garlic: 3, pine-nut: 2}

@@ -22,7 +22,7 @@ jjajangmyeon:
   recipe: {wheat-noodles: 290, pork: 40, onion: 90, cabbage: 35, cucumber: 10, sweet-bean-sauce: 32, oil: 16, sugar: 4, starch: 6, salt: 1, water: 90}
 
 instant-jjajang:
-  names: [Instant black bean noodles/Chapagetti, チャパゲティ, 짜장라면/짜파게티, 韩式炸酱方便面, 韓式炸醬泡麵, Mì tương đen ăn liền]
+  names: [Instant black bean noodles/Chapagetti, インスタントチャジャンミョン/チャパゲティ, 짜장라면/짜파게티, 韩式炸酱方便面, 韓式炸醬泡麵, Mì tương đen ăn liền]
   category: meal
   slots: [lunch, dinner]
   serving: 1 bowl
@@ -72,7 +72,6 @@ makguksu:
   slots: [lunch, dinner]
   serving: 1 bowl
   recipe: {soba: 260, cucumber: 30, daikon: 25, egg-boiled: 25, gochujang: 22, vinegar: 10, sugar: 6, sesame-oil: 5, beef-stock: 70}
-  picture: bibim-naengmyeon
 
 kalguksu:
   names: [Knife-cut noodle soup/kalguksu, カルグクス, 칼국수/바지락칼국수/해물칼국수, 韩式刀切面, 韓式刀削麵, Mì cắt Hàn Quốc]
@@ -110,3 +109,10 @@ cup-ramyeon:
   serving: 1 tub
   recipe: {cup-noodles-dry: 68, chili-powder: 1, water: 270}
   picture: cup-ramen
+
+sujebi:
+  names: [Hand-torn noodle soup/sujebi, スジェビ/すいとん, 수제비, 韩式面片汤/面疙瘩, 韓式麵疙瘩/麵疙瘩, Canh bột mì sujebi]
+  category: meal
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  recipe: {flour: 100, water: 90, potato: 60, zucchini: 35, carrot: 10, leek: 8, light-soy-sauce: 12, anchovy-stock: 380}

@@ -64,3 +64,12 @@ gamjatang:
   slots: [lunch, dinner]
   serving: 1 pot
   recipe: {pork-shoulder: 120, potato: 80, napa-cabbage: 70, leek: 15, shiso: 3, perilla-seed: 6, doenjang: 15, chili-powder: 4, soy-sauce: 8, chinese-stock: 330}
+
+kimchi-jjim:
+  names: [Braised kimchi with pork/kimchi jjim, キムチチム, 김치찜/돼지고기 김치찜/묵은지찜, 泡菜炖猪肉, 泡菜燉豬肉, Kim chi om thịt heo]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 serving
+  servedGrams: 310
+  picture: kimchi-stew
+  recipe: {kimchi: 170, pork-shoulder: 110, onion: 25, garlic: 4, chili-powder: 3, sugar: 4, sesame-oil: 2, water: 60}

@@ -52,7 +52,7 @@ fish-cake-skewers:
   category: side
   slots: [lunch, dinner, snack]
   serving: 2 skewer
-  recipe: {fish-cake: 90, daikon: 20, leek: 5, light-soy-sauce: 4, anchovy-stock: 150}
+  recipe: {eomuk: 90, daikon: 20, leek: 5, light-soy-sauce: 4, anchovy-stock: 150}
 
 street-toast:
   names: [Korean street toast/gilgeori toast, 韓国トースト/キルゴリトースト, 길거리토스트/햄치즈토스트/이삭토스트, 韩式街头吐司, 韓式街頭吐司, Bánh mì nướng kẹp trứng Hàn Quốc]
@@ -62,7 +62,7 @@ street-toast:
   recipe: {bread: 70, egg: 50, cabbage: 35, carrot: 8, ham: 15, cheese: 15, margarine: 8, ketchup: 10, sugar: 4}
 
 korean-corn-dog:
-  names: [Korean corn dog/cheese corn dog, チーズハットグ/ハットグ, 치즈 핫도그/감자핫도그/명랑핫도그, 韩式芝士热狗棒, 韓式起司熱狗, Hotdog phô mai Hàn Quốc]
+  names: [Korean corn dog/cheese corn dog, チーズハットグ/ハットグ, 치즈 핫도그/감자핫도그/명랑핫도그/핫도그, 韩式芝士热狗棒, 韓式起司熱狗, Hotdog phô mai Hàn Quốc]
   category: side
   slots: [snack]
   serving: 1 stick

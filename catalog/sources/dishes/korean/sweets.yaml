@@ -26,7 +26,6 @@ honey-rice-cakes:
   slots: [snack]
   serving: 5 piece
   recipe: {rice-flour: 38, water: 30, brown-sugar: 10, sesame: 2, sesame-oil: 1}
-  picture: songpyeon
 
 yakgwa:
   names: [Yakgwa/Korean honey cookie, ヤックァ/薬菓, 약과, 药果/韩式蜜油饼, 藥果, Bánh mật ong yakgwa]

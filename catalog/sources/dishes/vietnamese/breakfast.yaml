@@ -79,7 +79,6 @@ xoi-bap:
   category: meal
   slots: [breakfast]
   serving: 1 serving
-  picture: xoi-xeo
   recipe: {sticky-rice: 125, corn: 60, mung-bean: 30, onion: 10, oil: 6, sugar: 5, salt: 0.6}
 
 chao-vit:

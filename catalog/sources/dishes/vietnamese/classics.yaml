@@ -6,7 +6,7 @@ beef-pho:
   recipe: {rice-noodles: 200, beef-round: 50, beef-rib: 20, beef-stock: 350, bean-sprouts: 30, onion: 15, scallion: 6, cilantro: 3, basil: 2, fish-sauce: 10, sugar: 3, lime-juice: 4}
 
 banh-mi:
-  names: [Banh mi/Vietnamese sandwich, バインミー, 반미/반미 샌드위치, 越南法棍三明治, 越南法國麵包, Bánh mì thịt/bánh mì]
+  names: [Banh mi/Vietnamese sandwich, バインミー, 반미/반미 샌드위치, 越南法棍三明治, 越南法國麵包, Bánh mì thịt/bánh mì/bánh mỳ]
   category: meal
   slots: [breakfast, lunch]
   serving: 1 piece

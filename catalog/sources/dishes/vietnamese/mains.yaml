@@ -151,3 +151,12 @@ bo-xao:
   serving: 1 plate
   servedGrams: 175
   recipe: {beef-round: 90, onion: 50, celery: 35, tomato: 25, garlic: 4, oil: 8, oyster-sauce: 6, fish-sauce: 5}
+
+heo-quay:
+  names: [Crispy roast pork, 皮付きローストポーク/ヘオクアイ, 베트남식 통삼겹 구이, 脆皮烧肉, 脆皮燒肉, Thịt heo quay/heo quay/thịt quay/lợn quay]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 90
+  picture: samgyeopsal
+  recipe: {pork-belly: 70, pork-leg: 45, salt: 1.2, sugar: 1}

@@ -99,7 +99,7 @@ mien-ga:
   recipe: {glass-noodles: 230, chicken: 80, shiitake: 15, wood-ear: 8, chicken-stock: 340, scallion: 8, oil: 2, fish-sauce: 10}
 
 mi-tom-trung:
-  names: [Vietnamese instant noodles with egg/mi tom, ベトナム風卵入り即席麺/ミートム, 베트남식 달걀 라면/하오하오, 越南鸡蛋方便面, 越式泡麵加蛋, Mì tôm trứng/mì tôm/mì gói/mì gói trứng/mì Hảo Hảo]
+  names: [Vietnamese instant noodles with egg/mi tom, ベトナム風卵入り即席麺/ミートム, 베트남식 달걀 라면/하오하오, 越南鸡蛋方便面, 越式泡麵加蛋, Mì tôm trứng/mì tôm/mì gói/mì gói trứng/mì Hảo Hảo/mì/mỳ]
   category: meal
   slots: [breakfast, lunch, dinner]
   serving: 1 bowl

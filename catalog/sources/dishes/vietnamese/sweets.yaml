@@ -17,5 +17,4 @@ tao-pho:
   category: side
   slots: [snack]
   serving: 1 bowl
-  picture: douhua
   recipe: {silken-tofu: 140, brown-sugar: 20, ginger: 2, water: 70}

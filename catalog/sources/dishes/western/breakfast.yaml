@@ -125,7 +125,7 @@ yogurt-parfait:
   recipe: {yogurt: 180, granola: 40, strawberry: 45, blueberry: 30, honey: 8}
 
 cereal-with-milk:
-  names: [Cereal with milk/bowl of cereal/cereal and milk, シリアルと牛乳/シリアルミルク, 우유와 시리얼/시리얼 우유, 牛奶泡麦片/牛奶麦片, 牛奶玉米脆片/牛奶麥片, Ngũ cốc với sữa]
+  names: [Cereal with milk/bowl of cereal/cereal and milk/cereal, シリアルと牛乳/シリアルミルク, 우유와 시리얼/시리얼 우유, 牛奶泡麦片/牛奶麦片, 牛奶玉米脆片/牛奶麥片, Ngũ cốc với sữa]
   category: meal
   slots: [breakfast]
   serving: 1 bowl

@@ -29,7 +29,7 @@ hamburger:
   recipe: {burger-bun: 65, ground-beef: 85, lettuce: 10, tomato: 20, onion: 10, ketchup: 12, mayonnaise: 5, salt: 0.7}
 
 margherita-pizza:
-  names: [Margherita pizza/pizza/cheese pizza, マルゲリータ/ピザ/ピッツァ, 마르게리타 피자/피자, 玛格丽特披萨/披萨/比萨, 瑪格麗特披薩/披薩, Pizza Margherita/pizza]
+  names: [Margherita pizza/pizza, マルゲリータ/ピザ/ピッツァ, 마르게리타 피자/피자, 玛格丽特披萨/披萨/比萨, 瑪格麗特披薩/披薩, Pizza Margherita/pizza]
   category: meal
   slots: [lunch, dinner]
   serving: 1 plate

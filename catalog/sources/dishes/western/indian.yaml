@@ -4,7 +4,7 @@ butter-chicken:
   slots: [lunch, dinner]
   serving: 1 plate
   servedGrams: 400
-  recipe: {rice-long-grain: 150, chicken-thigh-skinless: 115, canned-tomato: 100, onion: 35, yogurt: 20, cream: 25, butter: 10, curry-powder: 4, garlic: 3, sugar: 3, salt: 2}
+  recipe: {rice-long-grain-raw: 60, water: 90, chicken-thigh-skinless: 115, canned-tomato: 100, onion: 35, yogurt: 20, cream: 25, butter: 10, curry-powder: 4, garlic: 3, sugar: 3, salt: 2}
 
 chicken-tikka-masala:
   names: [Chicken tikka masala with rice/chicken tikka masala/tikka masala, チキンティッカマサラ, 치킨 티카 마살라, 玛莎拉鸡咖喱饭, 瑪莎拉雞咖哩飯, Cơm gà tikka masala]
@@ -13,14 +13,14 @@ chicken-tikka-masala:
   serving: 1 plate
   servedGrams: 400
   picture: butter-chicken
-  recipe: {rice-long-grain: 150, chicken-breast: 115, canned-tomato: 100, onion: 45, yogurt: 25, cream: 18, oil: 6, curry-powder: 4, garlic: 3, salt: 2}
+  recipe: {rice-long-grain-raw: 60, water: 90, chicken-breast: 115, canned-tomato: 100, onion: 45, yogurt: 25, cream: 18, oil: 6, curry-powder: 4, garlic: 3, salt: 2}
 
 dal:
   names: [Dal with rice/dal/dhal/lentil curry, ダルカレー/豆カレー/ダール, 달 커리/렌틸콩 커리, 印度扁豆咖喱饭, 印度扁豆咖哩飯, Cơm cà ri đậu lăng/dal]
   category: meal
   slots: [lunch, dinner]
   serving: 1 plate
-  recipe: {rice-long-grain: 140, lentil: 110, tomato: 30, onion: 25, water: 60, butter: 8, curry-powder: 3, garlic: 3, salt: 1.8}
+  recipe: {rice-long-grain-raw: 56, water: 144, lentil: 110, tomato: 30, onion: 25, butter: 8, curry-powder: 3, garlic: 3, salt: 1.8}
 
 chana-masala:
   names: [Chana masala with rice/chana masala/chickpea curry/chole, チャナマサラ/ひよこ豆カレー, 차나 마살라/병아리콩 커리, 鹰嘴豆咖喱饭, 鷹嘴豆咖哩飯, Cơm cà ri đậu gà]
@@ -28,8 +28,7 @@ chana-masala:
   slots: [lunch, dinner]
   serving: 1 plate
   servedGrams: 370
-  picture: dal
-  recipe: {rice-long-grain: 140, chickpea: 115, canned-tomato: 70, onion: 40, water: 25, oil: 8, curry-powder: 4, salt: 1.8}
+  recipe: {rice-long-grain-raw: 56, water: 109, chickpea: 115, canned-tomato: 70, onion: 40, oil: 8, curry-powder: 4, salt: 1.8}
 
 palak-paneer:
   names: [Palak paneer/saag paneer/spinach curry, サグパニール/ほうれん草カレー/サグカレー, 팔락 파니르/시금치 커리, 印度菠菜奶酪咖喱, 印度菠菜起司咖哩, Cà ri rau chân vịt phô mai/palak paneer]
@@ -45,7 +44,7 @@ chicken-biryani:
   slots: [lunch, dinner]
   serving: 1 plate
   servedGrams: 340
-  recipe: {rice-long-grain: 180, chicken-thigh-skinless: 105, onion: 35, yogurt: 25, egg-boiled: 22, oil: 7, curry-powder: 4, salt: 2}
+  recipe: {rice-long-grain-raw: 72, water: 108, chicken-thigh-skinless: 105, onion: 35, yogurt: 25, egg-boiled: 22, oil: 7, curry-powder: 4, salt: 2}
 
 tandoori-chicken:
   names: [Tandoori chicken/chicken tikka, タンドリーチキン/チキンティッカ, 탄두리 치킨, 坦都里烤鸡/印度烤鸡, 坦都里烤雞/印度烤雞, Gà nướng tandoori]

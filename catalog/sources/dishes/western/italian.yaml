@@ -21,7 +21,6 @@ vegetable-pizza:
   slots: [lunch, dinner]
   serving: 2 wedge
   servedGrams: 230
-  picture: margherita-pizza
   recipe: {pizza-crust: 112, mozzarella: 52, tomato-sauce: 42, bell-pepper: 18, onion: 15, button-mushroom: 20, olive: 8, olive-oil: 3, salt: 0.5}
 
 deep-dish-pizza:
@@ -143,3 +142,11 @@ garlic-bread:
   serving: 2 slice
   servedGrams: 60
   recipe: {baguette: 50, butter: 11, garlic: 3, parsley: 0.5}
+
+cheese-pizza:
+  names: [Cheese pizza/plain pizza, チーズピザ, 치즈 피자, 芝士披萨, 起司披薩, Pizza phô mai]
+  category: meal
+  slots: [lunch, dinner]
+  serving: 2 slice
+  servedGrams: 200
+  recipe: {pizza-crust: 115, tomato-sauce: 40, mozzarella: 55, cheddar: 12, olive-oil: 3}

@@ -49,7 +49,7 @@ beef-stew:
   recipe: {beef: 120, potato: 95, carrot: 50, onion: 45, green-pea: 12, beef-stock: 150, red-wine: 15, tomato-paste: 10, flour: 7, oil: 4, salt: 2}
 
 southern-fried-chicken:
-  names: [Southern fried chicken/fried chicken/KFC, フライドチキン/ケンタッキー/ケンタ, 미국식 프라이드치킨/KFC, 美式炸鸡/炸鸡/肯德基, 美式炸雞/炸雞/肯德基, Gà rán/gà chiên giòn/KFC]
+  names: [Southern fried chicken/fried chicken/KFC, フライドチキン/ケンタッキー/ケンタ/チキン, 미국식 프라이드치킨/KFC, 美式炸鸡/炸鸡/肯德基, 美式炸雞/炸雞/肯德基, Gà rán/gà chiên giòn/KFC]
   category: side
   slots: [lunch, dinner]
   serving: 2 chunk
@@ -87,3 +87,20 @@ fish-and-chips:
   serving: 1 plate
   servedGrams: 360
   recipe: {cod: 150, flour: 28, water: 30, oil: 22, french-fries: 130, green-pea: 35, mayonnaise: 14, salt: 1.6}
+
+orange-chicken:
+  names: [Orange chicken/sesame chicken/General Tso chicken, オレンジチキン, 오렌지 치킨, 陈皮鸡/左宗棠鸡, 橙汁雞/左宗棠雞, Gà sốt cam]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 serving
+  servedGrams: 185
+  picture: sweet-and-sour-pork
+  recipe: {chicken-thigh-skinless: 115, cornstarch: 20, flour: 8, egg: 10, oil: 18, orange-juice: 25, sugar: 18, soy-sauce: 10, vinegar: 8}
+
+california-roll:
+  names: [California roll/sushi roll, カリフォルニアロール, 캘리포니아롤, 加州卷, 加州捲, Sushi cuộn California]
+  category: side
+  slots: [lunch, dinner]
+  serving: 8 sushi
+  picture: futomaki
+  recipe: {rice: 120, sushi-vinegar: 12, crab-stick: 35, avocado: 25, cucumber: 18, mayonnaise: 6, nori: 1.5, sesame: 2}

@@ -38,7 +38,7 @@ burrito:
   slots: [lunch, dinner]
   serving: 1 roll
   servedGrams: 370
-  recipe: {tortilla: 95, beef-round: 95, rice-long-grain: 75, kidney-bean: 50, cheddar: 20, salsa: 35, sour-cream: 15, lettuce: 10, oil: 5, salt: 1.2}
+  recipe: {tortilla: 95, beef-round: 95, rice-long-grain-raw: 30, water: 45, kidney-bean: 50, cheddar: 20, salsa: 35, sour-cream: 15, lettuce: 10, oil: 5, salt: 1.2}
 
 chicken-burrito:
   names: [Chicken burrito, チキンブリトー, 치킨 부리토/치킨 부리또, 墨西哥鸡肉卷饼, 墨西哥雞肉捲餅, Burrito gà]
@@ -47,7 +47,7 @@ chicken-burrito:
   serving: 1 roll
   servedGrams: 370
   picture: burrito
-  recipe: {tortilla: 95, chicken-thigh-skinless: 100, rice-long-grain: 75, kidney-bean: 50, cheddar: 20, salsa: 35, sour-cream: 15, lettuce: 10, oil: 4, salt: 1.2}
+  recipe: {tortilla: 95, chicken-thigh-skinless: 100, rice-long-grain-raw: 30, water: 45, kidney-bean: 50, cheddar: 20, salsa: 35, sour-cream: 15, lettuce: 10, oil: 4, salt: 1.2}
 
 bean-burrito:
   names: [Bean and cheese burrito/bean burrito/veggie burrito, ビーンズブリトー, 콩 부리토, 墨西哥豆泥卷饼, 墨西哥豆泥捲餅, Burrito đậu phô mai]
@@ -63,7 +63,7 @@ burrito-bowl:
   slots: [lunch, dinner]
   serving: 1 bowl
   servedGrams: 430
-  recipe: {rice-long-grain: 110, chicken-thigh-skinless: 115, kidney-bean: 55, corn: 30, salsa: 60, avocado: 30, romaine: 40, sour-cream: 18, oil: 3, salt: 1.5}
+  recipe: {rice-long-grain-raw: 44, water: 66, chicken-thigh-skinless: 115, kidney-bean: 55, corn: 30, salsa: 60, avocado: 30, romaine: 40, sour-cream: 18, oil: 3, salt: 1.5}
 
 quesadilla:
   names: [Chicken quesadilla/quesadilla, チキンケサディーヤ/ケサディーヤ, 치킨 케사디야/퀘사디아, 墨西哥鸡肉芝士饼, 墨西哥雞肉起司烤餅, Quesadilla gà/quesadilla]

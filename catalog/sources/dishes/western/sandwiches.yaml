@@ -110,7 +110,6 @@ philly-cheesesteak:
   slots: [lunch, dinner]
   serving: 1 piece
   servedGrams: 290
-  picture: italian-beef
   recipe: {hot-dog-bun: 100, beef-steak: 135, cheese: 38, onion: 40, bell-pepper: 20, oil: 4, salt: 0.8}
 
 turkey-sub:

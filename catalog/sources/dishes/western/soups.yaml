@@ -1,5 +1,5 @@
 chicken-noodle-soup:
-  names: [Chicken noodle soup/chicken soup, チキンヌードルスープ/チキンスープ, 치킨 누들 수프/치킨 수프, 美式鸡肉面条汤, 美式雞肉麵湯, Súp gà nui]
+  names: [Chicken noodle soup/chicken soup/soup, チキンヌードルスープ/チキンスープ, 치킨 누들 수프/치킨 수프, 美式鸡肉面条汤, 美式雞肉麵湯, Súp gà nui]
   category: side
   slots: [lunch, dinner]
   serving: 1 bowl
@@ -31,7 +31,7 @@ clam-chowder:
   recipe: {clam: 45, potato: 55, onion: 22, bacon: 8, milk: 100, water: 50, cream: 12, butter: 5, flour: 8, salt: 0.7}
 
 corn-soup:
-  names: [Cream of corn soup/corn soup/corn chowder, コーンスープ/コーンポタージュ/コンポタ/ポタージュ, 옥수수 수프/콘수프/콘스프, 玉米浓汤, 玉米濃湯, Súp kem ngô/súp bắp]
+  names: [Cream of corn soup/corn soup/corn chowder, コーンスープ/コーンポタージュ/コンポタ/ポタージュ/スープ, 옥수수 수프/콘수프/콘스프, 玉米浓汤, 玉米濃湯, Súp kem ngô/súp bắp]
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 bowl

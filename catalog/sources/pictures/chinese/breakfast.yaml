@@ -28,16 +28,16 @@ danbing:
     - [dip, {at: [152, 106], ramp: dough, radius: 38, oilColor: '#fffaea'}]
 
 fantuan:
-  template: [plate, {style: celadon}]
+  template: [plate, {style: indigo}]
   utensil: none
   layers:
-    - [rice, {at: [[-46, -22], [48, 26]], radii: [62], grainSize: 4}]
-    - [mince, {at: [[-46, -22], [48, 26]], count: 34, spread: [32], ramp: fried, size: 4}]
-    - [cube, {at: [-46, -22], ring: [6, 29], size: [11, 9], ramp: herb}]
-    - [cube, {at: [48, 26], ring: [6, 29], size: [11, 9], ramp: herb}]
-    - [cube, {at: [-46, -22], ring: [3, 30, 0], size: [11, 9], ramp: lemon}]
-    - [cube, {at: [48, 26], ring: [3, 30, 0], size: [11, 9], ramp: lemon}]
-    - [fritter, {at: [[-46, -22, 30], [48, 26, -40]], radii: [21, 14], ramp: batter, squareness: 0.6}]
+    - [rice, {at: [-20, -44, -22], radii: [92, 42], grainSize: 4}]
+    - [seasoning, {at: [-20, -44, -22], count: 26, spread: [80, 32], color: '#4a3a2c', width: 1.8, length: 1.6}]
+    - [rice, {at: [34, 48], radii: [62, 56], grainSize: 4}]
+    - [mince, {at: [22, 52], count: 26, spread: [22, 28], ramp: fried, size: 4}]
+    - [cube, {at: [50, 68], scatter: [7, 14, 10], size: [12, 9], ramp: herb}]
+    - [slab, {at: [28, 24, -14], size: [50, 14], ramp: omelette}]
+    - [fritter, {at: [50, 42, 50], radii: [21, 15], ramp: batter, squareness: 0.6}]
 
 shaobing:
   template: [plate, {style: indigo}]
@@ -54,10 +54,12 @@ scallion-pancake:
     - [line, {path: 'M-102 0H102M-51 -88L51 88M51 -88L-51 88', color: '#96500c', width: 1.8}]
 
 tea-egg:
-  template: [soupBowl, {style: china, broth: '#8a4a1c'}]
+  template: [bowl, {style: celadon}]
   layers:
-    - [marbledEgg, {at: [[-42, -8, -24, 1.5], [44, 12, 30, 1.5]]}]
-    - [herbSprig, {at: [-14, 74, 40, 0.9], leafCount: 2}]
+    - [sauce, {at: [0, 10], radii: [92, 78], ramp: shoyu}]
+    - [marbledEgg, {at: [[-42, -20, -24, 1.4], [38, -32, 30, 1.3]]}]
+    - [boiledEgg, {at: [18, 48, 70, 1.6]}]
+    - [herbSprig, {at: [-56, 58, 40, 0.9], leafCount: 2}]
 
 mantou:
   template: [basket]

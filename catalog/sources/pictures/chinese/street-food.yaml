@@ -65,13 +65,13 @@ taiwanese-sausage:
     - [disc, {at: [66, 66], scatter: [4, 16], radii: [11, 8], ramp: ivory}]
 
 ba-wan:
-  template: [bowl, {style: china}]
+  template: [bowl, {style: celadon}]
   utensil: fork
   layers:
-    - [sauce, {radii: [100, 98], ramp: shoyu}]
-    - [blob, {radii: [80], ramp: dough, jitter: 0.04, elevation: 4, bevel: 9, isGlossy: true}]
-    - [shape, {path: 'M0 -56L20 -20L56 0L20 20L0 56L-20 20L-56 0L-20 -20Z', ramp: beef, elevation: 0}]
-    - [chunk, {scatter: [7, 26], ramp: beef, radius: 12, isFibrous: true}]
-    - [cube, {scatter: [4, 24], size: [12, 10], ramp: noodle}]
-    - [sauce, {at: [42, 40], radii: [34, 26], ramp: '#ee6238', jitter: 0.2}]
-    - [herbSprig, {at: [36, 36, 0, 0.8]}]
+    - [sauce, {radii: [102, 100], ramp: '#ee7a48'}]
+    - [blob, {radii: [80], ramp: '#f3e2c0', jitter: 0.04, elevation: 4, bevel: 9, isGlossy: true}]
+    - [blob, {at: [-4, -6], radii: [44, 38], ramp: '#dcb684', jitter: 0.15, elevation: 0}]
+    - [chunk, {at: [-4, -6], scatter: [8, 28, 22], ramp: '#d98462', radius: 14}]
+    - [cube, {at: [-4, -6], scatter: [5, 26], size: [13, 11], ramp: noodle}]
+    - [drizzle, {at: [8, 48, -10], ramp: '#ee6238', size: [84, 24], turnCount: 5, thickness: 7}]
+    - [herbSprig, {at: [38, -36, 0, 1]}]

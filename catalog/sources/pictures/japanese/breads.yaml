@@ -2,7 +2,7 @@ egg-sando:
   template: [plate, {style: celadon}]
   utensil: none
   layers:
-    - [sandwich, {at: [[-24, -38, -10, 1.05], [16, 18, 6, 1.1]], fillings: [omelette]}, [[seasoning, {at: [0, 31], count: 30, spread: [66, 9], color: '#fffaea', width: 3.4, length: 2}]]]
+    - [deliSandwich, {at: [[-24, -38, -10, 1.05], [16, 18, 6, 1.1]], fillings: [eggSalad]}]
     - [herbSprig, {at: [-84, 56, -30, 0.8]}]
 
 katsu-sando:

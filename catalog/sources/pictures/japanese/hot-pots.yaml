@@ -46,3 +46,24 @@ oden:
     - [line, {at: [-40, 46, 20], path: M-20 0H20M0 -20V20, color: '#c99548', width: 2.4}]
     - [disc, {at: [8, -2, -30], radii: [32, 25], ramp: '#eec48c', isGlossy: true}]
     - [blob, {at: [14, 92], radii: [11, 9], ramp: lemon}]
+
+mizutaki:
+  template: [pot, {ramp: clay, broth: '#f3e2b8', submerged: [[ruffledLeaf, {at: [0, 0, 90], ring: [7, 72], ramp: cabbage}]]}]
+  utensil: soupSpoon
+  layers:
+    - [ruffledLeaf, {at: [[-62, 30, -100], [-36, 62, -140]], ramp: lime}]
+    - [cube, {at: [70, 10, 10], row: [3, -4, 27], size: [42, 30]}]
+    - [negiCut, {at: [20, 76, -50], row: [3, 20, 0]}]
+    - [poachedChickenCut, {at: [0, 0, 90], ring: [5, 64, -165, 150]}]
+    - [shiitake, {at: [[-18, 4, 10, 0.9], [22, 6, 50, 0.9], [6, 36, 30, 0.9]]}]
+    - [carrotBlossom, {at: [[2, -14], [-28, 40]]}]
+
+motsunabe:
+  template: [pot, {ramp: steel, broth: stock}]
+  utensil: soupSpoon
+  layers:
+    - [ruffledLeaf, {at: [0, 0, 90, 0.9], ring: [8, 68], ramp: cabbage}]
+    - [blob, {scatter: [16, 84], radii: [18, 14], ramp: '#f2c89a', jitter: 0.15, isGlossy: true}]
+    - [slab, {at: [0, 0, 90], row: [17, 9.5, 0], size: [62, 9], cornerRadius: 2, ramp: herb, elevation: 1}]
+    - [disc, {scatter: [6, 66, 14], radii: [9, 7], ramp: dough}]
+    - [rings, {count: 12, spread: [66, 12], ramp: tomato, radius: 5}]

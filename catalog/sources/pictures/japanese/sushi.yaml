@@ -52,3 +52,13 @@ natto-roll:
     - [blob, {at: [122, 34], radii: [14, 12], ramp: lime}]
   extras:
     - [dip, {at: [144, 104]}]
+
+chirashi-sushi:
+  template: [riceBowl, {style: lacquer}]
+  layers:
+    - [shreds, {ramp: omelette, count: 130, spread: [80], length: 34, width: 4}]
+    - [renkon, {at: [0, 0, 0, 0.85], ring: [3, 70, 30]}]
+    - [pod, {at: [0, 0, 40, 0.85], ring: [6, 62, 0]}]
+    - [shrimp, {ring: [3, 66, 90]}]
+    - [sashimi, {at: [0, 0, 90, 0.8], ring: [3, 30, 30], stripeColor: '#ffe9d2'}]
+    - [ikura, {count: 10, spread: [15]}]

@@ -107,7 +107,7 @@ spicy-squid:
     - [sauce, {radii: [102, 92], ramp: chili}]
     - [onionSlice, {scatter: [10, 82]}]
     - [slab, {scatter: [7, 80], size: [38, 11], ramp: carrot}]
-    - [crosshatchedSquid, {at: [0, 0, 0, 1.15], scatter: [13, 76, 68], ramp: '#fb9a62'}]
+    - [crosshatchedSquid, {at: [0, 0, 0, 1.15], scatter: [13, 76, 68], ramp: '#fdc59a'}]
     - [slab, {scatter: [8, 72], size: [32, 9], ramp: herb}]
     - [seasoning, {count: 26, spread: [56], color: '#fff1cc', width: 2.1, length: 1.8}]
   extras:
@@ -169,3 +169,25 @@ grilled-gopchang:
     - [seasoning, {at: [0, -34], count: 27, spread: [26, 14], color: '#b8240c', width: 1.8, length: 1.6}]
   extras:
     - [dip, {at: [-160, 108], radius: 32}]
+
+spicy-octopus:
+  template: [plate, {style: celadon}]
+  utensil: steelChopsticks
+  layers:
+    - [sauce, {radii: [102, 92], ramp: chili}]
+    - [onionSlice, {scatter: [10, 82]}]
+    - [slab, {scatter: [9, 80], size: [32, 9], ramp: herb}]
+    - [octopusArm, {ring: [6, 58]}]
+    - [octopusArm, {at: [0, 0, 30]}]
+    - [seasoning, {count: 26, spread: [56], color: '#fff1cc', width: 2.1, length: 1.8}]
+
+yukhoe:
+  template: [plate, {style: charcoal}]
+  utensil: steelChopsticks
+  layers:
+    - [ruffledLeaf, {at: [0, 0, 90], ring: [3, 66, 30]}]
+    - [shreds, {ring: [3, 74, 90], ramp: ivory, count: 14, spread: [6, 22], length: 56, width: 6, disorder: 0.2, curl: 0}]
+    - [disc, {radii: [58], ramp: '#c8383f'}]
+    - [slab, {scatter: [46, 52], size: [28, 10], cornerRadius: 4, ramp: '#d8464c', elevation: 1}]
+    - [seasoning, {count: 26, spread: [56], color: '#fff1cc', width: 2.1, length: 1.8}]
+    - [yolk, {radius: 23}]

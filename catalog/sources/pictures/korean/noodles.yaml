@@ -91,3 +91,25 @@ japchae:
     - [shreds, {ramp: carrot, count: 14, spread: [72], length: 42, width: 4.5}]
     - [shreds, {ramp: omelette, count: 10, spread: [14], length: 36, width: 4}]
     - [seasoning, {count: 28, spread: [60], color: '#fff1cc', width: 2.1, length: 1.8}]
+
+makguksu:
+  template: [bowl, {style: white}]
+  utensil: steelChopsticks
+  layers:
+    - [pastaNest, {radius: 102, ramp: soba, width: 3.4}]
+    - [shreds, {at: [56, 10, 70], ramp: lettuce, count: 20, spread: [8, 16], length: 60, width: 4, disorder: 0.2, curl: 1}]
+    - [shreds, {at: [-58, 10, 100], ramp: '#a5508f', count: 20, spread: [8, 16], length: 54, width: 4, disorder: 0.3}]
+    - [shreddedNori, {at: [0, 62]}]
+    - [sauce, {radii: [42, 38], ramp: ragu}]
+    - [seasoning, {count: 26, spread: [56], color: '#fff1cc', width: 2.1, length: 1.8}]
+    - [boiledEgg, {at: [0, -44, 80]}]
+
+sujebi:
+  template: [soupBowl, {style: charcoal, broth: onion}]
+  utensil: brassSpoon
+  layers:
+    - [blob, {scatter: [16, 80], radii: [29, 20], ramp: ivory, jitter: 0.25, elevation: 2}]
+    - [chunk, {scatter: [4, 70], ramp: potato, radius: 17}]
+    - [roundSlice, {ring: [5, 56, 20], radius: 16}]
+    - [shreds, {ramp: carrot, count: 8, spread: [26], length: 38, curl: 1}]
+    - [rings, {count: 9, spread: [20], radius: 5.5}]

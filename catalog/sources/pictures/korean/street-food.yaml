@@ -31,7 +31,7 @@ street-toast:
   template: [plate, {style: blue}]
   utensil: none
   layers:
-    - [sandwich, {at: [[-34, -26, -12, 1.05], [32, 34, 8, 1.05]], fillings: [cabbage, omelette, ham, yolk], breadRamp: crust}]
+    - [deliSandwich, {at: [[-26, -40, -12, 1], [24, 24, 8, 1.05]], fillings: [egg, ham, cheese, lettuce], isToasted: true}]
 
 korean-corn-dog:
   template: [platter, {ramp: celadon}]

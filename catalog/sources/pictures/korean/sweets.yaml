@@ -42,3 +42,12 @@ misugaru:
   template: [glass, {shape: short, liquid: '#dfc391', hasIce: true, straw: herb, mat: indigo}]
   layers:
     - [disc, {at: [72, 86], scatter: [9, 26, 14], radii: [8, 5], ramp: miso}]
+
+honey-rice-cakes:
+  template: [dessertPlate, {style: indigo}]
+  layers:
+    - [disc, {ring: [2, 45, 0], radii: [22], ramp: ivory, elevation: 3, bevel: 6, isGlossy: true}]
+    - [disc, {ring: [2, 45, 60], radii: [22], ramp: '#f7a8b8', elevation: 3, bevel: 6, isGlossy: true}]
+    - [disc, {ring: [2, 45, 120], radii: [22], ramp: '#8fb860', elevation: 3, bevel: 6, isGlossy: true}]
+    - [disc, {radii: [22], ramp: noodle, elevation: 3, bevel: 6, isGlossy: true}]
+    - [seasoning, {count: 12, spread: [12], color: '#b9792e', width: 1.5, length: 1.3}]

@@ -127,3 +127,12 @@ banh-chung:
       - - [seasoning, {count: 110, spread: [58, 38], color: '#dcecb0', width: 3, length: 3}]
         - [blob, {radii: [44, 24], ramp: noodle, elevation: 0}]
         - [blob, {radii: [28, 10], ramp: '#e8ac94', jitter: 0.2, elevation: 0}]
+
+xoi-bap:
+  template: [plate, {style: yellow}]
+  utensil: spoon
+  layers:
+    - [bananaLeafLiner, {at: [0, 0, 12]}]
+    - [rice, {radii: [88], grainSize: 5}]
+    - [glossyHeap, {count: 60, spread: [76], ramp: banana, radii: [7, 6]}]
+    - [friedShallots, {at: [0, 0, 0, 1.3], count: 20, spread: [20]}]

@@ -36,3 +36,10 @@ egg-coffee:
   template: [glass, {shape: short, liquid: '#fbdf94', bottom: coffee, mat: indigo}]
   layers:
     - [shape, {path: 'M0 -30C18 -42 44 -28 0 -16C-44 -28 -18 -42 0 -30Z', ramp: latte, elevation: 0, bevel: 0}]
+
+tao-pho:
+  template: [soupBowl, {style: china, broth: '#e3a040', oilColor: '#f3c878'}]
+  layers:
+    - [blob, {at: [0, 0, 70], ring: [5, 48], radii: [48, 32], ramp: ivory, jitter: 0.05, elevation: 1.5, isGlossy: true}]
+    - [shreds, {ramp: noodle, count: 12, spread: [16], length: 32, width: 4, curl: 1}]
+    - [herbSprig, {at: [22, -16, 0, 0.7], leafCount: 2}]

@@ -41,7 +41,7 @@ ham-sandwich:
   template: [plate, {style: indigo}]
   utensil: none
   layers:
-    - [sandwich, {at: [[-26, -38, -14, 1.05], [22, 30, 8, 1.1]], fillings: [tomato, omelette, ham, lettuce]}]
+    - [deliSandwich, {at: [[-26, -38, -14, 1.05], [18, 24, 8, 1.1]], fillings: [lettuce, ham, cheese]}]
 
 pancakes:
   template: [plate]

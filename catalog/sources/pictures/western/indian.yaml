@@ -56,3 +56,10 @@ naan:
   utensil: none
   layers:
     - [blisteredNaan, {at: [2, 0, -24, 1.28]}, [[herbFlecks, {at: [-14, 0], spread: [62, 36]}]]]
+
+chana-masala:
+  template: [ricePlate, {style: indigo, sauce: '#cf6226'}]
+  layers:
+    - [glossyHeap, {at: [47, 8], count: 52, spread: [62, 80], ramp: '#efbb68', radii: [9.5, 8.5]}]
+    - [onionSlice, {at: [52, -14, 0, 0.8], row: [2, 12, 8], ramp: '#c773ab'}]
+    - [herbSprig, {at: [50, 20, 0, 0.8]}]

@@ -124,3 +124,19 @@ garlic-bread:
   template: [board, {ramp: walnut}]
   layers:
     - [rusticToast, {at: [0, 0, -68, 0.98], row: [3, 82, 6], ramp: '#fbdc7c'}, [[mince, {count: 12, spread: [54, 26], ramp: dough}], [herbFlecks, {count: 40, spread: [62, 32]}]]]
+
+vegetable-pizza:
+  template: [plate, {style: celadon, radii: [140, 140]}]
+  utensil: none
+  layers:
+    - [pizza, {at: [0, 0, 0, 1.05], isCheeseCovered: true}]
+    - [tomatoRound, {ring: [6, 68, 48], radius: 17}]
+    - [mushroomSlice, {at: [0, 0, 0, 0.75], ring: [6, 66, 18]}]
+    - [onionSlice, {at: [0, 0, 0, 0.75], scatter: [9, 70], ramp: herb}]
+    - [onionSlice, {at: [0, 0, 0, 0.6], scatter: [5, 44], ramp: '#c773ab'}]
+
+cheese-pizza:
+  template: [plate, {style: charcoal}]
+  utensil: none
+  layers:
+    - [pizzaWedge, {at: [[-44, 2, -4, 1.02], [44, -2, 176, 1.02]]}, [[herbFlecks, {at: [0, -20], count: 18, spread: [30, 40]}]]]

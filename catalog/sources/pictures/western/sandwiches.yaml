@@ -138,3 +138,16 @@ gyro:
         - [shape, {path: 'M88 -24Q20 -8 -30 60L0 108Q76 50 88 -24Z', radii: [70, 50], ramp: flourTortilla, browning: 0.4}]
         - [shape, {path: 'M-88 -24Q-10 -4 44 64L0 108Q-76 50 -88 -24Z', radii: [70, 50], ramp: flourTortilla, browning: 0.4}]
         - [shape, {path: 'M-64 44Q0 62 64 44L4 116H-4Z', ramp: porcelain}]
+
+philly-cheesesteak:
+  template: [plate, {style: indigo}]
+  utensil: none
+  layers:
+    - - group
+      - {at: [0, 0, -22, 1.08]}
+      - - [baguette, {at: [0, -34], isScored: false}]
+        - [meatStrip, {at: [0, -12], scatter: [22, 82, 20]}]
+        - [blob, {at: [0, -14], row: [4, 44], radii: [27, 14], ramp: omelette, jitter: 0.25, elevation: 1, isGlossy: true}]
+        - [onionSlice, {at: [0, -18, 0, 0.7], scatter: [6, 78, 12]}]
+        - [slab, {at: [0, -18], scatter: [6, 78, 14], size: [24, 7], ramp: herb}]
+        - [baguette, {at: [0, 42]}]

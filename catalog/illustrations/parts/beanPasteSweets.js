@@ -2,7 +2,6 @@ import { createBlobPath, createEllipsePath, mapRange } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
 import { drawBrowning, drawSolid, drawSpeckles } from '../shading.js';
 import { fillPath, strokePath, translateGroup } from '../svg.js';
-import { drawBlob, drawDrizzle } from './shapes.js';
 
 export const RAMPS = { anko: ['#96504a', '#71322f', '#552220', '#3b1615'] };
 
@@ -51,55 +50,3 @@ export function drawTaiyaki(context) {
     ],
   });
 }
-
-/** A sugared bun with a crosshatched cookie crust, 128 units across. */
-export function drawMelonPan(context) {
-  const groovePaths = [-38, -13, 13, 38].map(
-    (offset) => `M${offset * 0.7} -66Q${offset * 1.4} 0 ${offset * 0.7} 66M-66 ${offset * 0.7}Q0 ${offset * 1.4} 66 ${offset * 0.7}`,
-  );
-  return drawSolid(context, createBlobPath(context.random, 65, 64, { jitter: 0.02, vertexCount: 22 }), 'sponge', {
-    elevation: 5,
-    bevel: 7,
-    details: [
-      drawBrowning(context, { count: 12, spread: [58], radius: 20, color: '#e5a045', opacity: 0.4 }),
-      strokePath(groovePaths, '#fff6cf', 6, 0.7),
-      strokePath(groovePaths, '#d29c42', 2.6),
-      drawSpeckles(context, { count: 120, spread: [58], color: '#ffffff', width: 1.4, length: 0.3 }),
-    ],
-  });
-}
-
-/** An octopus ball with sauce, mayonnaise and green laver, 68 units across. */
-export const drawTakoyaki = (context) => [
-  drawBlob(context, { radii: [35], ramp: 'crust', jitter: 0.04, elevation: 5, browning: 0.4 }),
-  translateGroup([-2, -3], drawBlob(context, { radii: [25, 23], ramp: '#7a3316', jitter: 0.2, elevation: 0, bevel: 2, isGlossy: true })),
-  drawDrizzle(context, { ramp: 'dough', size: [42, 26], turnCount: 5, thickness: 2.4 }),
-  drawSpeckles(context, { count: 22, spread: [21], color: '#5ea832', width: 2, length: 1.4 }),
-];
-
-/** A cuboid of tofu or jelly in three-quarter view, about 92 by 78 units; its top face is centered at (0, -14). */
-export function drawCutBlock(context, { ramp = 'ivory' }) {
-  const [light, base, shade] = getRamp(ramp);
-  return drawSolid(context, 'M-46 -20L10 -38L46 -10V18L-10 40L-46 8Z', ramp, {
-    elevation: 4,
-    fill: context.addLinearGradient([light, base]),
-    details: [
-      fillPath('M-46 -20L-10 10V40L-46 8Z', shade, 0.5),
-      fillPath('M-10 10L46 -10V18L-10 40Z', shade),
-      strokePath('M-42 -17L-10 10L42 -8.5M-10 10V34', HIGHLIGHT_COLOR, 1.4, 0.55),
-    ],
-  });
-}
-
-/** A pouch of seasoned fried tofu stuffed with rice, about 60 by 104 units. */
-export const drawInari = (context) =>
-  drawSolid(context, 'M-24 -52Q0 -48 24 -52C35 -24 35 24 24 52Q0 48 -24 52C-35 24 -35 -24 -24 -52Z', '#d9923a', {
-    elevation: 5,
-    bevel: 7,
-    details: [
-      drawBrowning(context, { count: 6, spread: [24, 44], radius: 14, color: '#a8500f', opacity: 0.35 }),
-      drawSpeckles(context, { count: 60, spread: [30, 52], color: '#a9601a', width: 1.2, length: 4, opacity: 0.5 }),
-      strokePath('M-22 -50l9 13M22 -50l-9 13M-22 50l9 -13M22 50l-9 -13', '#8a4c13', 1.3, 0.7),
-      strokePath('M-19 -26q-4 12 -3 26', HIGHLIGHT_COLOR, 2.6, 0.6),
-    ],
-  });

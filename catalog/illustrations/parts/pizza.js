@@ -1,35 +1,9 @@
-import { createClosedPath, createEllipsePath, mapRange, rotatePoint } from '../geometry.js';
-import { getRamp } from '../palette.js';
-import { drawBrowning, drawHighlight, drawSolid, drawSpeckles, drawStrands } from '../shading.js';
-import { fillPath, strokePath, translateGroup } from '../svg.js';
+import { formatPoint, getPolarPoint, mapRange, TAU } from '../geometry.js';
+import { drawBrowning, drawSolid, drawSpeckles, drawStrands } from '../shading.js';
+import { strokePath, translateGroup } from '../svg.js';
+import { drawSauce } from './liquids.js';
 import { drawMince } from './meat.js';
-
-/** A ridged tube of penne, about 48 by 15 units. */
-export const drawPenneTube = (context, { ramp = 'noodle' }) => [
-  drawSolid(context, 'M-16 -7H25L16 7H-25Z', ramp, {
-    elevation: 2,
-    bevel: 2.5,
-    details: strokePath('M-24 -3.5H24M-24 0H24M-24 3.5H24', getRamp(ramp)[2], 1, 0.8),
-  }),
-  strokePath('M21 -4.5L15.5 4.5', getRamp(ramp)[3], 2.6, 0.8),
-];
-
-/** An elbow of macaroni, about 32 by 20 units. */
-export const drawMacaroniElbow = (context, { ramp = '#fcc545' }) => [
-  drawStrands(context, 'M-11 5C-9 -9 9 -9 11 5', ramp, 10),
-  fillPath(createEllipsePath(2.6, 1.8, [11, 6.5]), getRamp(ramp)[3], 0.8),
-];
-
-/** A square of filled pasta with a crimped edge, 60 units across. */
-export function drawRaviolo(context) {
-  const points = mapRange(48, (index) => rotatePoint([(index % 12) * 4.8 - 28, index % 2 ? -31 : -27], (Math.floor(index / 12) * Math.PI) / 2));
-  return [
-    drawSolid(context, createClosedPath(points), 'noodle', { bevel: 2 }),
-    fillPath(createEllipsePath(19, 19, [1, 1]), getRamp('noodle')[2]),
-    fillPath(createEllipsePath(17), context.addRadialGradient(getRamp('noodle').slice(0, 2))),
-    drawHighlight(context, 11, 2.4),
-  ];
-}
+import { drawBlob } from './shapes.js';
 
 /** A slice of cheese pizza with the tip downward, about 130 by 180 units. */
 export const drawPizzaWedge = (context) => [
@@ -45,12 +19,6 @@ export const drawPizzaWedge = (context) => [
     },
   ),
   drawStrands(context, 'M-58 -72Q0 -96 58 -72', 'crust', 17),
-];
-
-/** A round of cured sausage of `radius`. */
-export const drawPepperoniRound = (context, { radius = 14 }) => [
-  drawSolid(context, createEllipsePath(radius), '#c93a22', { elevation: 1.2, bevel: -2 }),
-  drawSpeckles(context, { count: 10, spread: [radius * 0.72], color: '#f6a583', width: 2, length: 0.6 }),
 ];
 
 /** A slice of deep-dish pizza from the side with the tip to the left, about 150 by 104 units. */
@@ -71,3 +39,15 @@ export const drawDeepDishWedge = (context) => [
     details: translateGroup([56, -12], drawBrowning(context, { count: 9, spread: [20, 46], radius: 12, color: '#a95416', opacity: 0.5 })),
   }),
 ];
+
+/** A pizza of radius 118 with sauce, cut into `sliceCount` slices. */
+export function drawPizza(context, { sauceRamp = 'ragu', sliceCount = 6, isCheeseCovered = false }) {
+  const cutPaths = mapRange(sliceCount, (index) => `M0 0L${formatPoint(getPolarPoint((index / sliceCount) * TAU + 0.3, 115))}`);
+  return [
+    drawBlob(context, { radii: [120], ramp: 'crust', jitter: 0.015, vertexCount: 22, elevation: 4 }),
+    drawSpeckles(context, { count: 90, spread: [110], color: '#8f5018', width: 5, length: 3, opacity: 0.35 }),
+    drawSauce(context, { radii: [101, 101], ramp: sauceRamp, jitter: 0.025 }),
+    isCheeseCovered && drawBlob(context, { radii: [94], ramp: 'noodle', jitter: 0.06, vertexCount: 30, elevation: 0, bevel: 2, browning: 0.25 }),
+    strokePath(cutPaths, '#6e2c0c', 1.6, 0.55),
+  ];
+}

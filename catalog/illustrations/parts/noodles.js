@@ -1,38 +1,7 @@
-import { addPoints, createBlobPath, createEllipsePath, createOpenPath, createSegmentPath, getPolarPoint, mapRange, scatterPoints, TAU } from '../geometry.js';
+import { addPoints, createClosedPath, createEllipsePath, createOpenPath, getPolarPoint, mapRange, rotatePoint } from '../geometry.js';
 import { getRamp } from '../palette.js';
-import { drawShadow, drawStrands, getShadowOffset } from '../shading.js';
-import { fillPath, strokePath, translateGroup } from '../svg.js';
-
-/** A mound of rice, white unless `ramp` is given. */
-export function drawRice(context, { radii: [radiusX, radiusY = radiusX], grainSize = 4.6, ramp }) {
-  const { random } = context;
-  const [light, base, shade] = ramp ? getRamp(ramp) : [];
-  const path = createBlobPath(random, radiusX, radiusY, { jitter: 0.03, vertexCount: 20 });
-  const drawGrains = (points, color, shadeColor) => {
-    const paths = points.map((point) => createSegmentPath(point, random(0, TAU), grainSize * 1.2));
-    return [translateGroup(getShadowOffset(context, 0.7), strokePath(paths, shadeColor, grainSize + 1)), strokePath(paths, color, grainSize)];
-  };
-  const edgeCount = Math.round(((radiusX + radiusY) * 2) / grainSize);
-  const grainCount = Math.round((radiusX * radiusY) / grainSize ** 2 / 2);
-  return [
-    drawShadow(context, path, 4.5, 0.18),
-    fillPath(
-      path,
-      context.addRadialGradient([
-        [0.4, base ?? '#fffef9'],
-        [0.8, base ?? '#f9f1de'],
-        [1, shade ?? '#eadcbd'],
-      ]),
-    ),
-    drawGrains(
-      mapRange(edgeCount, (index) => getPolarPoint((index / edgeCount) * TAU, radiusX - random(0, 3), radiusY - random(0, 3))),
-      base ?? '#fdf7e8',
-      shade ?? '#d3c19a',
-    ),
-    drawGrains(scatterPoints(random, grainCount, radiusX - 5, radiusY - 5), base ?? '#fffcf3', shade ?? '#e3d5b5'),
-    drawGrains(scatterPoints(random, Math.round(grainCount / 2), radiusX * 0.75, radiusY * 0.75), light ?? '#ffffff', shade ?? '#ebe0c8'),
-  ];
-}
+import { drawHighlight, drawSolid, drawStrands } from '../shading.js';
+import { fillPath, strokePath } from '../svg.js';
 
 /** Overlapping bundles of parallel strands; `waveAmplitude` 0 produces smooth noodles. */
 export function drawNoodles(context, { radius, ramp = 'noodle', width = 3.6, waveAmplitude = 0, bundleCount = 9 }) {
@@ -79,4 +48,42 @@ export function drawPastaNest(context, { radius = 98, ramp = 'noodle', width = 4
     return drawStrands(context, paths, ramp, width);
   });
   return [fillPath(createEllipsePath(radius * 0.86), getRamp(ramp)[2]), bundles];
+}
+
+/** A ridged tube of penne, about 48 by 15 units. */
+export const drawPenneTube = (context, { ramp = 'noodle' }) => [
+  drawSolid(context, 'M-16 -7H25L16 7H-25Z', ramp, {
+    elevation: 2,
+    bevel: 2.5,
+    details: strokePath('M-24 -3.5H24M-24 0H24M-24 3.5H24', getRamp(ramp)[2], 1, 0.8),
+  }),
+  strokePath('M21 -4.5L15.5 4.5', getRamp(ramp)[3], 2.6, 0.8),
+];
+
+/** An elbow of macaroni, about 32 by 20 units. */
+export const drawMacaroniElbow = (context, { ramp = '#fcc545' }) => [
+  drawStrands(context, 'M-11 5C-9 -9 9 -9 11 5', ramp, 10),
+  fillPath(createEllipsePath(2.6, 1.8, [11, 6.5]), getRamp(ramp)[3], 0.8),
+];
+
+/** A square of filled pasta with a crimped edge, 60 units across. */
+export function drawRaviolo(context) {
+  const points = mapRange(48, (index) => rotatePoint([(index % 12) * 4.8 - 28, index % 2 ? -31 : -27], (Math.floor(index / 12) * Math.PI) / 2));
+  return [
+    drawSolid(context, createClosedPath(points), 'noodle', { bevel: 2 }),
+    fillPath(createEllipsePath(19, 19, [1, 1]), getRamp('noodle')[2]),
+    fillPath(createEllipsePath(17), context.addRadialGradient(getRamp('noodle').slice(0, 2))),
+    drawHighlight(context, 11, 2.4),
+  ];
+}
+
+/** A wide, flat noodle in a loose curve, about 110 by 50 units. */
+export function drawRibbonNoodle(context, { ramp = 'dough' }) {
+  const bend = context.random(24, 48);
+  const createCurve = (y) => `M-52 ${y}C-24 ${y - bend} 20 ${y + bend} 52 ${y - 8}`;
+  return drawSolid(context, `${createCurve(-9)}v19C20 ${10 + bend} -24 ${10 - bend} -52 10Z`, ramp, {
+    elevation: 2,
+    bevel: 1.5,
+    details: strokePath(createCurve(-4), '#fffdf4', 1.6, 0.4),
+  });
 }

@@ -1,27 +1,39 @@
-import { createClosedPath, interpolatePoints, mapRange } from '../geometry.js';
+import { createClosedPath, createEllipsePath, formatNumber, interpolatePoints, mapRange } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
 import { drawBrowning, drawSolid, drawSpeckles } from '../shading.js';
-import { strokePath, translateGroup } from '../svg.js';
+import { fillPath, strokePath, translateGroup } from '../svg.js';
+
+/** A grilled whole fish facing left, about 250 by 76 units; `depth` scales its height. */
+export function drawWholeFish(context, { ramp = 'steel', backColor = '#4d6578', depth = 1, browning = 0.55 }) {
+  const y = (value) => formatNumber(value * depth);
+  const backPath = `M-120 2C-96 ${y(-44)} 10 ${y(-52)} 92 -7`;
+  const scorePath = [-34, -2, 30].map((x) => `M${x} ${y(-19)}l-11 ${y(36)}`);
+  return [
+    drawSolid(context, 'M84 -6Q106 -14 126 -32Q122 -10 113 0Q122 10 126 32Q106 14 84 6Z', ramp, {
+      fill: backColor,
+      details: strokePath('M92 -2l26 -18M92 2l26 18M92 0h18', '#ffffff', 1, 0.4),
+    }),
+    drawSolid(context, `M-40 ${y(-30)}l20 -20q26 4 52 26Z`, ramp, { elevation: 0, fill: backColor }),
+    drawSolid(context, `${backPath}V7C10 ${y(52)} -92 ${y(46)} -120 2Z`, ramp, {
+      elevation: 4,
+      bevel: 5,
+      details: [
+        [44, 30, 16].map((width) => strokePath(backPath, backColor, width * depth, 0.4)),
+        drawBrowning(context, { count: 14, spread: [84, 20 * depth], radius: 22, color: '#cf8420', opacity: browning }),
+        strokePath(scorePath, '#8a4a18', 7, 0.6),
+        strokePath(scorePath, '#fff0d0', 3.2),
+        strokePath(`M-78 ${y(-22)}Q-60 0 -78 ${y(24)}M-120 2l14 3M-66 5l18 2l-16 7`, getRamp(ramp)[3], 1.4),
+      ],
+    }),
+    fillPath(createEllipsePath(5.5, 5.5, [-96, -4]), '#fffaf0'),
+    fillPath(createEllipsePath(2.8, 2.8, [-96, -4]), '#3a3230'),
+  ];
+}
 
 const drawTailFin = (context) =>
   drawSolid(context, 'M-6 -8Q16 -12 36 -28Q33 -8 25 0Q33 8 36 28Q16 12 -6 8Z', '#8a7358', {
     details: strokePath('M2 -2l27 -17M2 2l27 17M2 0h20', '#f0dcb8', 1, 0.6),
   });
-
-/** A glazed eel fillet, about 170 by 62 units. */
-export function drawKabayaki(context) {
-  const ribPaths = mapRange(13, (index) => `M${index * 13 - 78} -28q5 13 0 26m0 4q5 13 0 26`);
-  return drawSolid(context, 'M-82 -26Q-40 -35 0 -31T82 -28Q89 0 82 28Q40 34 0 31T-82 28Q-88 0 -82 -26Z', 'glaze', {
-    elevation: 4,
-    bevel: 6,
-    details: [
-      drawBrowning(context, { count: 16, spread: [80, 26], radius: 13, color: '#5e2208', opacity: 0.65 }),
-      strokePath(ribPaths, getRamp('glaze')[2], 1.5, 0.6),
-      strokePath('M-84 0Q0 -4 84 1', '#6c300d', 3.5, 0.7),
-      strokePath('M-66 -18l24 -3m18 0h16m30 1h18M-54 11h22m34 0h20', HIGHLIGHT_COLOR, 2.4, 0.6),
-    ],
-  });
-}
 
 /** A split, dried and grilled fish, flesh up with its tail to the right, about 250 by 130 units. */
 export function drawHimono(context) {
@@ -64,27 +76,6 @@ export function drawAjiFry(context) {
         drawBrowning(context, { count: 7, spread: [52, 40], radius: 22, color: shade, opacity: 0.5 }),
         drawSpeckles(context, { ...crumbs, color: shade }),
         drawSpeckles(context, { ...crumbs, color: '#ffeab0' }),
-      ],
-    }),
-  ];
-}
-
-/** A scored mackerel fillet with its striped skin upward, about 160 by 76 units. `browning` is the opacity of its seared patches. */
-export function drawSabaFillet(context, { browning = 0.7 }) {
-  const path = 'M-70 -30Q-66 -37 -52 -37C0 -39 48 -30 80 -16Q85 -2 76 10C36 26 -14 33 -68 30Q-81 29 -79 18Z';
-  const stripePaths = mapRange(14, (index) => `M${index * 11 - 66} ${Math.round(index ** 2 / 12) - 38}q6 5 1 10t0 11`);
-  const scorePath = 'M-30 -14L6 16M4 -14L-28 18';
-  return [
-    translateGroup([1, 7], drawSolid(context, path, 'dough', { elevation: 4, bevel: 3 })),
-    drawSolid(context, path, 'wood', {
-      elevation: 0,
-      fill: context.addLinearGradient(['#48657c', '#9fb0b4', '#f4e6c4', '#f0cf8e'], [0, 1]),
-      details: [
-        strokePath(stripePaths, '#2c3d4d', 2.4, 0.7),
-        translateGroup([0, 6], drawBrowning(context, { count: 16, spread: [70, 18], radius: 13, color: '#cf8420', opacity: browning })),
-        strokePath(scorePath, '#9a5a20', 5.5, 0.8),
-        strokePath(scorePath, '#fbe9c2', 2.6),
-        strokePath('M-66 -6q8 -4 20 -4M26 -4h20', HIGHLIGHT_COLOR, 2, 0.7),
       ],
     }),
   ];

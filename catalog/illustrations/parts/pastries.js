@@ -1,25 +1,10 @@
-import { createBlobPath, createEllipsePath, createOpenPath, getPolarPoint, mapRange, scatterPoints, TAU } from '../geometry.js';
+import { createClosedPath, createEllipsePath, createOpenPath, getPolarPoint, mapRange, scatterPoints, TAU } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
-import { drawBrowning, drawHighlight, drawSolid, drawSpeckles, drawStrands } from '../shading.js';
+import { drawBrowning, drawSolid, drawSpeckles, drawStrands } from '../shading.js';
 import { fillPath, strokePath, translateGroup } from '../svg.js';
-import { drawGlossyHeap } from './dinerFood.js';
+import { drawGlossyHeap } from './cuts.js';
 import { drawMince } from './meat.js';
 import { drawBlob } from './shapes.js';
-
-/** The hole winds opposite to the outline, so the nonzero fill rule leaves it open. */
-const createRingPath = (random, radius, holeRadius, jitter) =>
-  createBlobPath(random, radius, radius, { jitter, vertexCount: 22 }) + createEllipsePath(holeRadius);
-
-/** A bagel or doughnut, 120 units across. `toppingRamp` adds a glaze or spread. */
-export const drawBakedRing = (context, { ramp = 'crust', toppingRamp, holeRadius = 15 }) => [
-  drawSolid(context, createRingPath(context.random, 60, holeRadius, 0.012), ramp, {
-    elevation: 4,
-    bevel: 4,
-    fill: context.addRadialGradient([2, 1, 0, 1].map((index) => getRamp(ramp)[index])),
-  }),
-  toppingRamp && drawSolid(context, createRingPath(context.random, 52, holeRadius + 5, 0.07), toppingRamp, { elevation: 1, bevel: 3 }),
-  drawHighlight(context, 40, 4, { opacity: 0.6 }),
-];
 
 /** A croissant, about 160 by 96 units. */
 export function drawButterCroissant(context) {
@@ -82,31 +67,6 @@ export function drawCoiledBun(context) {
   ];
 }
 
-/** A square portion in three-quarter view, about 136 by 110 units. `layerRamps` run from top to bottom; the top face is centered at (0, -22). */
-export function drawLayeredSquare(context, { topRamp, layerRamps, waveAmplitude = 1, browning, height = 44 }) {
-  const drawLayer = (ramp, index) => {
-    const y = (index * height) / layerRamps.length;
-    const points = mapRange(17, (step) => [step * 8.75 - 70, y + 9 - Math.abs(step - 8) * 3.6 + context.random(-waveAmplitude, waveAmplitude)]);
-    return [fillPath(`${createOpenPath(points)}V70H-70Z`, getRamp(ramp)[1]), strokePath(createOpenPath(points), getRamp(ramp)[2], 1)];
-  };
-  return [
-    drawSolid(context, `M-66 -22H66v${height}L4 ${height + 7}q-4 2 -8 0L-66 ${height - 22}Z`, layerRamps[0], {
-      elevation: 5,
-      details: [layerRamps.map(drawLayer), fillPath('M0 0L70 -30V70H0Z', '#3d1604', 0.14)],
-    }),
-    drawSolid(context, 'M-64 -26L-5 -52Q0 -54 5 -52L64 -26Q71 -21 64 -17L5 10Q0 12 -5 10L-64 -17Q-71 -21 -64 -26Z', topRamp, {
-      elevation: 1,
-      bevel: 3,
-      details: translateGroup(
-        [0, -22],
-        browning
-          ? drawBrowning(context, { count: 16, spread: [52, 24], radius: 9, color: '#cc5f14', opacity: browning })
-          : drawSpeckles(context, { count: 90, spread: [60, 28], color: getRamp(topRamp)[2], length: 2 }),
-      ),
-    }),
-  ];
-}
-
 /** A fruit pie with a lattice top, 230 units across. */
 export function drawLatticePie(context) {
   const drawStrips = (stripContext) =>
@@ -130,5 +90,29 @@ export function drawLatticePie(context) {
         drawSolid(crimpContext, createEllipsePath(16, 10), 'crust', { bevel: 3 }),
       ),
     ),
+  ];
+}
+
+/** A disc of `radius` with `fluteCount` scallops: a tart shell, wrapper or moulded cake. `isEmbossed` adds a flower relief. */
+export function drawFlutedDisc(context, { radius = 40, ramp, fluteCount = 12, isEmbossed = false }) {
+  const pointCount = fluteCount * 3;
+  const path = createClosedPath(mapRange(pointCount, (index) => getPolarPoint((index / pointCount) * TAU, radius * (index % 3 ? 1.02 : 0.86))));
+  const petalPaths = mapRange(6, (index) => {
+    const angle = (index / 6) * TAU;
+    return createClosedPath(
+      [
+        [0, 0.1],
+        [-0.48, 0.46],
+        [0, 0.66],
+        [0.48, 0.46],
+      ].map(([offset, distance]) => getPolarPoint(angle + offset, radius * distance)),
+    );
+  });
+  return [
+    drawSolid(context, path, ramp, { elevation: 4, bevel: radius * 0.12 }),
+    isEmbossed && [
+      fillPath(createEllipsePath(radius * 0.72), getRamp(ramp)[2], 0.6),
+      drawStrands(context, [createEllipsePath(radius * 0.72), ...petalPaths, createEllipsePath(radius * 0.08)], ramp, radius * 0.07),
+    ],
   ];
 }
