@@ -1,4 +1,5 @@
 import { toWallClock } from '@tsugimeshi/core';
+import { StyleSheet } from 'react-native';
 import { useIsOnline, useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Avatar } from '../common/Avatar.js';
@@ -29,6 +30,7 @@ export function ActiveLinksCard({ links }) {
             isCompact
             label={t('links.end.action')}
             isDisabled={!isOnline}
+            style={styles.endButton}
             onPress={() =>
               openSheet(EndLinkSheet, { linkId, name, message: t('links.end.message') })
             }
@@ -51,3 +53,6 @@ export function ActiveLinksCard({ links }) {
     </Card>
   );
 }
+
+// With large text the button's label wraps, which leaves room for the name.
+const styles = StyleSheet.create({ endButton: { maxWidth: '40%' } });

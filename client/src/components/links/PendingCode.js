@@ -24,7 +24,7 @@ export function PendingCode({ pendingCode }) {
   const isOnline = useIsOnline();
   const code = formatLinkCode(pendingCode.code);
   const { date, time } = toWallClock(pendingCode.expiresAt);
-  const expiry = `${formatDate(date)} ${formatTime(time)}`;
+  const expiry = t('links.code.dateTime', { date: formatDate(date), time: formatTime(time) });
 
   async function copyCode() {
     if (!(await setStringAsync(code))) throw new Error('The clipboard refused the text');

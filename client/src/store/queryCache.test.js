@@ -1,0 +1,45 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { CLIENTS_QUERY_KEY, createQueryCache, getClientQueryKey } from './queryCache.js';
+
+const QUERY_KEYS = [
+  CLIENTS_QUERY_KEY,
+  getClientQueryKey('first', 'weights'),
+  getClientQueryKey('second', 'weights'),
+];
+
+function createFilledCache() {
+  const fileStore = { clearCaches: vi.fn(async () => {}) };
+  const cache = createQueryCache({ fileStore });
+  const queryClient = cache.getQueryClient();
+  QUERY_KEYS.forEach((key) => queryClient.setQueryData(key, 'data'));
+  onTestFinished(cache.clearQueries);
+  const listStates = (field) => QUERY_KEYS.map((key) => queryClient.getQueryState(key)?.[field]);
+  return { cache, fileStore, queryClient, listStates };
+}
+
+test("an ended link erases that client's records and photos, and an ended session all", () => {
+  const { cache, fileStore, listStates } = createFilledCache();
+  cache.retainClients(['first', 'second']);
+  expect(fileStore.clearCaches).not.toHaveBeenCalled();
+  cache.retainClients(['second']);
+  expect(listStates('data')).toEqual(['data', undefined, 'data']);
+  cache.clearQueries();
+  expect(listStates('data')).toEqual([undefined, undefined, undefined]);
+  expect(fileStore.clearCaches).toHaveBeenCalledTimes(2);
+});
+
+test("a client's change invalidates the list and that client only", async () => {
+  const { cache, listStates } = createFilledCache();
+  await cache.refetchLinks('first');
+  expect(listStates('isInvalidated')).toEqual([true, true, false]);
+});
+
+test('a change during the first request of a query starts a new request', async () => {
+  const { cache, queryClient } = createFilledCache();
+  const queryFn = vi.fn(async () => 'new').mockReturnValueOnce(new Promise(() => {}));
+  const queryKey = getClientQueryKey('first', 'diary');
+  onTestFinished(new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(() => {}));
+  await cache.refetchLinks('first');
+  expect(queryClient.getQueryData(queryKey)).toBe('new');
+});
