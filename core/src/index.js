@@ -1,3 +1,4 @@
+export * from './ai/index.js';
 export * from './collections.js';
 export * from './constants.js';
 export * from './dates/dates.js';

@@ -23,4 +23,5 @@ export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
 export const FREE_AI_USE_LIMIT = 10;
 export const PREMIUM_DAILY_AI_USE_LIMIT = 20;
+export const MAX_PHOTOS_PER_AI_REQUEST = 6;
 export const AI_TIMEOUT_MS = 20_000;

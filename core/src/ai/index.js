@@ -1,0 +1,4 @@
+export * from './aiAvailability.js';
+export * from './aiMutations.js';
+export * from './planPreview.js';
+export * from './resultEntries.js';
