@@ -1,9 +1,10 @@
-import { countDaysBetween } from '@tsugimeshi/core';
+import { addDays, countDaysBetween, DAYS_PER_WEEK } from '@tsugimeshi/core';
 import { I18n } from 'i18n-js';
 import { createFormatters } from './formatters.js';
 import { MESSAGES } from './messages/index.js';
 
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
+const MAX_DISTANCE_WITHOUT_YEAR_DAYS = 180;
 
 const translators = new Map();
 
@@ -40,6 +41,14 @@ function createTranslator(language) {
       const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
       const isThisYear = date.slice(0, 4) === today.slice(0, 4);
       return key ? t(key) : formatters.formatDate(date, isThisYear ? 'weekdayDate' : 'weekdayFull');
+    },
+    /** Formats the seven days from `startDate` as a range, with the year if it is far from `today`. */
+    formatWeek(startDate, today) {
+      const isDistant =
+        Math.abs(countDaysBetween(today, startDate)) > MAX_DISTANCE_WITHOUT_YEAR_DAYS;
+      return [startDate, addDays(startDate, DAYS_PER_WEEK - 1)]
+        .map((date) => formatters.formatDate(date, isDistant ? 'medium' : 'monthDay'))
+        .join(' – ');
     },
     /** Returns the message for `error.code`, else the message `fallbackKey`. */
     describeError(error, fallbackKey = 'errors.unexpected') {

@@ -1,6 +1,8 @@
 import { getPhotoTarget, groupPhotosByMeal, MAX_PHOTOS_PER_IMPORT } from '@tsugimeshi/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AddSheet } from '../components/addSheet/AddSheet.js';
+import { AiStatus } from '../components/ai/AiStatus.js';
+import { PhotoReadButton } from '../components/ai/PhotoReadButton.js';
 import { Button } from '../components/common/Button.js';
 import { Card } from '../components/common/Card.js';
 import { EmptyState } from '../components/common/EmptyState.js';
@@ -11,6 +13,7 @@ import { PhotoCaptureControls } from '../components/photos/PhotoCaptureControls.
 import { PhotoDraftCard } from '../components/photos/PhotoDraftCard.js';
 import { PhotoProgress } from '../components/photos/PhotoProgress.js';
 import { SLOT_APPEARANCES } from '../constants/theme.js';
+import { useAiAvailability } from '../hooks/useAiAvailability.js';
 import { useMealLabel } from '../hooks/useMealLabel.js';
 import { usePhotoActions } from '../hooks/usePhotoActions.js';
 import { usePhotoCapture } from '../hooks/usePhotoCapture.js';
@@ -21,7 +24,7 @@ import { useTranslation } from '../hooks/useTranslation.js';
  * Takes or chooses meal photos and previews the meal that each one joins. Route params: `date` and
  * `slot`, the meal of a photo that has no capture time.
  */
-export function AddPhotosScreen({ route: { params: defaultTarget } }) {
+export function AddPhotosScreen({ navigation, route: { params: defaultTarget } }) {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
   const { addPhotos } = usePhotoActions();
@@ -29,7 +32,13 @@ export function AddPhotosScreen({ route: { params: defaultTarget } }) {
   const mealLabel = useMealLabel(defaultTarget);
   const [photos, setPhotos] = useState([]);
   const [saveProgress, setSaveProgress] = useState(null);
+  // One meal is read at a time, since only one result can be open.
+  const [isReading, setIsReading] = useState(false);
+  const [hasLogged, setHasLogged] = useState(false);
   const hasPhotos = photos.length > 0;
+  const groups = groupPhotosByMeal(photos);
+  const { refusalCode } = useAiAvailability({ needsPhotoReader: true });
+  const isReadingPrimary = groups.length === 1 && !refusalCode;
 
   const capture = usePhotoCapture({
     maxCount: MAX_PHOTOS_PER_IMPORT - photos.length,
@@ -42,6 +51,11 @@ export function AddPhotosScreen({ route: { params: defaultTarget } }) {
     },
   });
   const leaveScreen = useScreenDiscardGuard(hasPhotos || Boolean(capture.progress));
+
+  const isFinished = hasLogged && !hasPhotos;
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
 
   const handleMove = (movedPhotos) =>
     openSheet(MealTargetSheet, {
@@ -66,6 +80,12 @@ export function AddPhotosScreen({ route: { params: defaultTarget } }) {
     else setSaveProgress(null);
   }
 
+  function handleLogged(loggedPhotos) {
+    const isUnsaved = (photo) => !loggedPhotos.some(({ uri }) => uri === photo.uri);
+    setPhotos((current) => current.filter(isUnsaved));
+    setHasLogged(true);
+  }
+
   function handleOtherMethod() {
     leaveScreen();
     openSheet(AddSheet, { initialTarget: defaultTarget });
@@ -75,6 +95,7 @@ export function AddPhotosScreen({ route: { params: defaultTarget } }) {
     <PhotoProgress messageKey="photos.import.saving" progress={saveProgress} />
   ) : (
     <Button
+      variant={isReadingPrimary ? 'secondary' : 'primary'}
       icon="checkmark"
       label={t('photos.import.save', { count: photos.length })}
       isDisabled={Boolean(capture.progress)}
@@ -100,14 +121,24 @@ export function AddPhotosScreen({ route: { params: defaultTarget } }) {
             onPress={handleOtherMethod}
           />
         )}
+        <AiStatus needsPhotoReader costText={t('aiResult.photo.cost')} />
       </Card>
-      {groupPhotosByMeal(photos).map((group) => (
+      {groups.map((group) => (
         <PhotoDraftCard
           key={`${group.target.date}:${group.target.slot}`}
           {...group}
           onMove={handleMove}
           onRemove={handleRemove}
-        />
+        >
+          <PhotoReadButton
+            {...group}
+            variant={isReadingPrimary ? 'primary' : 'tonal'}
+            isCompact={!isReadingPrimary}
+            isDisabled={isReading || Boolean(saveProgress ?? capture.progress)}
+            onPendingChange={setIsReading}
+            onLogged={() => handleLogged(group.photos)}
+          />
+        </PhotoDraftCard>
       ))}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { KeepOfferCard } from '../components/progress/KeepOfferCard.js';
 import { LatestWeightCard } from '../components/progress/LatestWeightCard.js';
 import { useWeightLogs } from '../components/progress/useWeightLogs.js';
 import { WeightLogRow } from '../components/progress/WeightLogRow.js';
+import { WeeklyReviewCard } from '../components/review/WeeklyReviewCard.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
 const RECENT_MONTH_COUNT = 2;
@@ -21,6 +22,7 @@ export function ProgressScreen({ navigation }) {
       <KeepOfferCard />
       <LatestWeightCard latestLog={weightLogs[0]} />
       <DiaryWeightGraphCard />
+      <WeeklyReviewCard />
       {weightLogs.length > 0 && (
         <Card
           title={t('progress.weighIns')}

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { NativeDateTimePicker } from '../components/common/NativeDateTimePicker.js';
+import { createBilling } from './billing.js';
 import { camera } from './device/camera.js';
 import { createCommonServices } from './device/commonServices.js';
 import { deviceLock } from './device/deviceLock.js';
@@ -23,5 +24,6 @@ export const createDeviceServices = ({ apiUrl }) => ({
   fileStore,
   sharing,
   deviceLock,
+  createBilling,
   openSystemSettings: () => Linking.openSettings(),
 });

@@ -122,6 +122,12 @@ export function createSessionStore({ services, device, http }) {
 
     refreshAccount: () => applyAccountReply(accountApi.fetchAccount()),
 
+    /** Stores `fields` of the account, or a promise of them, that another route has reported. */
+    mergeAccount: (fields) =>
+      applyAccountReply(
+        Promise.resolve(fields).then((values) => ({ ...store.getState().account, ...values })),
+      ),
+
     /** Changes `fields` of the user: `role`, `displayName`, `language` or `timeZone`. */
     updateAccount: (fields) => applyAccountReply(accountApi.updateAccount(fields)),
 

@@ -1,52 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLogAndClose } from '../../hooks/useLogAndClose.js';
-import { useMealLabel } from '../../hooks/useMealLabel.js';
-import { useOverlay } from '../../hooks/useRuntime.js';
+import { useIsOnline, useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { AiOfflineNotice } from '../ai/AiOfflineNotice.js';
+import { useAiLimitGuard } from '../ai/useAiLimitGuard.js';
 import { Grid } from '../common/Grid.js';
 import { Tile } from '../common/Tile.js';
-import { DishPickerSheet } from '../dish/DishPickerSheet.js';
 import { PreviousMealSheet } from './PreviousMealSheet.js';
+import { PRINTED_MENU_METHOD } from './PrintedMenuSheet.js';
 import { RoughEstimateSheet } from './RoughEstimateSheet.js';
+import { useAiLogAction, usePickAction } from './useLogActions.js';
+import { WRITE_METHOD } from './WriteSheet.js';
 
 /** The Add sheet's tiles, one for each way to log a meal at `target`. */
 export function LogMethodGrid({ target }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openSheet, closeAllSheets } = useOverlay();
-  const logAndClose = useLogAndClose();
-  const mealLabel = useMealLabel(target);
+  const isOnline = useIsOnline();
+  const runWithinLimit = useAiLimitGuard();
+  const pickAction = usePickAction({ target });
+  const writeAction = useAiLogAction(WRITE_METHOD, { target });
+  const menuAction = useAiLogAction(PRINTED_MENU_METHOD, { target });
 
-  const handlePick = () =>
-    openSheet(DishPickerSheet, {
-      title: t('addSheet.pick'),
-      subtitle: mealLabel,
-      confirmLabel: t('addSheet.log'),
-      slot: target.slot,
-      onConfirm: (items) => logAndClose(target, { method: 'pick', items }),
-    });
-
-  function handlePhoto() {
+  function openAddPhotos() {
     closeAllSheets();
     navigation.navigate('AddPhotos', target);
   }
+  const saveUnreadAction = {
+    icon: 'camera',
+    label: t('aiResult.photo.saveUnread'),
+    onPress: openAddPhotos,
+  };
+
+  const actions = [
+    {
+      icon: 'repeat',
+      accent: 'primary',
+      label: t('addSheet.same'),
+      onPress: () => openSheet(PreviousMealSheet, { date: target.date }),
+    },
+    { ...pickAction, accent: 'orange' },
+    { ...writeAction, accent: 'blue' },
+    {
+      icon: 'camera',
+      accent: 'blue',
+      label: t('photos.photo'),
+      onPress: () => runWithinLimit(openAddPhotos, saveUnreadAction),
+    },
+    { ...menuAction, accent: 'blue' },
+    {
+      icon: 'restaurant',
+      accent: 'purple',
+      label: t('addSheet.rough'),
+      onPress: () => openSheet(RoughEstimateSheet, { target }),
+    },
+  ];
 
   return (
-    <Grid columnCount={2}>
-      <Tile
-        icon="repeat"
-        accent="primary"
-        title={t('addSheet.same')}
-        onPress={() => openSheet(PreviousMealSheet, { date: target.date })}
-      />
-      <Tile icon="search" accent="orange" title={t('addSheet.pick')} onPress={handlePick} />
-      <Tile icon="camera" accent="blue" title={t('photos.photo')} onPress={handlePhoto} />
-      <Tile
-        icon="restaurant"
-        accent="purple"
-        title={t('addSheet.rough')}
-        onPress={() => openSheet(RoughEstimateSheet, { target })}
-      />
-    </Grid>
+    <>
+      <Grid columnCount={2}>
+        {actions.map(({ label, ...tileProps }) => (
+          <Tile key={label} title={label} {...tileProps} />
+        ))}
+      </Grid>
+      {!isOnline && <AiOfflineNotice />}
+    </>
   );
 }

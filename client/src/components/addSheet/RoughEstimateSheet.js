@@ -10,11 +10,21 @@ import { Grid } from '../common/Grid.js';
 import { DishTile } from '../dish/DishTile.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 
-/** "Roughly": logs an unknown meal at `target` by its type and the amount eaten. */
-export function RoughEstimateSheet({ target }) {
+/**
+ * "Roughly": logs an unknown meal at `target` by its type and the amount eaten. With `onConfirm`,
+ * that receives the items instead.
+ */
+export function RoughEstimateSheet({ target, subtitle, onConfirm, onClose }) {
   const { t, language, formatKcal } = useTranslation();
   const logAndClose = useLogAndClose();
   const [estimate, setEstimate] = useState(null);
+  const mealLabel = useMealLabel(target);
+
+  function handleConfirm(items) {
+    if (!onConfirm) return logAndClose(target, { method: 'rough', items });
+    onConfirm(items);
+    return onClose();
+  }
 
   function renderAmountButton(amount) {
     const items = estimate?.items.map((item) => resizeItem(item, { amount }));
@@ -25,7 +35,7 @@ export function RoughEstimateSheet({ target }) {
         isCompact
         label={lines.filter(Boolean).join('\n')}
         isDisabled={!items}
-        onPress={() => logAndClose(target, { method: 'rough', items })}
+        onPress={() => handleConfirm(items)}
       />
     );
   }
@@ -40,7 +50,7 @@ export function RoughEstimateSheet({ target }) {
   );
 
   return (
-    <SheetLayout title={t('addSheet.rough')} subtitle={useMealLabel(target)} footer={footer}>
+    <SheetLayout title={t('addSheet.rough')} subtitle={subtitle ?? mealLabel} footer={footer}>
       <Grid role="radiogroup" aria-label={t('addSheet.roughType')} columnCount={3}>
         {listRoughEstimates(language).map((dish) => (
           <DishTile

@@ -6,7 +6,11 @@ import { AppText } from '../common/AppText.js';
 import { Touchable } from '../common/Touchable.js';
 import { BoardCellPicture } from './BoardCellPicture.js';
 
-const ORIGIN_LABEL_KEYS = { user: 'ahead.ownPlan', treat: 'navigation.treatDay' };
+const ORIGIN_LABEL_KEYS = {
+  user: 'ahead.ownPlan',
+  treat: 'navigation.treatDay',
+  proposal: 'aiPlan.addSuggestion',
+};
 
 /** One `meal` of the board. With `onPress` it is a button, unless it `isReadOnly` and is empty. */
 export function BoardCell({ meal, today, hasSlotLabel, isReadOnly, onPress, style }) {

@@ -11,6 +11,7 @@ const GLOW_WIDTH = 2.5;
 
 function getBadgeIcon({ kind, origin, items }, eventIcon) {
   if (kind === 'eaten') return { name: 'checkmark', color: 'primary' };
+  if (origin === 'proposal') return { name: 'add-circle', color: 'blue', size: 20 };
   if (origin === 'treat') return { name: 'gift', color: 'purple' };
   return eventIcon && items.length > 0 ? { name: eventIcon, color: 'orange' } : null;
 }
@@ -44,6 +45,7 @@ export function BoardCellPicture({ content, isAddable }) {
   return (
     <View style={styles.frame}>
       {origin === 'user' && <GlowFrame borderRadius={RADIUS.sm + GLOW_WIDTH} />}
+      {origin === 'proposal' && <View style={styles.proposalFrame} />}
       {renderSurface()}
       {badgeIcon && (
         <View style={styles.badge}>
@@ -61,6 +63,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   event: { backgroundColor: colors.orangeTint },
   empty: { backgroundColor: colors.tile },
   addable: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.emptyIndicator },
+  proposalFrame: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.blueDecoration,
+    borderRadius: RADIUS.sm + GLOW_WIDTH,
+  },
   badge: {
     position: 'absolute',
     right: 0,

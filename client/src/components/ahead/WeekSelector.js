@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, DAYS_PER_WEEK } from '@tsugimeshi/core';
+import { addDays, DAYS_PER_WEEK } from '@tsugimeshi/core';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -8,14 +8,9 @@ import { Fill } from '../common/Fill.js';
 import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Row.js';
 
-const MAX_DISTANCE_WITHOUT_YEAR_DAYS = 180;
-
 /** Pages the seven days from `startDate`, with a way back to `today`. `onChange` gets the new start. */
 export function WeekSelector({ startDate, today, isPastDisabled, onChange }) {
-  const { t, formatDate } = useTranslation();
-  const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
-  const isYearShown = Math.abs(countDaysBetween(today, startDate)) > MAX_DISTANCE_WITHOUT_YEAR_DAYS;
-  const formatBound = (date) => formatDate(date, isYearShown ? 'medium' : 'monthDay');
+  const { t, formatWeek } = useTranslation();
 
   return (
     <Row gap="xs" style={styles.row}>
@@ -28,7 +23,7 @@ export function WeekSelector({ startDate, today, isPastDisabled, onChange }) {
       />
       <Fill>
         <AppText role="heading" aria-level={2} aria-live="polite" variant="section" align="center">
-          {`${formatBound(startDate)} – ${formatBound(endDate)}`}
+          {formatWeek(startDate, today)}
         </AppText>
       </Fill>
       {startDate !== today && (

@@ -1,6 +1,9 @@
 import { useOverlay, useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { PRINTED_MENU_METHOD } from '../addSheet/PrintedMenuSheet.js';
 import { RoughEstimateSheet } from '../addSheet/RoughEstimateSheet.js';
+import { useAiLogAction } from '../addSheet/useLogActions.js';
+import { AiOfflineNotice } from '../ai/AiOfflineNotice.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { EmptyState } from '../common/EmptyState.js';
@@ -11,6 +14,7 @@ export function EventCard({ meal: { date, slot, plan }, onChange }) {
   const { openSheet } = useOverlay();
   const canLog = date <= useToday();
   const target = { date, slot };
+  const menuAction = useAiLogAction(PRINTED_MENU_METHOD, { target });
 
   return (
     <Card>
@@ -27,6 +31,8 @@ export function EventCard({ meal: { date, slot, plan }, onChange }) {
             onPress={() => openSheet(RoughEstimateSheet, { target })}
           />
         )}
+        {canLog && <Button variant="tonal" {...menuAction} />}
+        {canLog && menuAction.isDisabled && <AiOfflineNotice />}
         <Button variant="plain" isCompact label={t('home.chooseDish')} onPress={onChange} />
       </EmptyState>
     </Card>

@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { listMealPhotos, MAX_PHOTOS_PER_IMPORT } from '@tsugimeshi/core';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/theme.js';
+import { useAiAvailability } from '../../hooks/useAiAvailability.js';
 import { useMealLabel } from '../../hooks/useMealLabel.js';
 import { usePhotoActions } from '../../hooks/usePhotoActions.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { AiStatus } from '../ai/AiStatus.js';
+import { PhotoReadButton } from '../ai/PhotoReadButton.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { Grid } from '../common/Grid.js';
@@ -22,6 +25,10 @@ export function MealPhotosCard({ meal }) {
   const mealLabel = useMealLabel(meal);
   const photos = listMealPhotos(meal.logs);
   const target = { date: meal.date, slot: meal.slot };
+  const { refusalCode } = useAiAvailability({ needsPhotoReader: true });
+  const hasItems = meal.loggedItems.length > 0;
+  // A meal that has its foods needs no notice about a reading that is unavailable.
+  const isReadingOffered = photos.length > 0 && !(hasItems && refusalCode);
 
   const handleAdd = () =>
     openSheet(PhotoCaptureSheet, {
@@ -45,6 +52,18 @@ export function MealPhotosCard({ meal }) {
             </Touchable>
           ))}
         </Grid>
+      )}
+      {isReadingOffered && (
+        <>
+          <PhotoReadButton
+            variant={hasItems ? 'tonal' : 'primary'}
+            isCompact
+            photos={photos}
+            target={target}
+            onLogged={navigation.setParams}
+          />
+          <AiStatus needsPhotoReader />
+        </>
       )}
       <Button variant="tonal" isCompact icon="camera" label={t('photos.add')} onPress={handleAdd} />
     </Card>

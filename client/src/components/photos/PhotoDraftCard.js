@@ -14,9 +14,9 @@ import { PhotoRemoveButton } from './PhotoRemoveButton.js';
 
 /**
  * The unsaved `photos` that will join the meal at `target`. `onMove` receives the photos whose date
- * and slot the user wants to correct, and `onRemove` one photo.
+ * and slot the user wants to correct, and `onRemove` one photo. `children` stand below the photos.
  */
-export function PhotoDraftCard({ target, photos, onMove, onRemove }) {
+export function PhotoDraftCard({ target, photos, onMove, onRemove, children }) {
   const styles = useStyles();
   const { t, formatTime } = useTranslation();
   const mealLabel = useMealLabel(target);
@@ -54,6 +54,7 @@ export function PhotoDraftCard({ target, photos, onMove, onRemove }) {
           </View>
         ))}
       </Grid>
+      {children}
     </Card>
   );
 }

@@ -1,0 +1,64 @@
+import { LANGUAGES } from '@tsugimeshi/core';
+import { useState } from 'react';
+import { useAiRequest } from '../../hooks/useAiRequest.js';
+import { useMealLabel } from '../../hooks/useMealLabel.js';
+import { useOverlay } from '../../hooks/useRuntime.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { LANGUAGE_NAMES } from '../../i18n/languageNames.js';
+import { AiButton } from '../ai/AiButton.js';
+import { AiStatus } from '../ai/AiStatus.js';
+import { InputPhotos } from '../ai/InputPhotos.js';
+import { useInputPhotos } from '../ai/useInputPhotos.js';
+import { AiResultSheet } from '../aiResult/AiResultSheet.js';
+import { AppText } from '../common/AppText.js';
+import { SheetLayout } from '../overlay/SheetLayout.js';
+import { useSheetDiscardGuard } from '../overlay/useDiscardGuard.js';
+import { OptionRow } from '../settings/OptionRow.js';
+import { WriteAndPickButtons } from './WriteAndPickButtons.js';
+
+export const PRINTED_MENU_METHOD = {
+  icon: 'receipt',
+  labelKey: 'aiResult.menu.title',
+  Sheet: PrintedMenuSheet,
+};
+
+/** "Printed menu": reads the dishes of a menu's pages. `onLog(target, {method, items})` saves them. */
+function PrintedMenuSheet({ target, onLog }) {
+  const { t, language } = useTranslation();
+  const { openSheet } = useOverlay();
+  const request = useAiRequest('menu');
+  const inputPhotos = useInputPhotos();
+  const [menuLanguage, setMenuLanguage] = useState(language);
+  const hasPhotos = inputPhotos.photos.length > 0;
+  useSheetDiscardGuard(hasPhotos);
+
+  async function handleRead() {
+    const reply = await request.send({ menuLanguage }, inputPhotos.photos);
+    if (reply) openSheet(AiResultSheet, { reply, method: 'menu', target, onLog });
+  }
+
+  const footer = hasPhotos && (
+    <AiButton
+      request={request}
+      label={t('aiResult.menu.read')}
+      failureActions={<WriteAndPickButtons target={target} onLog={onLog} />}
+      onPress={handleRead}
+    />
+  );
+
+  return (
+    <SheetLayout title={t('aiResult.menu.title')} subtitle={useMealLabel(target)} footer={footer}>
+      {!hasPhotos && <AppText color="textSecondary">{t('aiResult.menu.hint')}</AppText>}
+      <InputPhotos {...inputPhotos} />
+      <OptionRow
+        icon="language"
+        accent="purple"
+        title={t('aiResult.menu.language')}
+        options={LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAMES[value] }))}
+        value={menuLanguage}
+        onChange={setMenuLanguage}
+      />
+      <AiStatus />
+    </SheetLayout>
+  );
+}
