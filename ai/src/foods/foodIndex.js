@@ -60,11 +60,11 @@ function indexTerms(entries) {
 }
 
 const listDishEntries = (dishes, kind) =>
-  dishes.flatMap(({ id, items }) =>
+  dishes.flatMap(({ id, items, cuisine }) =>
     listDishTerms(id)
       .filter(({ text }) => items.length === 1 || !LIST_NAME_PATTERN.test(text))
       .filter(({ text }) => !CONTAINER_NAME_PATTERN.test(text))
-      .map((term) => ({ ...term, id, kind })),
+      .map((term) => ({ ...term, id, kind, cuisine })),
   );
 
 let catalogIndex;
@@ -83,9 +83,12 @@ export function getCatalogIndex() {
 }
 
 /** Returns the cost of reading `term` in a text in `textLanguage`; a lower cost wins a tie. */
-export function getTermCost({ kind, id, key, atoms, language, isAlias, isGeneric }, textLanguage) {
+export function getTermCost(
+  { kind, cuisine, key, atoms, language, isAlias, isGeneric },
+  textLanguage,
+) {
   if (kind === 'own') return KIND_COSTS.own;
-  const isOtherCuisine = getDish(id, 'en')?.cuisine !== getCuisineForLanguage(textLanguage);
+  const isOtherCuisine = cuisine !== getCuisineForLanguage(textLanguage);
   const cost =
     KIND_COSTS[kind] +
     (isAlias ? ALIAS_COST : 0) +
@@ -107,7 +110,8 @@ export function createFoodIndex({ language, textLanguage = language, ownDishes =
     ownDishes.map(({ name }, id) => ({ text: name, kind: 'own', id, language })),
   );
   const indexes = [ownIndex, getCatalogIndex()];
-  const lookUp = (mapName, key) => indexes.flatMap((index) => index[mapName].get(key) ?? []);
+  const lookUp = (mapName, key) =>
+    [].concat(...indexes.map((index) => index[mapName].get(key) ?? []));
   return {
     language,
     textLanguage,

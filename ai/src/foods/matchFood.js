@@ -15,8 +15,10 @@ const MIN_TYPO_LENGTHS = { hangul: 7, katakana: 5, hiragana: 5 };
 function rankSimilarTerms(query, foodIndex, { language }) {
   const features = listFeatures(query);
   const sharedCounts = new Map();
-  for (const term of features.flatMap(foodIndex.listTermsWithFeature)) {
-    sharedCounts.set(term, (sharedCounts.get(term) ?? 0) + 1);
+  for (const feature of features) {
+    for (const term of foodIndex.listTermsWithFeature(feature)) {
+      sharedCounts.set(term, (sharedCounts.get(term) ?? 0) + 1);
+    }
   }
   const familiarCuisines = [undefined, 'common', getCuisineForLanguage(language)];
   return Array.from(sharedCounts, ([term, sharedCount]) => ({
@@ -24,7 +26,7 @@ function rankSimilarTerms(query, foodIndex, { language }) {
     similarity:
       (2 * sharedCount) / (features.length + term.featureCount) -
       getTermCost(term, language) -
-      (familiarCuisines.includes(getDish(term.id, 'en')?.cuisine) ? 0 : FOREIGN_CUISINE_PENALTY),
+      (familiarCuisines.includes(term.cuisine) ? 0 : FOREIGN_CUISINE_PENALTY),
   }))
     .filter(({ similarity }) => similarity > 0)
     .sort((first, second) => second.similarity - first.similarity)

@@ -1,6 +1,6 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { itemSchema, MAX_ITEMS_PER_MEAL, roundTo } from '@tsugimeshi/core';
 import { AiError } from '../AiError.js';
+import { mapWithYields } from '../mapWithYields.js';
 import { adjustDishes } from './adjustDishes.js';
 import {
   createFoodItem,
@@ -98,14 +98,11 @@ export async function resolveMentions(mentions, foodIndex, { isFromModel, isMenu
   if (mentions.length > MAX_ITEMS_PER_MEAL) {
     throw new AiError('ai_unreadable', `The input names more than ${MAX_ITEMS_PER_MEAL} foods`);
   }
-  const entries = [];
-  for (const mention of mentions) {
-    entries.push(...createEntries(mention, foodIndex, isMenu));
-    // A long menu would otherwise delay every other request of the process.
-    await yieldToEventLoop();
-  }
+  const entries = (
+    await mapWithYields(mentions, (mention) => createEntries(mention, foodIndex, isMenu))
+  ).flat();
   // The lines of a menu say nothing about each other.
-  const items = (isMenu ? entries : adjustDishes(entries, foodIndex)).map((entry) =>
+  const items = await mapWithYields(isMenu ? entries : adjustDishes(entries, foodIndex), (entry) =>
     createResultItem(entry, foodIndex, isFromModel),
   );
   const isValid = (item) => itemSchema.safeParse({ ...item, kcal: item.kcal ?? 0 }).success;

@@ -1,5 +1,5 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { matchFood } from '../foods/matchFood.js';
+import { mapWithYields } from '../mapWithYields.js';
 import { correctReading, measurePlausibility } from './correctReading.js';
 import { isHeading } from './headings.js';
 
@@ -26,8 +26,8 @@ function cleanName(text) {
 }
 
 /** Returns `run` with its likeliest name: a reading that is a known food, else the most plausible. */
-function interpretRun(run, foodIndex) {
-  const readings = run.readings.map(({ text, confidence }) => {
+async function interpretRun(run, foodIndex) {
+  const readings = await mapWithYields(run.readings, ({ text, confidence }) => {
     const name = correctReading(cleanName(text), foodIndex);
     return {
       name,
@@ -79,11 +79,7 @@ function sortInReadingOrder(lines, lineHeight) {
 
 /** Returns the dish names among the OCR `runs` of one page, without prices, headings and notes. */
 export async function selectDishNames(runs, foodIndex) {
-  const lines = [];
-  for (const run of runs) {
-    lines.push(interpretRun(run, foodIndex));
-    await yieldToEventLoop();
-  }
+  const lines = await mapWithYields(runs, (run) => interpretRun(run, foodIndex));
   const candidates = lines
     .filter(({ isName }) => isName)
     .map((line) => ({ ...line, hasPrice: line.hasPrice || isFollowedByPrice(line, lines) }));
