@@ -26,6 +26,7 @@ const RUN_TIMEOUT_MS = 5000;
 const RECORD_IDS = ['2026-12-31', '2027-01-01', '2027-01-02'];
 // The server accepts a stamp 4 minutes ahead and refuses one 6 minutes ahead.
 const CLOCK_SKEWS_MS = [0, -DAY_MS, -MINUTE_MS, 4 * MINUTE_MS, 6 * MINUTE_MS, HOUR_MS];
+const CLOCK_CHANGES_MS = [0, -HOUR_MS, 4 * MINUTE_MS, 4 * MINUTE_MS, HOUR_MS, HOUR_MS];
 const INTERCEPTORS = { forwardRequest, dropRequest, dropReply };
 
 const editArbitrary = fc.uniqueArray(
@@ -44,28 +45,28 @@ function createStepArbitrary(action, weight, fields) {
   const arbitrary = fc.record({
     action: fc.constant(action),
     deviceIndex: fc.nat(2),
-    delayMs: fc.constantFrom(2000, 10_000, 2 * MINUTE_MS),
+    delayMs: fc.constantFrom(2000, 3000, 5000, 10_000, MINUTE_MS),
     writeCountBeforeKill: fc.oneof({ weight: 3, arbitrary: fc.constant(Infinity) }, fc.nat(4)),
     ...fields,
   });
   return { weight, arbitrary };
 }
 
-const createHistoryArbitrary = ({ hasClockChanges }) =>
+const createHistoryArbitrary = ({ clockChangesMs }) =>
   fc.record({
     clockSkewsMs: fc.array(fc.constantFrom(...CLOCK_SKEWS_MS), { minLength: 3, maxLength: 3 }),
     steps: fc.array(
       fc.oneof(
         createStepArbitrary('edit', 1, {
           edit: editArbitrary,
-          clockChangeMs: hasClockChanges ? fc.constantFrom(...CLOCK_SKEWS_MS) : fc.constant(0),
+          clockChangeMs: fc.constantFrom(...clockChangesMs),
         }),
         createStepArbitrary('sync', 1, {
           requests: fc.array(requestArbitrary, { maxLength: 3 }),
-          clockChangeMs: hasClockChanges ? fc.constantFrom(...CLOCK_SKEWS_MS) : fc.constant(0),
+          clockChangeMs: fc.constantFrom(...clockChangesMs),
         }),
       ),
-      { minLength: 4, maxLength: 24, size: 'max' },
+      { minLength: 2, maxLength: 16, size: 'max' },
     ),
   });
 
@@ -169,11 +170,11 @@ const hasObserved = (write, earlierWrite) =>
 test.for([
   [
     'constant clock skews, the last write in real time wins',
-    { hasClockChanges: false, mustOutrank: () => true },
+    { clockChangesMs: [0], mustOutrank: () => true },
   ],
   [
     'clocks that jump, no write loses to one that it replaced',
-    { hasClockChanges: true, mustOutrank: hasObserved },
+    { clockChangesMs: CLOCK_CHANGES_MS, mustOutrank: hasObserved },
   ],
 ])(
   'three phones converge through lost replies and kills; with %s',

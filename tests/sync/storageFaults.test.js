@@ -113,9 +113,9 @@ describe('an unreadable value', () => {
   const corruptValue = (device, key, value = '[{"type":') =>
     device.storage.values.set(device.getStorageKey(key), value);
 
-  test.for(['[{"type":', '{}', null])(
+  test.for([['[{"type":'], ['{}'], [null]])(
     'a shard that reads %j is recovered from the queue and the server',
-    async (value, { device }) => {
+    async ([value], { device }) => {
       const logs = [
         putNamedLog('Synced'),
         putNamedLog('Other month', { date: '2026-12-31' }),
