@@ -1,14 +1,12 @@
 import { prepareFoodIndex } from '@tsugimeshi/ai';
 import dotenv from 'dotenv';
 import { createServices } from './services/createServices.js';
-import { restrictImageDecoders } from './services/media/encodePhoto.js';
 import { parseSettings } from './settings.js';
 import { startServer } from './startServer.js';
 
 async function runServer() {
   dotenv.config({ quiet: true });
   const settings = parseSettings(process.env);
-  restrictImageDecoders();
   prepareFoodIndex();
   const services = await createServices(settings);
   const server = await startServer({ settings, services });

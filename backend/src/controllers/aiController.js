@@ -27,7 +27,7 @@ const COMMON_ERROR_CODES = [
   'ai_unavailable',
   'ai_timeout',
 ];
-const IMAGE_ERROR_CODES = ['invalid_image', 'image_too_large'];
+const IMAGE_ERROR_CODES = ['invalid_image', 'image_too_large', 'media_unavailable'];
 
 const fridgeRequestSchema = aiRequestSchema.extend({
   date: dateSchema.optional(),

@@ -7,8 +7,7 @@ const MAIN_PATH = fileURLToPath(new URL('../../../backend/src/main.js', import.m
 
 /**
  * Starts the production entry as a child process, on a free port, with the variables `environment`.
- * @returns {Promise<{url: string, isRunning: () => boolean, kill: () => Promise<void>}>} `kill`
- *   sends SIGKILL and waits for the exit.
+ * Resolves to `{url, pid, isRunning, kill}`; `kill()` sends SIGKILL and waits for the exit.
  */
 export async function startServerProcess({ environment, workingDirectory }) {
   const child = spawn(process.execPath, [MAIN_PATH], {
@@ -25,6 +24,7 @@ export async function startServerProcess({ environment, workingDirectory }) {
   });
   return {
     url: `http://127.0.0.1:${port}`,
+    pid: child.pid,
     isRunning: () => child.exitCode === null && child.signalCode === null,
     async kill() {
       child.kill('SIGKILL');

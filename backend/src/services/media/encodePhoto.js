@@ -1,53 +1,52 @@
 import { MAX_IMAGE_PIXELS } from '@tsugimeshi/core';
 import PQueue from 'p-queue';
-import sharp from 'sharp';
+import { Tinypool } from 'tinypool';
 import { ApiError } from '../../ApiError.js';
 
-const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
-const FULL_SIZE = { maxEdgePx: 2048, quality: 82 };
-const THUMBNAIL_SIZE = { maxEdgePx: 480, quality: 75 };
-const ENCODE_TIMEOUT_SECONDS = 20;
+const MAX_PROCESS_COUNT = 2;
+const IDLE_TIMEOUT_MS = 30_000;
+const TASK_TIMEOUT_MS = 60_000;
 
-// Memory is per process, and so is this bound: a progressive JPEG is decoded whole.
-const encodeQueue = new PQueue({ concurrency: 2 });
-// No input is read twice, so the cache would only hold memory and file descriptors.
-sharp.cache(false);
+const ERROR_MESSAGES = {
+  invalid_image: 'file: expected a complete JPEG, PNG or WebP image',
+  image_too_large: `file: the limit is ${MAX_IMAGE_PIXELS} pixels`,
+};
 
-function rejectInvalidImage() {
-  throw new ApiError('invalid_image', 'file: expected a complete JPEG, PNG or WebP image');
-}
+// By default glibc keeps freed image buffers in an arena for each thread, so that memory grows from
+// upload to upload. It reads these settings only when a process starts, hence the child processes.
+const ALLOCATOR_ENVIRONMENT = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' };
 
-// sharp writes no metadata unless asked to, so GPS and every other tag are dropped.
-const encodeJpeg = (input, { maxEdgePx, quality }) =>
-  sharp(input, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_IMAGE_PIXELS })
-    .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality })
-    .timeout({ seconds: ENCODE_TIMEOUT_SECONDS })
-    .toBuffer();
+const pool = new Tinypool({
+  filename: new URL('./encoderProcess.js', import.meta.url).href,
+  name: 'encodeFile',
+  runtime: 'child_process',
+  serialization: 'advanced',
+  env: ALLOCATOR_ENVIRONMENT,
+  execArgv: [],
+  minThreads: 0,
+  maxThreads: MAX_PROCESS_COUNT,
+  idleTimeout: IDLE_TIMEOUT_MS,
+});
+// Emitted when a process exits without a task. The next task starts another.
+pool.on('error', () => {});
+
+// The pool starts no process for its own queued tasks after one is killed, so tasks wait here.
+const queue = new PQueue({ concurrency: MAX_PROCESS_COUNT });
+
+const runTask = (task) =>
+  pool.run(task, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) }).catch((cause) => {
+    throw new ApiError('media_unavailable', 'The image encoder stopped', { cause });
+  });
 
 /**
  * Re-encodes the image at `filePath` as upright JPEGs without metadata.
  * @returns {Promise<{full: Buffer, thumbnail: Buffer}>}
- * @throws {ApiError} `invalid_image` or `image_too_large`
+ * @throws {ApiError} `invalid_image`, `image_too_large` or `media_unavailable`
  */
-export const encodePhoto = (filePath) =>
-  encodeQueue.add(async () => {
-    const { format, width, height } = await sharp(filePath, { limitInputPixels: false })
-      .metadata()
-      .catch(rejectInvalidImage);
-    if (!ACCEPTED_FORMATS.includes(format)) rejectInvalidImage();
-    if (width * height > MAX_IMAGE_PIXELS) {
-      throw new ApiError('image_too_large', `file: the limit is ${MAX_IMAGE_PIXELS} pixels`);
-    }
-    const full = await encodeJpeg(filePath, FULL_SIZE).catch(rejectInvalidImage);
-    return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_SIZE) };
-  });
-
-/** Disables, for the whole process, the decoders of every format that uploads may not have. */
-export function restrictImageDecoders() {
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({
-    operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'],
-  });
+export async function encodePhoto(filePath) {
+  const task = { filePath, maxPixelCount: MAX_IMAGE_PIXELS };
+  const { errorCode, full, thumbnail } = await queue.add(() => runTask(task));
+  if (errorCode) throw new ApiError(errorCode, ERROR_MESSAGES[errorCode]);
+  // A Buffer arrives from the pool as a plain Uint8Array.
+  return { full: Buffer.from(full), thumbnail: Buffer.from(thumbnail) };
 }
