@@ -1,7 +1,7 @@
 import { groupBy } from '../collections.js';
 import { DAYS_PER_WEEK } from '../constants.js';
 import { addDays, countDaysBetween } from '../dates/dates.js';
-import { convertWeight } from '../goal/units.js';
+import { convertWeight, toDisplayWeight } from '../goal/units.js';
 import { sortWeightLogs } from './weightLogs.js';
 
 const PERIOD_DAY_COUNTS = { month: 30, quarter: 90, year: 365, all: undefined };
@@ -13,8 +13,8 @@ const AXIS_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
 const MAX_AXIS_INTERVAL_COUNT = 5;
 /** Keeps the plot off the axis limits, and a day's fluctuation from filling the graph. */
 const AXIS_MARGIN_KG = 0.4;
-/** A target further than this from the weigh-ins would flatten them, except in the period `all`. */
-const MAX_TARGET_DISTANCE_KG = 10;
+/** A target further from the weigh-ins than this, and than their range, would flatten them. */
+const MAX_TARGET_DISTANCE_KG = 6;
 
 const calculateMean = (points, name) =>
   points.reduce((total, point) => total + point[name], 0) / points.length;
@@ -59,14 +59,46 @@ function listAxisTicks(min, max) {
   );
 }
 
+function isTargetDistant(targetKg, minKg, maxKg) {
+  const distanceKg = Math.max(minKg - targetKg, targetKg - maxKg);
+  return distanceKg > Math.max(MAX_TARGET_DISTANCE_KG, maxKg - minKg);
+}
+
+function buildValueAxis(weightsKg, { targetWeightKg, originKg, units }) {
+  const [minKg, maxKg] = [Math.min(...weightsKg), Math.max(...weightsKg)];
+  const listTicks = (...limitsKg) =>
+    listAxisTicks(
+      convertWeight(Math.min(...limitsKg) - AXIS_MARGIN_KG - originKg, units),
+      convertWeight(Math.max(...limitsKg) + AXIS_MARGIN_KG - originKg, units),
+    );
+  const ticks = listTicks(minKg, maxKg);
+  if (!targetWeightKg) return { ticks, target: null, axisBreak: null };
+
+  const target = toDisplayWeight(targetWeightKg - originKg, units);
+  if (!isTargetDistant(targetWeightKg, minKg, maxKg)) {
+    return { ticks: listTicks(minKg, maxKg, targetWeightKg), target, axisBreak: null };
+  }
+  return targetWeightKg < minKg
+    ? { ticks: [target, ...ticks], target, axisBreak: (target + ticks[0]) / 2 }
+    : { ticks: [...ticks, target], target, axisBreak: (target + ticks.at(-1)) / 2 };
+}
+
+/** Returns the position of `value`, from 0 to 1, on an axis whose `ticks` are evenly spaced. */
+export function getAxisPosition(ticks, value) {
+  const index = ticks.slice(1, -1).filter((tick) => tick <= value).length;
+  const fraction = (value - ticks[index]) / (ticks[index + 1] - ticks[index]);
+  return (index + fraction) / (ticks.length - 1);
+}
+
 /**
  * Returns the graph of the `period` that ends on `today`, or null if it holds no weigh-in. The
  * date axis starts at the first weigh-in if no earlier one is given, and spans at least a week.
  * @param {object} options `{weightLogs, period, today}` and the profile's `startWeightKg`,
  *   `targetWeightKg`, `units` and `hideWeight`.
- * @returns {?object} `{startDate, dayCount, logs, points, ticks, target}`. A point is `{day, value,
- *   trend}`, where `day` counts from `startDate`. Values are in the unit of `units`, and with
- *   `hideWeight` are changes from `startWeightKg`. `target` is null if it is off the axis.
+ * @returns {?object} `{startDate, dayCount, logs, points, ticks, target, axisBreak}`. A point is
+ *   `{day, value, trend}`, where `day` counts from `startDate`. Values are in the unit of `units`,
+ *   and with `hideWeight` are changes from `startWeightKg`. A distant `target` is an extra tick, and
+ *   `axisBreak` is then the middle of the interval that is not to scale.
  */
 export function buildWeightGraph(options) {
   const { weightLogs, period, today, startWeightKg, targetWeightKg, units, hideWeight } = options;
@@ -84,10 +116,8 @@ export function buildWeightGraph(options) {
   const points = downsamplePoints(periodPoints, dayCount);
 
   const weightsKg = points.flatMap(({ kg, trendKg }) => [kg, trendKg]);
-  const isNearTarget = (kg) => Math.abs(kg - targetWeightKg) <= MAX_TARGET_DISTANCE_KG;
-  const hasTarget = Boolean(targetWeightKg) && (period === 'all' || weightsKg.some(isNearTarget));
-  if (hasTarget) weightsKg.push(targetWeightKg);
-  const toValue = (kg) => convertWeight(hideWeight ? kg - startWeightKg : kg, units);
+  const originKg = hideWeight ? startWeightKg : 0;
+  const toValue = (kg) => convertWeight(kg - originKg, units);
 
   return {
     startDate,
@@ -98,10 +128,6 @@ export function buildWeightGraph(options) {
       value: toValue(kg),
       trend: toValue(trendKg),
     })),
-    ticks: listAxisTicks(
-      toValue(Math.min(...weightsKg) - AXIS_MARGIN_KG),
-      toValue(Math.max(...weightsKg) + AXIS_MARGIN_KG),
-    ),
-    target: hasTarget ? toValue(targetWeightKg) : null,
+    ...buildValueAxis(weightsKg, { targetWeightKg, originKg, units }),
   };
 }

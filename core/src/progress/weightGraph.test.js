@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays, listDates } from '../dates/dates.js';
-import { buildWeightGraph, getGraphQueryStart } from './weightGraph.js';
+import { buildWeightGraph, getAxisPosition, getGraphQueryStart } from './weightGraph.js';
 
 const today = '2027-01-07';
 
@@ -48,13 +49,36 @@ it('plots only changes from the start weight with Hide weight on', () => {
   expect(points[0].value).toBeCloseTo(-4.41, 2);
 });
 
-it('extends the axis to a distant target only in the period "all"', () => {
-  const weightLogs = [{ date: today, kg: 400 }];
-  const options = { targetWeightKg: 25, units: 'imperial' };
-  expect(buildGraph(weightLogs, options).target).toBeNull();
-  const { ticks, target } = buildGraph(weightLogs, { ...options, period: 'all' });
-  expect(target).toBeCloseTo(55.1, 1);
-  expect(ticks).toEqual([0, 200, 400, 600, 800, 1000]);
+it.each([
+  [70, [70, 89.5, 90, 90.5], 79.75],
+  [100.5, [89.5, 90, 90.5, 100.5], 95.5],
+])('draws the distant target %s past an axis break', (targetWeightKg, ticks, axisBreak) => {
+  const graph = buildGraph([{ date: today, kg: 90 }], { targetWeightKg });
+  expect(graph).toMatchObject({ target: targetWeightKg, ticks, axisBreak });
+});
+
+it('interpolates a position between the two nearest ticks', () => {
+  const ticks = [70, 88, 89, 90, 91];
+  const positions = [70, 79, 88, 89.5, 91].map((value) => getAxisPosition(ticks, value));
+  expect(positions).toEqual([0, 0.125, 0.25, 0.625, 1]);
+});
+
+it('keeps every weigh-in and the target within ascending ticks', () => {
+  const weight = fc.integer({ min: 250, max: 4000 }).map((tenths) => tenths / 10);
+  const options = fc.record({
+    targetWeightKg: weight,
+    units: fc.constantFrom('metric', 'imperial'),
+    hideWeight: fc.boolean(),
+  });
+  const weights = fc.array(weight, { minLength: 1, maxLength: 3 });
+  const property = fc.property(weights, options, (weightsKg, graphOptions) => {
+    const weightLogs = createDailyLogs(weightsKg.length, (index) => weightsKg[index]);
+    const { points, ticks, target } = buildGraph(weightLogs, graphOptions);
+    const values = [target, ...points.map(({ value }) => value)];
+    expect(ticks.slice(1).every((tick, index) => tick > ticks[index])).toBe(true);
+    expect(values.every((value) => value >= ticks[0] && value <= ticks.at(-1))).toBe(true);
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
 it('reads 38 days of ten years for a month, and draws all of them in 120 points', () => {

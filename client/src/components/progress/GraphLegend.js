@@ -3,11 +3,10 @@ import { RADIUS, SPACING } from '../../constants/theme.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
-import { Icon } from '../common/Icon.js';
 import { Row } from '../common/Row.js';
 
-/** The key of the weight graph. A target that is off the axis has a flag in place of its line. */
-export function GraphLegend({ targetText, isTargetPlotted }) {
+/** The key of the weight graph. */
+export function GraphLegend({ targetText }) {
   const styles = useStyles();
   const { t } = useTranslation();
 
@@ -19,13 +18,11 @@ export function GraphLegend({ targetText, isTargetPlotted }) {
       </AppText>
     </Row>
   );
-  const targetMarker = isTargetPlotted ? (
+  const targetMarker = (
     <Row gap="xs">
       <View style={styles.dash} />
       <View style={styles.dash} />
     </Row>
-  ) : (
-    <Icon name="flag" size={14} color="blue" />
   );
 
   return (

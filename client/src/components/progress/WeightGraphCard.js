@@ -51,10 +51,7 @@ export function WeightGraphCard(props) {
             latest: describeLog(graph.logs.at(-1)),
           })}
         />
-        <GraphLegend
-          targetText={targetWeightKg && formatWeight(targetWeightKg)}
-          isTargetPlotted={graph.target !== null}
-        />
+        <GraphLegend targetText={targetWeightKg && formatWeight(targetWeightKg)} />
       </>
     );
   }

@@ -1,20 +1,28 @@
-import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
+import { getAxisPosition } from '@tsugimeshi/core';
+import Svg, { Circle, G, Line, Polygon, Polyline } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme.js';
 
 export const PLOT_HEIGHT = 200;
 export const PLOT_INSET = { x: 6, y: 10 };
 const MAX_LARGE_DOT_COUNT = 40;
+const ZIGZAG_PX = { step: 7, amplitude: 2 };
+
+const listZigzagPoints = (y, width) =>
+  Array.from(
+    { length: Math.ceil(width / ZIGZAG_PX.step) + 1 },
+    (_, index) => `${index * ZIGZAG_PX.step},${y + (-1) ** index * ZIGZAG_PX.amplitude}`,
+  );
 
 /** The grid, target, weigh-ins and trend line of a `graph` from `buildWeightGraph`. */
-export function WeightPlot({ graph: { points, ticks, target, dayCount }, width }) {
+export function WeightPlot({ graph: { points, ticks, target, axisBreak, dayCount }, width }) {
   const { colors } = useTheme();
   const toX = (day) => PLOT_INSET.x + (day / dayCount) * (width - 2 * PLOT_INSET.x);
   const toY = (value) =>
-    PLOT_INSET.y +
-    ((ticks.at(-1) - value) / (ticks.at(-1) - ticks[0])) * (PLOT_HEIGHT - 2 * PLOT_INSET.y);
+    PLOT_INSET.y + (1 - getAxisPosition(ticks, value)) * (PLOT_HEIGHT - 2 * PLOT_INSET.y);
   const getRuleProps = (value) => ({ x1: 0, x2: width, y1: toY(value), y2: toY(value) });
   const trendLine = points.map(({ day, trend }) => `${toX(day)},${toY(trend)}`).join(' ');
   const baseline = [points.at(-1), points[0]].map(({ day }) => `${toX(day)},${toY(ticks[0])}`);
+  const zigzag = axisBreak !== null && listZigzagPoints(toY(axisBreak), width).join(' ');
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
@@ -22,6 +30,12 @@ export function WeightPlot({ graph: { points, ticks, target, dayCount }, width }
         <Line key={tick} {...getRuleProps(tick)} stroke={colors.divider} />
       ))}
       <Polygon points={[trendLine, ...baseline].join(' ')} fill={colors.decoration} opacity={0.1} />
+      {zigzag && (
+        <G fill="none">
+          <Polyline points={zigzag} stroke={colors.inputBorder} strokeWidth={6} opacity={0.5} />
+          <Polyline points={zigzag} stroke={colors.card} strokeWidth={4} strokeLinecap="square" />
+        </G>
+      )}
       {target !== null && (
         <Line
           {...getRuleProps(target)}
