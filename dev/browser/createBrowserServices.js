@@ -13,6 +13,8 @@ import { browserTokenStore } from './browserTokenStore.js';
 export const createBrowserServices = ({ apiUrl }) => ({
   ...createCommonServices(),
   apiUrl,
+  // A browser's `Date` follows a change of time zone without a reload.
+  reloadApp: async () => {},
   tokenStore: browserTokenStore,
   notifications: createBrowserNotifications(),
   DateTimePicker: BrowserDateTimePicker,

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/navigation/TabBar.js';
 import { TabScene } from '../components/navigation/TabScene.js';
+import { TimeZoneReloader } from '../components/navigation/TimeZoneReloader.js';
 import { ReminderScheduler } from '../components/reminders/ReminderScheduler.js';
 import { TreatDayScheduler } from '../components/treatDay/TreatDayScheduler.js';
 import { useTranslation } from '../hooks/useTranslation.js';
@@ -41,6 +42,7 @@ export function TabNavigator() {
           />
         ))}
       </Tab.Navigator>
+      <TimeZoneReloader />
       <ReminderScheduler />
       <TreatDayScheduler />
     </>
