@@ -19,7 +19,11 @@ export function AlbumScreen({ navigation }) {
   const { rows: photos, isLoading, loadMore } = usePagedRecords('mealLog', PAGING);
   const handleAdd = () => navigation.navigate('AddPhotos', currentTarget);
   const handleSelect = (photo) =>
-    navigation.navigate('PhotoViewer', { photos, initialIndex: photos.indexOf(photo) });
+    navigation.navigate('PhotoViewer', {
+      photos,
+      initialIndex: photos.indexOf(photo),
+      isAlbum: true,
+    });
 
   if (photos.length === 0) {
     return (

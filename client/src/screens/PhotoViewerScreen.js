@@ -16,16 +16,21 @@ import { useMealLabel } from '../hooks/useMealLabel.js';
 import { usePhotoActions } from '../hooks/usePhotoActions.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
+import { useViewerPhotos } from '../hooks/useViewerPhotos.js';
 
-/** Meal photos at full size. Route params: `photos` (`{photoKey, date, slot}`), `initialIndex`. */
+/**
+ * Meal photos at full size. Route params: `photos` (`{photoKey, date, slot}`), `initialIndex`, and
+ * `isAlbum` to continue into earlier months.
+ */
 export function PhotoViewerScreen({ navigation, route }) {
-  const { photos, initialIndex } = route.params;
+  const { photos: initialPhotos, initialIndex, isAlbum } = route.params;
   const styles = useStyles();
   const { t } = useTranslation();
   const { removePhoto, sharePhoto } = usePhotoActions();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [index, setIndex] = useState(initialIndex);
+  const photos = useViewerPhotos(initialPhotos, { index, isAlbum });
   const photo = photos[index];
   const photoProps = { photoKey: photo.photoKey, contentFit: 'contain', style: styles.photo };
 

@@ -1,0 +1,9 @@
+import { addDays, listMealPhotos } from '@tsugimeshi/core';
+
+/** Resolves to the photos (see `listMealPhotos`) of the latest month that has any before `date`. */
+export async function loadEarlierPhotos(replica, date) {
+  const mealLogs = await replica.loadRecords('mealLog', { to: addDays(date, -1), monthCount: 1 });
+  const photos = listMealPhotos(mealLogs);
+  if (photos.length > 0 || mealLogs.length === 0) return photos;
+  return loadEarlierPhotos(replica, mealLogs.map((log) => log.date).sort()[0]);
+}
