@@ -44,7 +44,7 @@ export function ProgressScreen({ navigation }) {
         <ListRow
           icon="lock-closed"
           accent="purple"
-          title={t('progress.bodyPhotos')}
+          title={t('bodyPhotos.title')}
           subtitle={t('progress.bodyPhotosHint')}
           onPress={() => navigation.navigate('BodyPhotos')}
         />
