@@ -1,4 +1,4 @@
-import { getCuisineForLanguage, listDishes, listExercises } from '@tsugimeshi/catalog';
+import { getCuisineForLanguage, getExercise, listDishes } from '@tsugimeshi/catalog';
 import {
   addDays,
   calculateExerciseKcal,
@@ -27,6 +27,7 @@ const SLOT_HABITS = {
 const MEAL_TIMES = { ...DEFAULT_MEAL_TIMES, snack: '15:30' };
 const WEIGH_IN_PROBABILITY = 0.8;
 const EXERCISE_PROBABILITY = 0.35;
+const EXERCISE_IDS = ['walking', 'yoga', 'cycling', 'badminton'];
 const WEIGHT_LOSS_KG_PER_DAY = 0.035;
 const MAX_WEIGHT_LOSS_KG = 4;
 
@@ -66,7 +67,7 @@ export function generateHistory(options) {
   const habitualDishes = Object.fromEntries(
     SLOTS.map((slot) => [slot, listHabitualDishes(slot, language, seed)]),
   );
-  const exercises = listExercises(language).slice(0, 4);
+  const exercises = EXERCISE_IDS.map((id) => getExercise(id, language));
   const totalLossKg = Math.min(MAX_WEIGHT_LOSS_KG, dayCount * WEIGHT_LOSS_KG_PER_DAY);
 
   return listDates(addDays(today, -dayCount), dayCount).flatMap((date, dayIndex) => {
