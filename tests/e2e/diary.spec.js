@@ -38,6 +38,13 @@ test('a diary day lists meals, exercise and a total that follows edits and addit
   await getButton(getSheet(page), /^Bean stew/).click();
   await expect(getButton(day, /^Lunch Bean stew/)).toBeVisible();
   await expect(day).toContainText('Yesterday1,100 kcal');
+
+  await getButton(day, /^Rowing club/).click();
+  await expect(page.getByRole('heading', { name: 'Exercise', exact: true })).toBeVisible();
+  await getButton(page, /^Rowing club/).click();
+  await getButton(getSheet(page), 'Delete').click();
+  await getButton(page, 'Back').click();
+  await expect(day).not.toContainText('Rowing club');
 });
 
 test('an old meal is reached by scrolling, by its date and by search', async ({

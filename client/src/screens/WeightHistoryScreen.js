@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { getMonth, groupBy } from '@tsugimeshi/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState.js';
 import { IconButton } from '../components/common/IconButton.js';
 import { LoadingState } from '../components/common/LoadingState.js';
+import { RecyclerList } from '../components/common/RecyclerList.js';
 import { Screen } from '../components/common/Screen.js';
 import { SectionHeader } from '../components/common/SectionHeader.js';
 import { useWeightLogs } from '../components/progress/useWeightLogs.js';
@@ -60,13 +60,12 @@ export function WeightHistoryScreen() {
         />
       }
     >
-      <FlashList
+      <RecyclerList
         data={entries}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => (entry.log ? 'log' : 'header')}
         renderItem={renderEntry}
         onEndReached={() => setMonthCount(logsByMonth.size + MONTHS_PER_PAGE)}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           isLoading ? (

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { getMonth, groupBy } from '@tsugimeshi/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { RecyclerList } from '../common/RecyclerList.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { Touchable } from '../common/Touchable.js';
 import { Photo } from '../photos/Photo.js';
 import { PhotoBadge } from '../photos/PhotoBadge.js';
 
 const COLUMN_COUNT = 3;
-// New photos arrive at the top, and must not be scrolled out of view.
-const SCROLL_ANCHORING = { disabled: true };
 
 const getItemType = (item) => (item.month ? 'header' : 'photo');
 const getItemKey = (item) => item.month ?? item.photoKey;
@@ -45,14 +43,13 @@ export function AlbumGrid({ photos, onSelect, ...listProps }) {
     );
 
   return (
-    <FlashList
+    <RecyclerList
       data={items}
       numColumns={COLUMN_COUNT}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       overrideItemLayout={setItemSpan}
       renderItem={renderItem}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       {...listProps}
     />

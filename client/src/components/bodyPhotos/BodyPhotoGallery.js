@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { compareStrings } from '@tsugimeshi/core';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -6,12 +5,11 @@ import { RADIUS, SPACING } from '../../constants/theme.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
+import { RecyclerList } from '../common/RecyclerList.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { Touchable } from '../common/Touchable.js';
 import { Photo } from '../photos/Photo.js';
 import { BodyPhotoComparison } from './BodyPhotoComparison.js';
-
-const SCROLL_ANCHORING = { disabled: true };
 
 /**
  * The non-empty `bodyPhotos` records under a comparison of the two that were chosen last: at first
@@ -58,13 +56,12 @@ export function BodyPhotoGallery({ bodyPhotos }) {
   }
 
   return (
-    <FlashList
+    <RecyclerList
       ref={listRef}
       data={sortedPhotos.length > 2 ? sortedPhotos : []}
       numColumns={3}
       keyExtractor={(photo) => photo.id}
       renderItem={renderItem}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

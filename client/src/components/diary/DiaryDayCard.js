@@ -11,10 +11,10 @@ import { DiaryMealRow } from './DiaryMealRow.js';
 
 /**
  * One `day` from `buildDiaryDays` under `title`. It reads no diary, and is read-only without
- * `onSelectMeal(meal)` and `onAdd(day)`. `isPartial` hides the total of a day that lists only some
- * of its meals.
+ * `onSelectMeal(meal)`, `onSelectExercise()` and `onAdd(day)`. `isPartial` hides the total of a day
+ * that lists only some of its meals.
  */
-export function DiaryDayCard({ day, title, isPartial, onSelectMeal, onAdd }) {
+export function DiaryDayCard({ day, title, isPartial, onSelectMeal, onSelectExercise, onAdd }) {
   const { t, formatKcal } = useTranslation();
   const items = day.meals.flatMap((meal) => meal.loggedItems);
 
@@ -55,7 +55,7 @@ export function DiaryDayCard({ day, title, isPartial, onSelectMeal, onAdd }) {
         </AppText>
       )}
       {day.exerciseLogs.map((log) => (
-        <DiaryExerciseRow key={log.id} log={log} />
+        <DiaryExerciseRow key={log.id} log={log} onPress={onSelectExercise} />
       ))}
     </Card>
   );

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { LoadingState } from '../common/LoadingState.js';
+import { RecyclerList } from '../common/RecyclerList.js';
 import { DiaryDayCard } from './DiaryDayCard.js';
 
-// New days arrive at the top, and must not be scrolled out of view.
-const SCROLL_ANCHORING = { disabled: true };
-
-/** The dieter's own `days` as cards whose meals open Meal detail. */
+/** The dieter's own `days` as cards whose rows open Meal detail or Exercise. */
 export function DiaryDayList({ days, isLoading, isPartial, onAdd, ...listProps }) {
   const { formatDay } = useTranslation();
   const navigation = useNavigation();
@@ -23,19 +20,18 @@ export function DiaryDayList({ days, isLoading, isPartial, onAdd, ...listProps }
         title={formatDay(day.date, today)}
         isPartial={isPartial}
         onSelectMeal={({ date, slot }) => navigation.navigate('MealDetail', { date, slot })}
+        onSelectExercise={() => navigation.navigate('Exercise', { date: day.date })}
         onAdd={onAdd}
       />
     </View>
   );
 
   return (
-    <FlashList
+    <RecyclerList
       data={days}
       keyExtractor={(day) => day.date}
       renderItem={renderItem}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListFooterComponent={isLoading ? <LoadingState /> : null}
       contentContainerStyle={styles.content}
       {...listProps}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { EXERCISE_CATEGORIES, listExercises } from '@tsugimeshi/catalog';
 import { searchExercises } from '@tsugimeshi/core';
 import { useState } from 'react';
@@ -8,6 +7,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Chip } from '../common/Chip.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { ListRow } from '../common/ListRow.js';
+import { RecyclerList } from '../common/RecyclerList.js';
 import { Row } from '../common/Row.js';
 import { SearchField } from '../common/SearchField.js';
 import { SectionHeader } from '../common/SectionHeader.js';
@@ -87,14 +87,12 @@ export function ExercisePickerSheet({ onSelect, onClose }) {
           </Row>
         </ScrollView>
       </View>
-      <FlashList
+      <RecyclerList
         key={`${category}:${query}`}
         data={entries}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => (entry.exercise ? 'exercise' : 'header')}
         renderItem={renderEntry}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="search"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useClientDiary } from '../../hooks/useClientRecords.js';
@@ -7,11 +6,9 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { QueryStatus } from '../common/QueryStatus.js';
+import { RecyclerList } from '../common/RecyclerList.js';
 import { DiaryDayCard } from '../diary/DiaryDayCard.js';
 import { ClientMealSheet } from './ClientMealSheet.js';
-
-// New days arrive at the top, and must not be scrolled out of view.
-const SCROLL_ANCHORING = { disabled: true };
 
 /** A client's logged days, newest first. Earlier ones load as the list scrolls. */
 export function ClientDiary({ clientId, today }) {
@@ -53,13 +50,12 @@ export function ClientDiary({ clientId, today }) {
         <QueryStatus query={query} />
       </View>
       {days && (
-        <FlashList
+        <RecyclerList
           data={days}
           keyExtractor={(day) => day.date}
           renderItem={renderItem}
           ListEmptyComponent={emptyState}
           ListFooterComponent={hasNextPage ? loadMoreButton : null}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
           onEndReached={handleLoadMore}
           contentContainerStyle={styles.content}
         />
