@@ -111,10 +111,10 @@ test('an address gets five codes an hour and twenty a day', async () => {
   expect(Number(headers.get('retry-after'))).toBeGreaterThan(3600);
 });
 
-test('codes that were used do not count towards the limit', async () => {
+test('codes that were used count towards the limit', async () => {
   const email = createEmail();
   for (let index = 0; index < 5; index += 1) await signIn(backend, { email });
-  expect((await postCode(email)).status).toBe(204);
+  expect((await postCode(email)).status).toBe(429);
 });
 
 test('the IP limit counts the address that the trusted proxy reports', async () => {

@@ -10,11 +10,6 @@ function parseEmail(text) {
   return normalizeEmail(text);
 }
 
-async function refundEmailLimits({ rateLimits }, email) {
-  await rateLimits.refundPoint('signInHourly', email);
-  await rateLimits.refundPoint('signInDaily', email);
-}
-
 /**
  * Mails a new sign-in code, which replaces the previous one. Never reads the users table.
  * @throws {ApiError} `invalid_email`, `rate_limited` or `mail_unavailable`
@@ -32,7 +27,8 @@ export async function sendSignInCode({ repositories, mailer, clock }, request) {
     await mailer.sendMail({ to: email, ...composeSignInMail({ code, language, lifetimeMinutes }) });
   } catch (cause) {
     // The code is stored only after delivery, so this refund allows no extra guess.
-    await refundEmailLimits(repositories, email);
+    await repositories.rateLimits.refundPoint('signInHourly', email);
+    await repositories.rateLimits.refundPoint('signInDaily', email);
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the mail', { cause });
   }
   const expiresAt = new Date(clock.now() + lifetimeMinutes * 60_000);
@@ -51,8 +47,6 @@ export async function verifySignInCode({ repositories, clock }, request) {
   const match = await repositories.signInCodes.consumeCode({ email, code, now });
   if (!match) throw new ApiError('invalid_code', 'code: wrong, used, expired or out of attempts');
 
-  // The limits stop guessing and unsolicited mail. A code that its recipient used is neither.
-  await refundEmailLimits(repositories, email);
   const token = generateSessionToken();
   const user = await repositories.sessions.createSession({
     tokenHash: hashSecret(token),

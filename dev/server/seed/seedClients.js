@@ -4,7 +4,7 @@ import { signIn } from '../signIn.js';
 import { seedDiary } from './seedDiary.js';
 
 /** `diary` holds the options of `seedDiary`; a test login seeds its own. */
-const SAMPLE_CLIENTS = [
+export const SAMPLE_CLIENTS = [
   { email: 'demo@example.com', label: 'Tuesday mornings' },
   {
     email: 'haruto@example.com',
