@@ -3,6 +3,8 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const CLOSE_TIMEOUT_MS = 1000;
+// Linux's default is two hours, during which a LISTEN connection lost in a failover gets no events.
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 function discardClient(client) {
   client.release(true);
@@ -30,6 +32,7 @@ export function connectDatabase({ databaseUrl, databasePoolSize }, logger) {
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     application_name: 'tsugimeshi',
   });
   pool.on('error', (error) => logger.warn({ error }, 'idle database connection closed'));
