@@ -63,6 +63,15 @@ export const createExerciseChange = (fields) =>
     ...fields,
   });
 
+export const createDishChange = (fields) =>
+  createChange('dish', randomUUID(), {
+    name: 'Lentil stew',
+    kcal: 480,
+    slots: ['dinner'],
+    source: 'user',
+    ...fields,
+  });
+
 export const createBodyPhotoChange = (photoKey) =>
   createChange('bodyPhoto', `${DATE}:${randomUUID()}`, { date: DATE, photoKey });
 

@@ -54,6 +54,7 @@ const EXPORT_ACCOUNT_ROUTE = {
   method: 'get',
   path: '/account/export',
   summary: "Download all of the account's data as a zip",
+  query: z.object({ decimalSeparator: z.enum(['point', 'comma']).default('point') }),
   reply: binarySchema,
   replyType: 'application/zip',
   errorCodes: ['media_unavailable'],
@@ -75,10 +76,12 @@ export function addAccountRoutes(addRoute, dependencies) {
     return context.body(null, 204);
   });
 
-  addRoute(EXPORT_ACCOUNT_ROUTE, async (context) =>
-    context.body(await exportAccount(dependencies, context.get('session').userId), 200, {
+  addRoute(EXPORT_ACCOUNT_ROUTE, async (context) => {
+    const { userId } = context.get('session');
+    const archive = await exportAccount(dependencies, userId, context.req.valid('query'));
+    return context.body(archive, 200, {
       'Content-Type': EXPORT_ACCOUNT_ROUTE.replyType,
       'Content-Disposition': 'attachment; filename="tsugimeshi-export.zip"',
-    }),
-  );
+    });
+  });
 }

@@ -22,10 +22,20 @@ export async function getAccount({ repositories, clock, ai }, userId) {
   return { user, entitlement, aiUsage, canReadPhotos: ai.canReadPhotos };
 }
 
+async function notifyLinkedUsers(dependencies, userId, links) {
+  for (const link of links) {
+    const otherUserId = link.proId === userId ? link.clientId : link.proId;
+    await publishLinkChange(dependencies, link, [otherUserId]);
+  }
+}
+
 /** Sets `fields` of the user and returns the account. Throws `role_locked`. */
 export async function updateAccount(dependencies, userId, fields) {
-  const { repositories, clock } = dependencies;
-  await repositories.users.updateUser(userId, fields, new Date(clock.now()));
+  const { users, links } = dependencies.repositories;
+  await users.updateUser(userId, fields);
+  if (fields.displayName || fields.timeZone) {
+    await notifyLinkedUsers(dependencies, userId, await links.listActiveLinks(userId));
+  }
   return getAccount(dependencies, userId);
 }
 
@@ -37,7 +47,7 @@ export async function deleteAccount(dependencies, userId) {
   const { repositories, realtime, clock, logger } = dependencies;
   const { email, activeLinks } = await repositories.users.deleteUser(userId, new Date(clock.now()));
   realtime.disconnectUser(userId);
-  for (const link of activeLinks) await publishLinkChange(dependencies, link);
+  await notifyLinkedUsers(dependencies, userId, activeLinks);
   try {
     await repositories.rateLimits.deleteCounters(email);
     await repositories.rateLimits.deleteCounters(userId);

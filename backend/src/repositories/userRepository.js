@@ -1,16 +1,11 @@
-import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { ApiError } from '../ApiError.js';
 import { deletedAccountTokens, sessions, signInCodes, users } from '../database/schema/accounts.js';
 import { links } from '../database/schema/links.js';
 import { mediaDeletions } from '../database/schema/media.js';
 import { records } from '../database/schema/records.js';
 import { hashSecret } from '../secrets.js';
-import {
-  IS_ACTIVE_LINK,
-  isLinkOfUser,
-  isRedeemableLink,
-  LINK_ID_COLUMNS,
-} from './linkConditions.js';
+import { IS_ACTIVE_LINK, isLinkOfUser, LINK_ID_COLUMNS } from './linkConditions.js';
 import { runWithUserLock } from './runWithUserLock.js';
 
 /** The columns of the `user` object in replies. */
@@ -24,16 +19,24 @@ export const USER_COLUMNS = {
   createdAt: users.createdAt,
 };
 
-async function isRoleLocked(transaction, userId, now) {
+async function isRoleLocked(transaction, userId) {
   const profileCount = await transaction.$count(
     records,
     and(eq(records.userId, userId), eq(records.type, 'profile'), isNotNull(records.data)),
   );
-  const linkCount = await transaction.$count(
-    links,
-    and(isLinkOfUser(userId), or(IS_ACTIVE_LINK, isRedeemableLink(now))),
-  );
+  const linkCount = await transaction.$count(links, and(isLinkOfUser(userId), IS_ACTIVE_LINK));
   return profileCount + linkCount > 0;
+}
+
+async function prepareRoleChange(transaction, userId) {
+  // Cancelled before the check: this waits for a concurrent redemption, whose link then counts.
+  await transaction
+    .update(links)
+    .set({ state: 'revoked' })
+    .where(and(isLinkOfUser(userId), eq(links.state, 'pending')));
+  if (await isRoleLocked(transaction, userId)) {
+    throw new ApiError('role_locked', 'role: cannot change while a profile or link exists');
+  }
 }
 
 /** Returns the queries on users. */
@@ -42,13 +45,11 @@ export function createUserRepository(db) {
     findUser: async (userId) =>
       (await db.select(USER_COLUMNS).from(users).where(eq(users.id, userId)))[0],
 
-    /** Sets `fields`. Throws `role_locked` for another role once a profile or link exists. */
-    updateUser: (userId, fields, now) =>
+    /** Sets `fields`. Another role cancels the user's pending codes, or throws `role_locked`. */
+    updateUser: (userId, fields) =>
       runWithUserLock(db, userId, async (transaction, user) => {
         const { role = user.role } = fields;
-        if (role !== user.role && (await isRoleLocked(transaction, userId, now))) {
-          throw new ApiError('role_locked', 'role: cannot change once a profile or link exists');
-        }
+        if (role !== user.role) await prepareRoleChange(transaction, userId);
         await transaction
           .update(users)
           .set({ ...fields, role })

@@ -15,6 +15,11 @@ const CSV_OPTIONS = {
   escape_formulas: true,
   quoted_match: /[\r\n;\t]/,
 };
+// Where the decimal separator is a comma, Excel splits columns at semicolons.
+const CSV_DIALECTS = {
+  point: { delimiter: ',' },
+  comma: { delimiter: ';', cast: { number: (value) => String(value).replace('.', ',') } },
+};
 const ITEM_COLUMNS = ['name', 'amount', 'quantity', 'kcal'];
 
 function listItemRows({ items, slot, ...fields }, language) {
@@ -30,10 +35,10 @@ function listItemRows({ items, slot, ...fields }, language) {
   }));
 }
 
-const listMealRows = (logs, { language, getPhotoFileName }) =>
+const listMealRows = (logs, { language, photoFileNames }) =>
   logs.sort(compareMealLogs).flatMap((log) => {
     const method = getLabel('method', log.method, language);
-    const photos = log.photoKeys.map(getPhotoFileName).join(' ');
+    const photos = log.photoKeys.map((photoKey) => photoFileNames.get(photoKey)).join(' ');
     return listItemRows({ ...log, method, photos }, language);
   });
 
@@ -85,13 +90,14 @@ function getHeader(column, { language, units }) {
 
 /**
  * Yields the text of one of `CSV_FILES` from `records`, an async iterable in date order.
- * `options` is `{language, units, getPhotoFileName}`.
+ * `options` is `{language, units, decimalSeparator, photoFileNames}`.
  */
 export async function* generateCsv({ columns, listRows }, records, options) {
+  const csvOptions = { ...CSV_OPTIONS, ...CSV_DIALECTS[options.decimalSeparator] };
   const formatRecords = (dateRecords) =>
-    stringify(listRows(dateRecords, options), { ...CSV_OPTIONS, columns });
+    stringify(listRows(dateRecords, options), { ...csvOptions, columns });
   const headers = columns.map((column) => getHeader(column, options));
-  yield stringify([headers], { ...CSV_OPTIONS, bom: true });
+  yield stringify([headers], { ...csvOptions, bom: true });
   let dateRecords = [];
   for await (const record of records) {
     if (dateRecords.length > 0 && dateRecords[0].date !== record.date) {

@@ -20,18 +20,25 @@ async function* generateJson({ account, links }, iterateRecords) {
   yield '}}\n';
 }
 
-/** Returns a function from a photo key to its file name, which starts with its record's date. */
+/**
+ * Returns a Map from each photo key that a record names to its file name. A deleted photo, which
+ * stays in the media store for 30 days, is not in it.
+ */
 async function loadPhotoFileNames(iterateRecords) {
-  const datePrefixes = new Map();
-  for (const type of ['mealLog', 'bodyPhoto']) {
+  const fileNames = new Map();
+  for (const type of ['dish', 'mealLog', 'bodyPhoto']) {
     for await (const record of iterateRecords(type)) {
-      for (const photoKey of listPhotoKeys(record)) datePrefixes.set(photoKey, `${record.date}_`);
+      const prefix = record.date ? `${record.date}_` : '';
+      for (const photoKey of listPhotoKeys(record)) {
+        fileNames.set(photoKey, `${prefix}${photoKey}.jpg`);
+      }
     }
   }
-  return (photoKey) => `${datePrefixes.get(photoKey) ?? ''}${photoKey}.jpg`;
+  return fileNames;
 }
 
-async function writeEntries(archive, { repositories, mediaStore }, { account, links }) {
+async function writeEntries(archive, { repositories, mediaStore }, options) {
+  const { account, links, decimalSeparator } = options;
   const { id: userId, role, language } = account.user;
   const iterateRecords = (type) => repositories.records.iterateRecords(userId, type);
   // Waiting for each entry passes the download's backpressure on to the database and media store.
@@ -42,16 +49,18 @@ async function writeEntries(archive, { repositories, mediaStore }, { account, li
       { name },
     );
 
-  const getPhotoFileName = await loadPhotoFileNames(iterateRecords);
+  const photoFileNames = await loadPhotoFileNames(iterateRecords);
   const profile = await repositories.records.findProfile(userId);
-  const csvOptions = { language, units: profile?.units, getPhotoFileName };
+  const csvOptions = { language, units: profile?.units, decimalSeparator, photoFileNames };
   for (const file of role === 'dieter' ? CSV_FILES : []) {
     await appendText(generateCsv(file, iterateRecords(file.type), csvOptions), file.name);
   }
   await appendText(generateJson({ account, links }, iterateRecords), 'data.json');
   for await (const photo of repositories.photos.iteratePhotos(userId)) {
+    const fileName = photoFileNames.get(photo.photoKey);
+    if (!fileName) continue;
     const bytes = await mediaStore.readFile(getPhotoPath(photo.storagePrefix, 'full'));
-    const name = `photos/${photo.purpose}/${getPhotoFileName(photo.photoKey)}`;
+    const name = `photos/${photo.purpose}/${fileName}`;
     if (bytes) await appendEntry(bytes, { name, store: true });
   }
   await archive.finalize();
@@ -60,9 +69,10 @@ async function writeEntries(archive, { repositories, mediaStore }, { account, li
 /**
  * Returns a web stream of the zip that holds all of the user's data. A failure after the first
  * byte aborts the stream, so that a partial archive never passes for a complete one.
+ * @param {'point' | 'comma'} options.decimalSeparator selects the dialect of the CSV files
  * @throws {ApiError} `media_unavailable` if the media store is down at the start
  */
-export async function exportAccount(dependencies, userId) {
+export async function exportAccount(dependencies, userId, { decimalSeparator }) {
   const { repositories, mediaStore, logger } = dependencies;
   const account = await getAccount(dependencies, userId);
   const links = await repositories.links.listActiveLinks(userId);
@@ -71,7 +81,7 @@ export async function exportAccount(dependencies, userId) {
 
   async function* generateArchive() {
     const archive = new ZipArchive();
-    writeEntries(archive, dependencies, { account, links }).catch((error) =>
+    writeEntries(archive, dependencies, { account, links, decimalSeparator }).catch((error) =>
       archive.destroy(error),
     );
     try {

@@ -75,6 +75,14 @@ test('a meal photo that arrives after its log is announced to the professional',
   await expectEvents(proEvents, [createLinkEvent(link)]);
 });
 
+test("a client's new name or time zone is announced to the professional", async () => {
+  const link = await linkAccounts(dieter, pro);
+  const proEvents = await recordEvents(pro);
+  await dieter.request('PATCH', '/account', { displayName: 'Mai' });
+  await dieter.request('PATCH', '/account', { timeZone: 'Pacific/Honolulu' });
+  await expectEvents(proEvents, [link, link].map(createLinkEvent));
+});
+
 test('a professional gets no event for a body photo, nor for a meal after revocation', async () => {
   const link = await linkAccounts(dieter, pro);
   const proEvents = await recordEvents(pro);
