@@ -5,19 +5,21 @@ import { expect, test, TODAY } from './support/fixtures.js';
 import { getButton, getCards, getSheet, getTodayBar } from './support/locators.js';
 import { putMealLog } from './support/records.js';
 
-test("the export needs device authentication and is in the app's language", async ({
+test("the export needs device authentication and follows the app's language and the phone's region", async ({
   createDieter,
   openApp,
 }) => {
-  const mutations = [putMealLog({ slot: 'breakfast', items: [{ name: '=1+1', kcal: 300 }] })];
-  const page = await openApp({ account: await createDieter({ mutations }), locale: 'ja-JP' });
+  const mutations = [
+    putMealLog({ slot: 'breakfast', items: [{ name: '=1+1', quantity: 1.5, kcal: 300 }] }),
+  ];
+  const page = await openApp({ account: await createDieter({ mutations }), locale: 'vi-VN' });
   let exportCount = 0;
   page.on('request', (request) => {
-    if (request.url().endsWith('/account/export')) exportCount += 1;
+    if (request.url().includes('/account/export')) exportCount += 1;
   });
-  await getButton(page, '設定').click();
-  await getButton(page, 'データを書き出す').click();
-  const exportButton = getButton(page, 'ロックを解除して書き出す');
+  await getButton(page, 'Cài đặt').click();
+  await getButton(page, 'Xuất dữ liệu của tôi').click();
+  const exportButton = getButton(page, 'Mở khóa và xuất');
   page.once('dialog', (dialog) => dialog.dismiss());
   await exportButton.click();
 
@@ -25,7 +27,7 @@ test("the export needs device authentication and is in the app's language", asyn
   const [download] = await Promise.all([page.waitForEvent('download'), exportButton.click()]);
   const files = unzipSync(await readBuffer(await download.createReadStream()));
   expect(download.suggestedFilename()).toBe(`tsugimeshi-${TODAY}.zip`);
-  expect(strFromU8(files['meals.csv'])).toContain(`${TODAY},朝食,,'=1+1,ふつう,1,300,`);
+  expect(strFromU8(files['meals.csv'])).toContain(`${TODAY};Bữa sáng;;'=1+1;Vừa;1,5;300;`);
   expect(exportCount).toBe(1);
 });
 

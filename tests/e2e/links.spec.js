@@ -65,7 +65,7 @@ test('acceptance check 12: Link code', async ({ createDieter, secondBackend, ope
   await expect(getSheet(dieterPage)).toContainText('even when Hide weight is on');
   expect((await dieter.request('GET', '/links')).body.pendingCodes).toEqual([]);
   await getButton(dieterPage, 'Agree and continue').click();
-  const code = await getPendingCode(dieterPage).getAttribute('aria-label');
+  const code = await getPendingCode(getSheet(dieterPage)).getAttribute('aria-label');
 
   await test.step('the professional enters the code and sees plans and meal photos', async () => {
     await expect(proPage.getByText('No clients yet')).toBeVisible();
@@ -125,18 +125,19 @@ test("a dieter enters a professional's code after a malformed and a cancelled on
   });
   await getButton(proPage, 'Add a client').click();
   await getButton(proPage, 'Create a code').click();
-  await getButton(proPage, 'Copy').click();
+  await getButton(getSheet(proPage), 'Copy').click();
   await expect(proPage.getByText('Code copied')).toBeVisible();
   const cancelledCode = await proPage.evaluate(() => navigator.clipboard.readText());
-  await getButton(proPage, 'Cancel code').click();
+  await getButton(getSheet(proPage), 'Cancel code').click();
   await expect(getPendingCode(proPage)).toHaveCount(0);
   await getButton(proPage, 'Create a code').click();
-  const code = await getPendingCode(proPage).getAttribute('aria-label');
+  const code = await getPendingCode(getSheet(proPage)).getAttribute('aria-label');
   const [download] = await Promise.all([
     proPage.waitForEvent('download'),
-    getButton(proPage, 'Share').click(),
+    getButton(getSheet(proPage), 'Share').click(),
   ]);
   expect(await readText(await download.createReadStream())).toContain(code);
+  await getButton(proPage, 'Close').click();
   await getButton(proPage, 'Back').click();
   await expect(getButton(proPage, /^1 unused code/)).toContainText(code);
 
@@ -165,6 +166,15 @@ test("a dieter enters a professional's code after a malformed and a cancelled on
   ).click();
   await expect(proPage.getByText('No clients yet')).toBeVisible();
   await expect(page.getByText('Only you', { exact: true })).toBeVisible();
+
+  await test.step('without clients the role can change, and onboarding can delete the account', async () => {
+    await getButton(proPage, 'Use it for my own meals instead').click();
+    await getButton(proPage, 'Switch').click();
+    await getButton(proPage, 'Delete account').click();
+    await getSheet(proPage).getByRole('switch').click();
+    await getButton(proPage, 'Delete everything').click();
+    await expect(proPage.getByText('The account was deleted')).toBeVisible();
+  });
 });
 
 test('a professional labels, searches and sorts clients, and the next account sees none', async ({

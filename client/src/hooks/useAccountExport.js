@@ -7,8 +7,9 @@ import { useTranslation } from './useTranslation.js';
 /**
  * Returns `{exportAccount, isExporting, isNotEnrolled, error}`. `exportAccount()` asks for device
  * authentication, then downloads the account's zip and opens the share sheet.
+ * @param {'point' | 'comma'} decimalSeparator of the numbers in the CSV files
  */
-export function useAccountExport() {
+export function useAccountExport(decimalSeparator) {
   const { services, session } = useRuntime();
   const { t, language } = useTranslation();
   const getAuthorizedSource = useAuthorizedSource();
@@ -24,7 +25,7 @@ export function useAccountExport() {
       diary?.uploadScheduler.runNow(),
     ]);
     await services.sharing.shareFile({
-      ...getAuthorizedSource('/account/export'),
+      ...getAuthorizedSource(`/account/export?decimalSeparator=${decimalSeparator}`),
       fileName: `tsugimeshi-${today}.zip`,
       mimeType: 'application/zip',
     });

@@ -13,7 +13,7 @@ import { Button } from '../common/Button.js';
 import { Row } from '../common/Row.js';
 
 /** An issued code with its expiry, to copy, share or cancel. */
-export function PendingCode({ pendingCode }) {
+export function PendingCode({ pendingCode, onCancel }) {
   const styles = useStyles();
   const { t, formatDate, formatTime } = useTranslation();
   const { showToast } = useOverlay();
@@ -36,6 +36,7 @@ export function PendingCode({ pendingCode }) {
   async function cancelCode() {
     await deleteLink(pendingCode.id);
     showToast(t('links.code.cancelled'));
+    onCancel?.();
   }
 
   const renderButton = (action, buttonProps) => (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
@@ -7,9 +8,15 @@ import { SheetLayout } from './SheetLayout.js';
 export function ConfirmSheet(props) {
   const { title, message, confirmLabel, cancelLabel, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleConfirm() {
-    await onConfirm();
+    setIsConfirming(true);
+    try {
+      await onConfirm();
+    } finally {
+      setIsConfirming(false);
+    }
     onClose();
   }
 
@@ -17,7 +24,12 @@ export function ConfirmSheet(props) {
     <SheetLayout title={title}>
       {children}
       <AppText color="textSecondary">{message}</AppText>
-      <Button variant="caution" label={confirmLabel} onPress={handleConfirm} />
+      <Button
+        variant="caution"
+        label={confirmLabel}
+        isLoading={isConfirming}
+        onPress={handleConfirm}
+      />
       <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
     </SheetLayout>
   );

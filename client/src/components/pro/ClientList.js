@@ -12,6 +12,7 @@ import { SearchField } from '../common/SearchField.js';
 import { SegmentedControl } from '../common/SegmentedControl.js';
 import { ClientRow } from './ClientRow.js';
 import { PendingCodesRow } from './PendingCodesRow.js';
+import { RoleSwitchButton } from './RoleSwitchButton.js';
 
 /** The clients of `query` (from `useClients`), to search and sort. `onSelect` gets a client's id. */
 export function ClientList({ query, selectedId, onSelect }) {
@@ -31,7 +32,9 @@ export function ClientList({ query, selectedId, onSelect }) {
   const emptyState = hasClients ? (
     <EmptyState icon="search" title={t('pro.noMatch')} message={t('pro.noMatchHint')} />
   ) : (
-    <EmptyState icon="people" title={t('pro.empty')} message={t('pro.emptyHint')} />
+    <EmptyState icon="people" title={t('pro.empty')} message={t('pro.emptyHint')}>
+      <RoleSwitchButton />
+    </EmptyState>
   );
 
   return (
