@@ -15,12 +15,6 @@ const services = createDevServices({ apiUrl, panelStore });
 registerRootComponent(() => (
   <Fill>
     <App services={services} />
-    {urlParameters.get('panel') !== 'off' && (
-      <DevPanel
-        apiUrl={apiUrl}
-        store={panelStore}
-        notificationStore={services.notifications.systemStore}
-      />
-    )}
+    {urlParameters.get('panel') !== 'off' && <DevPanel services={services} store={panelStore} />}
   </Fill>
 ));

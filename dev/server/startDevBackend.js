@@ -2,8 +2,11 @@ import { createAiService } from '@tsugimeshi/ai';
 import { createServices } from '@tsugimeshi/backend/services/createServices.js';
 import { parseSettings } from '@tsugimeshi/backend/settings.js';
 import { startServer } from '@tsugimeshi/backend/startServer.js';
+import { isValidDate } from '@tsugimeshi/core';
+import { SAMPLE_PHOTOS } from '../samplePhotos.js';
 import { createFakePhotoReader } from './createFakePhotoReader.js';
 import { createFakeReceiptVerifier } from './createFakeReceiptVerifier.js';
+import { createSamplePhoto } from './createSamplePhoto.js';
 import { ensureDatabase } from './postgres.js';
 import { TEST_LOGINS } from './seed/seedTestLogins.js';
 import { startInbox } from './startInbox.js';
@@ -19,6 +22,15 @@ const createFakeServices = ({ model, ocrConcurrency }, { receiptVerifier }) => (
   ai: createAiService({ model, ocrConcurrency, photoReader: createFakePhotoReader() }),
   receiptVerifier: createFakeReceiptVerifier(receiptVerifier),
 });
+
+async function sendSamplePhoto(context) {
+  const { date, time } = context.req.query();
+  const sample = SAMPLE_PHOTOS.find((photo) => photo.time === time);
+  if (!sample || !isValidDate(date)) return context.notFound();
+  return context.body(await createSamplePhoto({ ...sample, date }), 200, {
+    'Content-Type': 'image/jpeg',
+  });
+}
 
 /**
  * Starts the production server with a local SMTP inbox and the /dev routes, creating the database
@@ -46,6 +58,7 @@ export async function startDevBackend({
   function addDevRoutes(app) {
     app.get('/dev/mail', (context) => context.json(inbox.listMessages(context.req.query('to'))));
     app.get('/dev/logins', (context) => context.json(TEST_LOGINS));
+    app.get('/dev/photo', sendSamplePhoto);
   }
 
   try {

@@ -1,3 +1,6 @@
+import { FREE_AI_USE_LIMIT } from '@tsugimeshi/core';
+import { FAKE_RECEIPTS } from '../../fakeReceipts.js';
+import { spendAiUses } from '../spendAiUses.js';
 import { seedClients } from './seedClients.js';
 import { seedDiary } from './seedDiary.js';
 
@@ -24,6 +27,16 @@ export const TEST_LOGINS = [
     description: "Six logged days, yesterday's lunch among them",
     isRelativeToToday: true,
     seed: (context) => seedDiary(context, { dayCount: 6 }),
+  },
+  {
+    email: 'ai-limit@example.com',
+    displayName: 'Sora',
+    description: 'Ten free AI uses spent',
+    async seed(context) {
+      await seedDiary(context, { dayCount: 14 });
+      await context.account.request('POST', '/entitlement', { receipt: FAKE_RECEIPTS.free });
+      await spendAiUses(context.account, FREE_AI_USE_LIMIT);
+    },
   },
   {
     email: 'pro@example.com',

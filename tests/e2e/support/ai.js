@@ -1,18 +1,12 @@
 import { addDays } from '@tsugimeshi/core';
-import { requestAi } from '../../support/aiRequests.js';
 import { getButton, getSheet, getTextbox } from './locators.js';
+
+export { spendAiUses } from '../../../dev/server/spendAiUses.js';
 
 /** A date whose slots are all open by the server's real clock, in any time zone. */
 export const FUTURE_DATE = addDays(new Date().toISOString().slice(0, 10), 2);
 
 export const FAILURE_MESSAGE = "Couldn't read this, try Write or Pick";
-
-/** Spends `useCount` AI uses of `account` through the API. */
-export async function spendAiUses(account, useCount) {
-  for (let index = 0; index < useCount; index += 1) {
-    await requestAi(account, 'sentence', { text: 'banana' });
-  }
-}
 
 /** Opens the Add sheet and presses the tile `name`. */
 export async function openLogMethod(page, name) {
