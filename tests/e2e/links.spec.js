@@ -1,5 +1,5 @@
 import { text as readText } from 'node:stream/consumers';
-import { addDays, putRecord } from '@tsugimeshi/core';
+import { addDays, deleteRecord, putRecord } from '@tsugimeshi/core';
 import { pushMutations } from '../../dev/server/seed/pushMutations.js';
 import { createBodyPhotoChange } from '../support/changeFixtures.js';
 import { uploadPhoto } from '../support/imageFixtures.js';
@@ -43,13 +43,14 @@ test('acceptance check 12: Link code', async ({ createDieter, secondBackend, ope
   const mealPhotoKey = await uploadPhoto(dieter);
   const bodyPhotoKey = await uploadPhoto(dieter, { purpose: 'body' });
   await pushChanges(dieter, createBodyPhotoChange(bodyPhotoKey));
+  const lunch = putMealLog({ date: addDays(TODAY, -2), slot: 'lunch', photoKeys: [mealPhotoKey] });
   await pushMutations(dieter, [
     putPlanEntry({
       date: addDays(TODAY, 2),
       slot: 'dinner',
       items: [{ name: 'Lentil stew', kcal: 480 }],
     }),
-    putMealLog({ date: addDays(TODAY, -2), slot: 'lunch', photoKeys: [mealPhotoKey] }),
+    lunch,
   ]);
 
   const dieterPage = await openApp({ account: dieter, time: '12:00' });
@@ -83,7 +84,11 @@ test('acceptance check 12: Link code', async ({ createDieter, secondBackend, ope
         .getByAltText(/1 of 1/)
         .first(),
     ).toHaveJSProperty('naturalWidth', 640);
-    await getButton(proPage, 'Close').click();
+  });
+
+  await test.step('an open meal closes when the client deletes it', async () => {
+    await pushMutations(dieter, [deleteRecord('mealLog', lunch.id)]);
+    await expect(getSheet(proPage)).toHaveCount(0);
   });
 
   await test.step('a meal logged on the other instance appears without a reload', async () => {

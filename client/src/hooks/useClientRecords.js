@@ -38,6 +38,12 @@ export function useClientWeek(clientId, startDate) {
   return useRevocationCheck(useServerQuery({ queryKey, queryFn: fetchDays }));
 }
 
+/** Returns the current version of a client's `meal`, or `meal` itself until that has loaded. */
+export function useClientMeal(clientId, meal) {
+  const { data: days, isFetchedAfterMount, isSuccess } = useClientWeek(clientId, meal.date);
+  return isFetchedAfterMount && isSuccess ? days[0][meal.slot] : meal;
+}
+
 const selectDiaryDays = ({ pages }) =>
   buildDiaryDays({ mealLogs: pages.flatMap((page) => page.logs) });
 

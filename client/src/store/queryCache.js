@@ -9,6 +9,8 @@ const DEFAULT_QUERY_OPTIONS = {
   retry: (retryCount, { status = 500 }) => retryCount < MAX_RETRY_COUNT && status >= 500,
 };
 
+const LINK_SCOPE_FILTERS = { queryKey: [{ scope: 'links' }] };
+
 export const LINKS_QUERY_KEY = [{ scope: 'links', resource: 'links' }];
 export const CLIENTS_QUERY_KEY = [{ scope: 'links', resource: 'clients' }];
 
@@ -37,6 +39,13 @@ export function createQueryCache({ fileStore }) {
     fileStore.clearCaches().catch(() => {});
   }
 
+  /** Refetches a query after its request in flight. All callers that waited share one refetch. */
+  async function refetchWhenIdle({ queryKey }) {
+    const options = { cancelRefetch: false };
+    await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
+    await queryClient?.invalidateQueries({ queryKey }, options);
+  }
+
   return {
     retainClients,
 
@@ -48,15 +57,23 @@ export function createQueryCache({ fileStore }) {
       return queryClient;
     },
 
-    /** Refetches the link and client lists, and the records of `clientId` or, without it, of all. */
-    async refetchLinks(clientId) {
-      const filters = {
-        queryKey: [{ scope: 'links' }],
-        predicate: (query) => !clientId || (getClientId(query) ?? clientId) === clientId,
-      };
+    /** Refetches the link and client lists and all clients' records, replacing requests in flight. */
+    async refetchLinks() {
       // Invalidation alone would reuse a first request that started before the change.
-      await queryClient?.cancelQueries(filters);
-      await queryClient?.invalidateQueries(filters);
+      await queryClient?.cancelQueries(LINK_SCOPE_FILTERS);
+      await queryClient?.invalidateQueries(LINK_SCOPE_FILTERS);
+    },
+
+    /**
+     * Refetches the lists and the records of `clientId`. It cancels no request, or else none would
+     * complete while events arrive faster than replies.
+     */
+    async refetchClient(clientId) {
+      const queries = queryClient?.getQueryCache().findAll({
+        ...LINK_SCOPE_FILTERS,
+        predicate: (query) => (getClientId(query) ?? clientId) === clientId,
+      });
+      await Promise.all(queries?.map(refetchWhenIdle) ?? []);
     },
 
     clearQueries() {

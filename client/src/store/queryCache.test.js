@@ -31,15 +31,32 @@ test("an ended link erases that client's records and photos, and an ended sessio
 
 test("a client's change invalidates the list and that client only", async () => {
   const { cache, listStates } = createFilledCache();
-  await cache.refetchLinks('first');
+  await cache.refetchClient('first');
   expect(listStates('isInvalidated')).toEqual([true, true, false]);
 });
 
-test('a change during the first request of a query starts a new request', async () => {
+test('a refetch of all links replaces a stalled first request', async () => {
   const { cache, queryClient } = createFilledCache();
   const queryFn = vi.fn(async () => 'new').mockReturnValueOnce(new Promise(() => {}));
   const queryKey = getClientQueryKey('first', 'diary');
   onTestFinished(new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(() => {}));
-  await cache.refetchLinks('first');
+  await cache.refetchLinks();
   expect(queryClient.getQueryData(queryKey)).toBe('new');
+});
+
+test('events during a request let it complete, and share one further request', async () => {
+  const { cache, queryClient } = createFilledCache();
+  const resolvers = [];
+  const queryFn = () => new Promise((resolve) => resolvers.push(resolve));
+  const queryKey = CLIENTS_QUERY_KEY;
+  onTestFinished(new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(() => {}));
+  const refetches = ['first', 'second', 'first'].map(cache.refetchClient);
+
+  resolvers[0]('before the events');
+  await expect.poll(() => resolvers).toHaveLength(2);
+  expect(queryClient.getQueryData(queryKey)).toBe('before the events');
+  resolvers[1]('after the events');
+  await Promise.all(refetches);
+  expect(queryClient.getQueryData(queryKey)).toBe('after the events');
+  expect(resolvers).toHaveLength(2);
 });

@@ -21,7 +21,7 @@ export function startRealtime({ apiUrl, device, session, queryCache, onUnauthori
       queryCache.refetchLinks();
     },
     onSyncChanged: ({ cursor }) => getDiary() && pullToCursor(getDiary(), cursor),
-    onLinkChanged: ({ clientId }) => queryCache.refetchLinks(clientId),
+    onLinkChanged: ({ clientId }) => queryCache.refetchClient(clientId),
     onUnauthorized,
   };
 

@@ -26,7 +26,7 @@ export function ClientDiary({ clientId, today }) {
       <DiaryDayCard
         day={day}
         title={formatDay(day.date, today)}
-        onSelectMeal={(meal) => openSheet(ClientMealSheet, { meal, today })}
+        onSelectMeal={(meal) => openSheet(ClientMealSheet, { clientId, meal, today })}
       />
     </View>
   );

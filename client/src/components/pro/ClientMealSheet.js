@@ -1,24 +1,34 @@
 import { localizeItems } from '@tsugimeshi/catalog';
 import { sumKcal } from '@tsugimeshi/core';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme.js';
+import { useClientMeal } from '../../hooks/useClientRecords.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { ListRow } from '../common/ListRow.js';
 import { ItemRow } from '../meal/ItemRow.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 import { Photo } from '../photos/Photo.js';
 
-/** The photos and items that a client logged for `meal` or, with `isPlan`, its planned ones. */
-export function ClientMealSheet({ meal, today, isPlan }) {
+function selectContent({ plan, logs, loggedItems, photoKeys }, isPlan) {
+  if (isPlan) return plan;
+  return logs.length > 0 ? { items: loggedItems, photoKeys, localTime: logs[0].localTime } : null;
+}
+
+/**
+ * The photos and items that a client logged for `meal` or, with `isPlan`, its planned ones.
+ * It follows the client's edits, and closes if they delete it.
+ */
+export function ClientMealSheet({ clientId, meal, today, isPlan, onClose }) {
   const { t, language, formatDay, formatKcal, formatTime } = useTranslation();
-  const {
-    items = [],
-    photoKeys = [],
-    eventNote,
-    localTime,
-  } = isPlan
-    ? meal.plan
-    : { items: meal.loggedItems, photoKeys: meal.photoKeys, localTime: meal.logs[0].localTime };
+  const content = selectContent(useClientMeal(clientId, meal), isPlan);
+  const isDeleted = !content;
+  const handleDelete = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isDeleted) handleDelete();
+  }, [isDeleted]);
+
+  const { items = [], photoKeys = [], eventNote, localTime } = content ?? {};
   const details = [
     t(isPlan ? 'meal.status.planned' : 'meal.status.eaten'),
     localTime && formatTime(localTime),

@@ -24,7 +24,7 @@ export function ClientPlans({ clientId, today }) {
 
   function handleViewMeal(meal) {
     const isPlan = getMealContent(meal, today).kind === 'planned';
-    openSheet(ClientMealSheet, { meal, today, isPlan });
+    openSheet(ClientMealSheet, { clientId, meal, today, isPlan });
   }
 
   return (
