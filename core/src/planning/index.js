@@ -5,5 +5,6 @@ export * from './lastWeek.js';
 export * from './mealContent.js';
 export { REPEAT_WINDOW_DAYS } from './planCosts.js';
 export * from './planMutations.js';
+export * from './purchaseAmounts.js';
 export * from './shoppingList.js';
 export * from './treatDay.js';

@@ -1,14 +1,11 @@
-import { roundTo } from '@tsugimeshi/core';
+import { getPurchaseAmount } from '@tsugimeshi/core';
 import { OTHER_AISLE } from '../../store/shoppingSections.js';
 
-const GRAMS_PER_KG = 1000;
-
-/** Formats `amount` of `entry`: servings for a dish without a recipe, otherwise g or kg. */
+/** Formats `amount` of `entry`: servings for a dish without a recipe, otherwise pieces, g or kg. */
 export function formatAmount(entry, amount, t) {
-  if (entry.aisle === OTHER_AISLE) return t('shoppingList.servings', { amount });
-  return amount < GRAMS_PER_KG
-    ? t('shoppingList.grams', { amount: Math.ceil(amount) })
-    : t('shoppingList.kilograms', { amount: roundTo(amount / GRAMS_PER_KG, 2) });
+  const purchase =
+    entry.aisle === OTHER_AISLE ? { amount, unit: 'pieces' } : getPurchaseAmount(entry.id, amount);
+  return t(`shoppingList.unit.${purchase.unit}`, { amount: purchase.amount });
 }
 
 /** Returns `sections` as plain text. An unchecked line holds the amount that is still to buy. */
