@@ -96,7 +96,7 @@ test('Pick logs a search result together with a typed item', async ({ createDiet
   const page = await openApp({ account, time: '12:00' });
   await getButton(page, 'Add').click();
   await getButton(page, 'Pick').click();
-  await getTextbox(page, 'Search dishes and foods').fill('bibimbpa');
+  await getTextbox(page, 'Search dishes and foods').pressSequentially('bibimbpa');
   await page.getByRole('checkbox', { name: /^Bibimbap 1/ }).click();
   await getButton(page, 'Type a name and calories').click();
   await getTextbox(page, 'Name').fill(name);

@@ -13,8 +13,11 @@ const DEFAULT_RESULT_LIMIT = 50;
 /** Ranks a prefix in the app's language before an exact name in another: "ca" → cake, then cá. */
 const OTHER_LANGUAGE_COST = 30;
 
-/** Returns the keys of the `documents` that match, best first. A typo is assumed only if none does. */
-function rankDocumentKeys(documents, tokens, language) {
+/**
+ * Returns the keys of the `documents` that match, best first. A typo is assumed only if none does
+ * and `isKnownQuery()` is false.
+ */
+function rankDocumentKeys(documents, tokens, language, isKnownQuery = () => false) {
   const costsByKey = new Map();
   const addMatch = (document, matchTokens) => {
     const matchCost = getMatchCost(document, matchTokens);
@@ -23,7 +26,7 @@ function rankDocumentKeys(documents, tokens, language) {
     costsByKey.set(document.key, Math.min(cost, costsByKey.get(document.key) ?? Infinity));
   };
   documents.forEach((document) => addMatch(document, tokens));
-  if (costsByKey.size === 0) {
+  if (costsByKey.size === 0 && !isKnownQuery()) {
     listTypoCandidates(documents, tokens).forEach((candidate) =>
       addMatch(candidate.document, candidate.tokens),
     );
@@ -76,6 +79,8 @@ export function searchOwnDishes(dishes, query, language) {
     dishes.flatMap((dish) => getOwnDishDocuments(dish, language)),
     tokens,
     language,
+    // "rice" is no typo of "ice", also when none of the user's dishes has rice.
+    () => getCatalogDocuments().some((document) => getMatchCost(document, tokens) < Infinity),
   );
 }
 

@@ -97,3 +97,7 @@ describe('searchOwnDishes', () => {
     expect(searchOwnDishes(dishes, 'からあげ', 'ja')).toEqual([dishes[1], dishes[0]]);
   });
 });
+
+it('assumes no typo among own dishes for a word that the catalog has', () => {
+  expect(searchOwnDishes([{ name: 'Ice cream' }], 'rice', 'en')).toEqual([]);
+});

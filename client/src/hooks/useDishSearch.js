@@ -1,15 +1,18 @@
 import {
   getCuisineForLanguage,
   listDishes,
+  prepareSearch,
   searchDishes,
   searchOwnDishes,
 } from '@tsugimeshi/catalog';
 import { foldText, rotateStandardDishes, SLOTS } from '@tsugimeshi/core';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSlotDishes } from './useDishes.js';
 import { useTranslation } from './useTranslation.js';
 
 const MAX_STANDARD_RESULT_COUNT = 60;
+/** Outlasts the opening of the sheet, which `prepareSearch` would otherwise stall. */
+const PREPARE_DELAY_MS = 400;
 
 const getDuplicateKey = (dish) => `${foldText(dish.name)}:${dish.kcal}`;
 
@@ -25,6 +28,11 @@ function listSuggestedDishes(slot, language) {
 export function useDishSearch({ query, slot, isStandardOnly }) {
   const { language } = useTranslation();
   const slotDishes = useSlotDishes();
+
+  useEffect(() => {
+    const timer = setTimeout(prepareSearch, PREPARE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return useMemo(() => {
     const listedKeys = new Set();

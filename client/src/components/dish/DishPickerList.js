@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useDishSearch } from '../../hooks/useDishSearch.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Icon } from '../common/Icon.js';
+import { RecyclingList } from '../common/RecyclingList.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { DishRow } from './DishRow.js';
 
@@ -17,6 +17,11 @@ export const DishPickerList = memo(function DishPickerList(props) {
   const { query, slot, isStandardOnly, selectedDishes, onToggle } = props;
   const { t } = useTranslation();
   const { ownDishes, standardDishes } = useDishSearch({ query, slot, isStandardOnly });
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function renderEntry({ item: entry }) {
     if (isHeader(entry)) {
@@ -45,10 +50,8 @@ export const DishPickerList = memo(function DishPickerList(props) {
   }
 
   return (
-    <FlashList
-      // A new list for each query starts at the top. FlashList also throws if a row that a
-      // shorter result removed reports its layout late.
-      key={query}
+    <RecyclingList
+      ref={listRef}
       data={[
         ...withHeader(t('picker.ownDishes'), ownDishes),
         ...withHeader(t('picker.standardDishes'), standardDishes),

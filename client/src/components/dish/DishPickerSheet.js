@@ -1,5 +1,5 @@
 import { createItemsFromDish, MAX_ITEMS_PER_MEAL, sumKcal } from '@tsugimeshi/core';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useOverlay, useServices } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -28,7 +28,6 @@ export function DishPickerSheet(props) {
   const { openSheet } = useOverlay();
   const { createUuid } = useServices();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const [selectedDishes, setSelectedDishes] = useState([]);
   const items = selectedDishes.flatMap(createItemsFromDish);
   const hasTooManyItems = items.length > maxItemCount;
@@ -94,7 +93,7 @@ export function DishPickerSheet(props) {
         />
       )}
       <DishPickerList
-        query={deferredQuery}
+        query={query}
         slot={slot}
         isStandardOnly={isStandardOnly}
         selectedDishes={selectedDishes}
