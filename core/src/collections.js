@@ -11,3 +11,9 @@ export function groupBy(values, getKey) {
 
 /** Orders strings by UTF-16 code unit, independently of the locale. */
 export const compareStrings = (first, second) => (first < second ? -1 : Number(first > second));
+
+/** Returns `[matching, other]`: the `values` that pass `predicate` and the rest, each in order. */
+export function partition(values, predicate) {
+  const groups = groupBy(values, (value) => Boolean(predicate(value)));
+  return [groups.get(true) ?? [], groups.get(false) ?? []];
+}

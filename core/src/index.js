@@ -16,6 +16,7 @@ export * from './meals/items.js';
 export * from './meals/mealMutations.js';
 export * from './meals/nextMeal.js';
 export * from './meals/slotDishes.js';
+export { rotateStandardDishes } from './meals/standardDishOrder.js';
 export * from './numbers.js';
 export * from './photos/index.js';
 export * from './planning/index.js';

@@ -1,13 +1,21 @@
+import { partition } from '../collections.js';
 import { MAIN_SLOTS } from '../constants.js';
 import { isSlotPast } from '../dates/slotTimes.js';
-import { hashText } from '../numbers.js';
 import { sumLoggedKcal } from './dayMeals.js';
 import { createItemsFromDish, findIdentifyingItem, getItemKey } from './items.js';
+import {
+  getCardWeight,
+  isInCuisine,
+  rotateStandardDishes,
+  separateSimilarDishes,
+} from './standardDishOrder.js';
 
 const MAX_CARD_COUNT = 10;
 const MIN_OWN_CARD_COUNT = 5;
 const MIN_CARD_COUNT_WITHOUT_LIGHTER_DISHES = 3;
 const LIGHTER_DISH_COUNT = 5;
+/** A hot dog is small, but no lighter idea. */
+const MAX_LIGHT_KCAL_PER_GRAM = 1.4;
 const CARD_FIT_PERCENT = 120;
 
 const isUndecided = ({ status }) => status === 'empty' || status === 'planned';
@@ -45,15 +53,6 @@ export const isCardCandidate = (dish, slot) =>
 /** Returns a key that is equal for dishes with the same identifying item. */
 export const getDishKey = (dish) => getItemKey(findIdentifyingItem(createItemsFromDish(dish)));
 
-/** Orders `dishes` with `cuisine` first, and within each group by a shuffle that `seed` fixes. */
-export function rotateStandardDishes(dishes, { cuisine, seed }) {
-  const getRank = (dish) => (dish.cuisine === cuisine ? 0 : 2 ** 32) + hashText(seed + dish.id);
-  return dishes
-    .map((dish) => ({ dish, rank: getRank(dish) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ dish }) => dish);
-}
-
 /**
  * Selects the Next meal cards of `slot` on `date`.
  * @param {object} options
@@ -86,19 +85,29 @@ export function selectCards(options) {
     return selectedDishes;
   };
 
-  const standardCandidates = listStandardDishes().filter(isCandidate);
-  const rotatedDishes = rotateStandardDishes(standardCandidates.filter(isWithinLimit), {
-    cuisine,
-    seed: `${date}:${slot}:`,
-  });
-  const cards = [
-    ...ownCards,
-    ...takeDistinctDishes(rotatedDishes, MAX_CARD_COUNT - ownCards.length),
-  ];
+  const [localDishes, foreignDishes] = partition(listStandardDishes().filter(isCandidate), (dish) =>
+    isInCuisine(dish, cuisine),
+  );
+  const cards = [...ownCards];
+  for (const dishes of [localDishes, foreignDishes]) {
+    if (cards.length === MAX_CARD_COUNT) break;
+    const rotatedDishes = rotateStandardDishes(dishes.filter(isWithinLimit), {
+      cuisine,
+      seed: `${date}:${slot}:`,
+      getWeight: (dish) => getCardWeight(dish, slot),
+    });
+    cards.push(
+      ...takeDistinctDishes(separateSimilarDishes(rotatedDishes), MAX_CARD_COUNT - cards.length),
+    );
+  }
   if (cards.length >= MIN_CARD_COUNT_WITHOUT_LIGHTER_DISHES) return { cards, lighterDishes: [] };
 
-  const dishesByKcal = [...ownCandidates, ...standardCandidates].sort(
-    (first, second) => first.kcal - second.kcal,
+  const [denseDishes, lightDishes] = partition(
+    localDishes,
+    ({ kcal, grams }) => kcal > grams * MAX_LIGHT_KCAL_PER_GRAM,
   );
-  return { cards, lighterDishes: takeDistinctDishes(dishesByKcal, LIGHTER_DISH_COUNT) };
+  const rankedDishes = [[...ownCandidates, ...lightDishes], denseDishes, foreignDishes].flatMap(
+    (dishes) => dishes.sort((first, second) => first.kcal - second.kcal),
+  );
+  return { cards, lighterDishes: takeDistinctDishes(rankedDishes, LIGHTER_DISH_COUNT) };
 }

@@ -102,9 +102,28 @@ describe('selectCards', () => {
     expect(selectIds({ date: '2027-01-08' })).not.toEqual(selectIds());
   });
 
-  it('offers the lightest dishes when fewer than three cards fit', () => {
+  it("offers the preferred cuisine's lightest dishes when fewer than three cards fit", () => {
     const { cardIds, lighterIds } = selectIds({ maxKcal: -200 });
     expect(cardIds).toEqual([]);
-    expect(lighterIds.slice(0, 2)).toEqual(['korean-0', 'western-0']);
+    expect(lighterIds.slice(0, 2)).toEqual(['western-0', 'western-1']);
+  });
+
+  it('keeps variants of one dish apart', () => {
+    const kinds = ['ramen', 'pizza', 'salad', 'curry', 'soup'];
+    const dishes = kinds.flatMap((kind) =>
+      createDishes(kind, 8, { cuisine: 'western' }).map((dish) => ({
+        ...dish,
+        id: dish.id + kind,
+      })),
+    );
+    const prefixes = listPrefixes({ listStandardDishes: () => dishes });
+    expect(new Set(prefixes.slice(0, 5))).toEqual(new Set(kinds));
+  });
+
+  it('offers foods of every cuisine, such as fruit, before those of another cuisine', () => {
+    const dishes = [...standardDishes, ...createDishes('fruit', 10, { cuisine: 'common' })];
+    expect(listPrefixes({ cuisine: 'japanese', listStandardDishes: () => dishes })).toEqual(
+      Array(10).fill('fruit'),
+    );
   });
 });

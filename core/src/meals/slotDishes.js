@@ -1,4 +1,4 @@
-import { compareStrings, groupBy } from '../collections.js';
+import { compareStrings, groupBy, partition } from '../collections.js';
 import { SLOTS } from '../constants.js';
 import { sumKcal } from '../numbers.js';
 import { toEpochMs } from '../records/changes.js';
@@ -11,6 +11,7 @@ import {
   getItemsCategory,
   joinItemNames,
 } from './items.js';
+import { isCardCandidate } from './nextMeal.js';
 
 export const MIN_FREQUENT_USE_COUNT = 2;
 
@@ -81,7 +82,7 @@ function deriveFrequentDishes(slot, slotLogs) {
 /**
  * Returns the user's dishes for each slot, ranked by `useCount`, then `lastUsedAt`: the stored
  * dishes and the frequent dishes derived from the logs. A stored dish replaces the frequent dish
- * that has its id or its identifying item.
+ * that has its id or its identifying item. In a main slot, sides and drinks follow the meals.
  * @param {{mealLogs: object[], storedDishes: object[]}} records `mealLogs` covers
  *   `USAGE_MONTH_COUNT` months.
  * @returns {Record<string, object[]>}
@@ -106,7 +107,8 @@ export function buildSlotDishes({ mealLogs, storedDishes }) {
     const frequentDishes = deriveFrequentDishes(slot, logsBySlot.get(slot) ?? []).filter(
       (dish) => !storedIds.has(dish.id) && !storedKeys.has(getMealKey(dish.items)),
     );
-    return [...entries.map(({ dish }) => dish), ...frequentDishes].sort(compareByUsage);
+    const dishes = [...entries.map(({ dish }) => dish), ...frequentDishes].sort(compareByUsage);
+    return partition(dishes, (dish) => isCardCandidate(dish, slot)).flat();
   };
   return Object.fromEntries(SLOTS.map((slot) => [slot, listDishes(slot)]));
 }

@@ -31,6 +31,11 @@ it('keeps a side of different meals as a side', () => {
   ]);
 });
 
+it('ranks meals above a side that is eaten more often', () => {
+  const mealLogs = createLogs([rice, salmon], [rice, salmon], [rice, curry]);
+  expect(listDinners(mealLogs).map((dish) => dish.name)).toEqual(['Rice, Salmon', 'Rice']);
+});
+
 it('ranks by use count, then by last use', () => {
   const soup = { name: 'Soup', kcal: 300 };
   const mealLogs = createLogs([soup], [soup], [soup], [salmon], [curry], [salmon], [curry]);

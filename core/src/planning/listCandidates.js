@@ -1,4 +1,5 @@
-import { getDishKey, isCardCandidate, rotateStandardDishes } from '../meals/nextMeal.js';
+import { getDishKey, isCardCandidate } from '../meals/nextMeal.js';
+import { rotateStandardDishes } from '../meals/standardDishOrder.js';
 import { REPEAT_WINDOW_DAYS, ROTATED_SLOTS } from './planCosts.js';
 
 const MAX_FALLBACK_COUNT = 24;

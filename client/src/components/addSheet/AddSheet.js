@@ -1,9 +1,4 @@
-import {
-  addDays,
-  createItemsFromDish,
-  isCardCandidate,
-  isLastNightOffered,
-} from '@tsugimeshi/core';
+import { addDays, createItemsFromDish, isLastNightOffered } from '@tsugimeshi/core';
 import { useState } from 'react';
 import { useCurrentTarget } from '../../hooks/useCurrentTarget.js';
 import { useSlotDishes } from '../../hooks/useDishes.js';
@@ -25,13 +20,9 @@ export function AddSheet({ initialTarget }) {
   const now = useNow();
   const currentTarget = useCurrentTarget();
   const [target, setTarget] = useState(initialTarget ?? currentTarget);
-  const slotDishes = useSlotDishes()[target.slot];
+  const usualDishes = useSlotDishes()[target.slot].slice(0, MAX_USUAL_DISH_COUNT);
   const logAndClose = useLogAndClose();
 
-  const usualDishes = [
-    ...slotDishes.filter((dish) => isCardCandidate(dish, target.slot)),
-    ...slotDishes.filter((dish) => !isCardCandidate(dish, target.slot)),
-  ].slice(0, MAX_USUAL_DISH_COUNT);
   const lastNight = { date: addDays(now.date, -1), slot: 'dinner' };
   const isLastNight = target.date === lastNight.date && target.slot === lastNight.slot;
 
