@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { OverlayHost } from '../components/overlay/OverlayHost.js';
 import { useAppPhase } from '../hooks/useAppPhase.js';
+import { useOverlay } from '../hooks/useRuntime.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { ROUTES_BY_PHASE } from './routes.js';
 
@@ -14,6 +15,8 @@ const DOCUMENT_TITLE_OPTIONS = { enabled: false };
 export function RootNavigator() {
   const phase = useAppPhase();
   const { colors, isDark } = useTheme();
+  const { hideSuccessToast } = useOverlay();
+  const stackIndexRef = useRef(0);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -23,8 +26,18 @@ export function RootNavigator() {
     [colors, isDark],
   );
 
+  function handleStateChange({ index = 0 } = {}) {
+    if (index > stackIndexRef.current) hideSuccessToast();
+    stackIndexRef.current = index;
+  }
+
   return (
-    <NavigationContainer key={phase} theme={navigationTheme} documentTitle={DOCUMENT_TITLE_OPTIONS}>
+    <NavigationContainer
+      key={phase}
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}
+      onStateChange={handleStateChange}
+    >
       <OverlayHost>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {Object.entries(ROUTES_BY_PHASE[phase]).map(([name, getComponent]) => (

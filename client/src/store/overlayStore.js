@@ -10,12 +10,17 @@ export function createOverlayStore() {
       sheets: sheets.map((sheet) => (isSelected(sheet) ? { ...sheet, ...fields } : sheet)),
     }));
 
+  /** Uncovers the title of a screen or sheet that is opening. An error stays for its full time. */
+  const hideSuccessToast = () =>
+    store.setState(({ toast }) => ({ toast: toast?.isError ? toast : null }));
+
   return {
     store,
 
     /** Opens `Component` in a sheet above any open one. It receives `props` and `onClose`. */
     openSheet(Component, props) {
       const sheet = { id: (lastId += 1), Component, props, isClosing: false };
+      hideSuccessToast();
       store.setState(({ sheets }) => {
         // A double tap opens one sheet.
         const isOpen = sheets.some((other) => other.Component === Component && !other.isClosing);
@@ -34,6 +39,7 @@ export function createOverlayStore() {
     showToast: (message, options) =>
       store.setState({ toast: { id: (lastId += 1), message, ...options } }),
     hideToast: () => store.setState({ toast: null }),
+    hideSuccessToast,
 
     resetOverlays: () => store.setState(store.getInitialState()),
   };

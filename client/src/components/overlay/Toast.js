@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
@@ -14,7 +14,7 @@ import { Touchable } from '../common/Touchable.js';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
-/** The pill at the top of the window, between the top bar's buttons. Mounted once, at the root. */
+/** The pill between the top bar's buttons; a tap dismisses it. Mounted once, at the root. */
 export function Toast() {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -39,14 +39,16 @@ export function Toast() {
     <View role="status" style={[styles.container, { top: insets.top + 6 }]}>
       {toast && (
         <FadeIn key={toast.id} style={styles.pill}>
-          <Icon
-            name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
-            size={18}
-            color={toast.isError ? 'toastWarning' : 'toastAction'}
-          />
-          <AppText variant="captionStrong" color="onToast" style={styles.message}>
-            {toast.message}
-          </AppText>
+          <Pressable accessible={false} tabIndex={-1} onPress={hideToast} style={styles.content}>
+            <Icon
+              name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
+              size={18}
+              color={toast.isError ? 'toastWarning' : 'toastAction'}
+            />
+            <AppText variant="captionStrong" color="onToast" style={styles.message}>
+              {toast.message}
+            </AppText>
+          </Pressable>
           {toast.onUndo && (
             <Touchable onPress={handleUndo} style={styles.undoButton}>
               <AppText variant="captionStrong" color="toastAction">
@@ -78,6 +80,13 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     borderRadius: RADIUS.xl,
     backgroundColor: colors.toast,
     boxShadow: shadows.raised,
+  },
+  content: {
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.xs },
   undoButton: {
