@@ -6,7 +6,8 @@ import { useDiary } from './useSession.js';
 
 /**
  * Returns `commit(mutations, undoMessage?)`, which stores one user action and resolves to whether
- * it was saved. A failure is shown as a toast. With `undoMessage`, a toast offers Undo.
+ * it was saved. A failure is shown as a toast. With `undoMessage`, a toast offers Undo, unless the
+ * action changed nothing.
  * `mutations` is an array, or an async function of the mutation context
  * (`{nowMs, mealTimes, createUuid, loadMeal}`) that returns one.
  */
@@ -25,10 +26,9 @@ export function useCommit() {
           loadMeal: (target) => loadMeal(replica, target),
         });
       try {
-        const receipt = await replica.commit(
-          Array.isArray(mutations) ? mutations : await buildMutations(),
-        );
-        if (undoMessage) {
+        const builtMutations = Array.isArray(mutations) ? mutations : await buildMutations();
+        const receipt = await replica.commit(builtMutations);
+        if (undoMessage && builtMutations.length > 0) {
           showToast(undoMessage, { onUndo: () => replica.revert(receipt).catch(handleError) });
         }
         return true;

@@ -26,7 +26,7 @@ import { useTranslation } from './useTranslation.js';
 export function usePlanGenerators(startDate) {
   const { replica } = useDiary();
   const commit = useCommit();
-  const { showToast } = useOverlay();
+  const { showToast, store: overlayStore } = useOverlay();
   const { t, language } = useTranslation();
   const slotDishes = useSlotDishes();
   const isAvoided = useAvoidFilter();
@@ -36,23 +36,25 @@ export function usePlanGenerators(startDate) {
   });
 
   async function commitProposals(origin, loadProposals) {
+    const undoMessage = t(`ahead.toast.filled.${origin}`);
     let mutations;
-    const isSaved = await commit(
-      async (context) => {
-        const conditions = {
-          origin,
-          now: toWallClock(context.nowMs),
-          mealTimes: context.mealTimes,
-        };
-        const days = await loadDays(replica, startDate, DAYS_PER_WEEK);
-        const isWritable = (meal) => canWriteGeneratedPlan(meal, conditions);
-        const proposals = await loadProposals({ days, isWritable, isAvoided });
-        mutations = writeGeneratedPlan({ days, proposals, origin }, context);
-        return mutations;
-      },
-      t(`ahead.toast.filled.${origin}`),
-    );
-    if (isSaved && mutations.length === 0) showToast(t(`ahead.toast.unchanged.${origin}`));
+    const isSaved = await commit(async (context) => {
+      const conditions = {
+        origin,
+        now: toWallClock(context.nowMs),
+        mealTimes: context.mealTimes,
+      };
+      const days = await loadDays(replica, startDate, DAYS_PER_WEEK);
+      const isWritable = (meal) => canWriteGeneratedPlan(meal, conditions);
+      const proposals = await loadProposals({ days, isWritable, isAvoided });
+      mutations = writeGeneratedPlan({ days, proposals, origin }, context);
+      return mutations;
+    }, undoMessage);
+    // The second tap of a double tap must not replace the Undo of the first.
+    const isUndoOffered = overlayStore.getState().toast?.message === undoMessage;
+    if (isSaved && mutations.length === 0 && !isUndoOffered) {
+      showToast(t(`ahead.toast.unchanged.${origin}`));
+    }
   }
 
   const autoFill = () =>

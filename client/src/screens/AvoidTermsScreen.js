@@ -1,6 +1,7 @@
 import { AvoidTermForm } from '../components/avoidTerms/AvoidTermForm.js';
 import { AvoidTermRow } from '../components/avoidTerms/AvoidTermRow.js';
 import { Card } from '../components/common/Card.js';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard.js';
 import { EmptyState } from '../components/common/EmptyState.js';
 import { Notice } from '../components/common/Notice.js';
 import { Screen } from '../components/common/Screen.js';
@@ -28,6 +29,7 @@ export function AvoidTermsScreen() {
             message={t('avoidTerms.emptyMessage')}
           />
         )}
+        <DoubleTapGuard contentKey={avoidTerms.length} />
       </Card>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { localizeItems } from '@tsugimeshi/catalog';
 import { groupItemsByDish } from '@tsugimeshi/core';
 import { View } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { DoubleTapGuard } from '../common/DoubleTapGuard.js';
 import { IconButton } from '../common/IconButton.js';
 import { DishRow } from '../dish/DishRow.js';
 
@@ -29,6 +30,7 @@ export function SlotDishList({ items, onChange }) {
           trailing={onChange && renderRemoveButton(dish)}
         />
       ))}
+      <DoubleTapGuard contentKey={dishes.length} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { localizeItems } from '@tsugimeshi/catalog';
 import { View } from 'react-native';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { DoubleTapGuard } from '../common/DoubleTapGuard.js';
 import { Fill } from '../common/Fill.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
@@ -43,6 +44,7 @@ export function ItemListEditor({ items, onChange }) {
           />
         </Row>
       ))}
+      <DoubleTapGuard contentKey={items.length} />
     </View>
   );
 }
