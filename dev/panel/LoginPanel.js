@@ -25,6 +25,9 @@ export function LoginPanel({ apiUrl }) {
   const [latestMail] = usePolledList(`${apiUrl}/dev/mail`);
   return (
     <View role="complementary" aria-label="Dev panel" style={styles.panel}>
+      <Text style={styles.text}>
+        Sign in with any email address, or with a test login. The code appears here.
+      </Text>
       {logins.map(({ email, description }) => (
         <Text key={email} selectable style={styles.text}>
           <Text style={styles.strong}>{email}</Text> {description}
@@ -32,7 +35,7 @@ export function LoginPanel({ apiUrl }) {
       ))}
       {latestMail && (
         <Text selectable style={styles.text}>
-          Latest mail, to {latestMail.to}:{' '}
+          Code for {latestMail.to}:{' '}
           <Text style={styles.code}>{latestMail.text.match(/\d{6}/)}</Text>
         </Text>
       )}

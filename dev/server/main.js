@@ -32,6 +32,7 @@ Tsugimeshi
   API    ${apiUrl}
   Inbox  ${apiUrl}/dev/mail
 
+Open the app in a browser. Its first load builds the bundle, which can take a minute.
 Sign in with any email address, or with a test login. The code appears here.
 ${loginLines.join('\n')}
 
@@ -67,6 +68,8 @@ async function runDevEnvironment() {
   });
   try {
     await seedTestLogins(backend);
+    // The codes that seeding used are spent.
+    backend.inbox.clearMessages();
     backend.inbox.addMessageListener((message) =>
       console.log(`Sign-in code for ${message.to}: ${extractSignInCode(message)}`),
     );

@@ -40,6 +40,9 @@ export async function startInbox() {
     /** Returns `{to, subject, text}` of the mail to `to`, or of all mail, newest first. */
     listMessages,
     findLatestCode: (to) => extractSignInCode(listMessages(to)[0]),
+    clearMessages() {
+      messages = [];
+    },
     addMessageListener: (handleMessage) => events.on('message', handleMessage),
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
