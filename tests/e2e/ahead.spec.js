@@ -44,7 +44,7 @@ test("one tap plans the week offline around the user's event, and one Undo rever
   await page.context().setOffline(true);
   const generatedMainMeals = getButton(getBoard(page), /(Breakfast|Lunch|Dinner), Planned,/);
 
-  await getButton(page, 'Auto-fill').click();
+  await getButton(page, 'Auto-fill').dblclick({ delay: 30 });
   await expect(generatedMainMeals).toHaveCount(19);
   await expect(getCell(page, 'Jan 7', 'Breakfast')).toHaveAccessibleName(/Not set$/);
   await getButton(page, 'Undo').click();
@@ -52,6 +52,7 @@ test("one tap plans the week offline around the user's event, and one Undo rever
 
   await getButton(page, 'Auto-fill').click();
   await expect(generatedMainMeals).toHaveCount(19);
+  await page.getByText('Week planned').click();
   await getButton(page, 'Auto-fill').click();
   await expect(page.getByText('There is nothing to fill this week')).toBeVisible();
   await expect(getCell(page, 'Jan 9', 'Dinner')).toHaveAccessibleName(/Planned by you, Wedding$/);
@@ -81,6 +82,7 @@ test('the slot editor picks, copies in three taps, moves, notes an event and cle
 
   await getCell(page, 'Jan 10', 'Dinner').click();
   await getButton(page, 'Move').click();
+  await expect(getSheet(page)).toContainText('Planned now: Gyudon, Miso soup');
   await getButton(page, 'Next day').click();
   await getRadio(page, 'Lunch').click();
   await getButton(page, 'Move here').click();

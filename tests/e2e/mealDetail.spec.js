@@ -1,12 +1,19 @@
 import { addDays } from '@tsugimeshi/core';
 import { expect, test, TODAY } from './support/fixtures.js';
-import { getButton, getCards, getRadio, getTextbox, getTodayBar } from './support/locators.js';
+import {
+  getButton,
+  getCards,
+  getRadio,
+  getSheet,
+  getTextbox,
+  getTodayBar,
+} from './support/locators.js';
 import { expectRecords, putMealLog, putOwnDish } from './support/records.js';
 
 test('a logged meal is edited, moved, deleted and restored', async ({ createDieter, openApp }) => {
   const items = [
-    { name: 'Dumpling', kcal: 100 },
     { name: 'Broth', kcal: 50 },
+    { name: 'Dumpling', kcal: 100 },
   ];
   const account = await createDieter({ mutations: [putMealLog({ slot: 'lunch', items })] });
   const page = await openApp({ account });
@@ -17,7 +24,7 @@ test('a logged meal is edited, moved, deleted and restored', async ({ createDiet
   await expect(getTextbox(page, 'Calories')).toHaveValue('260');
   await getButton(page, 'Save').click();
   await expect(page.getByRole('group', { name: 'Eaten' })).toContainText('310 kcal');
-  await getButton(page, 'Remove Broth').click();
+  await getButton(page, 'Remove Broth').dblclick({ delay: 30 });
 
   await getButton(page, 'Move to another day or meal').click();
   await getButton(page, 'Previous day').click();
@@ -57,12 +64,25 @@ test('a card opens its items, which can be edited before Ate', async ({
   await expectRecords(account, 'mealLog').toMatchObject([
     { items: [{ quantity: 0.5, kcal: 200 }] },
   ]);
+
+  await getRadio(page, 'Lunch').click();
+  await expect(getButton(page, 'Choose this')).toHaveCount(0);
+  await getButton(page, 'Add to this meal').click();
+  await expect(getRadio(getSheet(page), 'Lunch')).toBeChecked();
 });
 
-test('skipping a meal moves Home to the next slot', async ({ createDieter, openApp }) => {
+test('skipping a meal moves Home to the next slot and ends its cards', async ({
+  createDieter,
+  openApp,
+}) => {
   const page = await openApp({ account: await createDieter(), time: '12:00' });
   await getTodayBar(page, 'Lunch').click();
   await getButton(page, 'Skip this meal').click();
   await getButton(page, 'Back').click();
   await expect(getRadio(page, 'Dinner')).toBeChecked();
+
+  await getRadio(page, 'Lunch').click();
+  await expect(getCards(page)).toHaveCount(0);
+  await getButton(page, "Don't skip after all").click();
+  await expect(getCards(page).first()).toBeVisible();
 });

@@ -4,9 +4,9 @@ import { useProfile } from './useRecords.js';
 import { useNow } from './useRuntime.js';
 
 /**
- * Returns the meal that Home shows among `days`, which start today: `{meal, nextSlot, showMeal}`.
- * It is the next slot until the user calls `showMeal(dayIndex, slot)`; that choice lapses when the
- * next slot moves on.
+ * Returns the meal that Home shows among `days`, which start today, as
+ * `{meal, isTomorrowOffered, showMeal}`. It is the next slot until the user calls
+ * `showMeal(dayIndex, slot)`; that choice lapses when the next slot moves on.
  */
 export function useDisplayedMeal(days) {
   const now = useNow();
@@ -14,12 +14,14 @@ export function useDisplayedMeal(days) {
   const nextSlot = getNextSlot({ dayMeals: days[0], now, mealTimes });
   const periodKey = `${now.date}:${nextSlot}`;
   const [choice, setChoice] = useState(null);
-  const { dayIndex, slot } =
-    choice?.periodKey === periodKey ? choice : { dayIndex: 0, slot: nextSlot };
+  // Dropping a lapsed choice keeps it from returning when Undo restores the earlier next slot.
+  if (choice && choice.periodKey !== periodKey) setChoice(null);
+  const { dayIndex, slot } = choice ?? { dayIndex: 0, slot: nextSlot };
 
   return {
     meal: days[dayIndex][slot],
-    nextSlot,
+    // A dinner event that has only drinks stays the next slot, and may never get any food.
+    isTomorrowOffered: nextSlot === 'snack' || days[0].dinner.logs.length > 0,
     showMeal: (newDayIndex, newSlot) =>
       setChoice({ periodKey, dayIndex: newDayIndex, slot: newSlot }),
   };

@@ -5,6 +5,7 @@ import {
   eatPlan,
   logMeal,
   moveMeal,
+  movePlan,
   planMeal,
   skipMeal,
   unskipMeal,
@@ -29,6 +30,10 @@ export function useMealActions() {
         async (context) => buildMutations(await context.loadMeal(target), context),
         undoMessage,
       );
+    const commitMove = (source, target, move) =>
+      commitMeal(source, t('meal.toast.moved'), async (meal, context) =>
+        move(meal, await context.loadMeal(target), context),
+      );
 
     return {
       /** `fields` is `{items, eventNote}`. */
@@ -51,10 +56,8 @@ export function useMealActions() {
       deleteMealLogs: (target) => commitMeal(target, t('meal.toast.deleted'), deleteMealLogs),
       skipMeal: (target) => commitMeal(target, describe('meal.toast.skipped', target), skipMeal),
       unskipMeal: (target) => commitMeal(target, undefined, unskipMeal),
-      moveMeal: (source, target) =>
-        commitMeal(source, t('meal.toast.moved'), async (meal, context) =>
-          moveMeal(meal, await context.loadMeal(target), context),
-        ),
+      moveMeal: (source, target) => commitMove(source, target, moveMeal),
+      movePlan: (source, target) => commitMove(source, target, movePlan),
     };
   }, [commit, t]);
 }

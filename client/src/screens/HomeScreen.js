@@ -16,13 +16,13 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
   const { days } = useMealsOfDays(useToday(), DAYS_PER_WEEK);
-  const { meal, nextSlot, showMeal } = useDisplayedMeal(days);
+  const { meal, isTomorrowOffered, showMeal } = useDisplayedMeal(days);
 
   return (
     <Screen title={t('home.title')} isTab>
       <CelebrationBanner />
       <GuideHeader date={meal.date} slot={meal.slot} />
-      <MealSwitcher meal={meal} isTomorrowOffered={nextSlot === 'snack'} onChange={showMeal} />
+      <MealSwitcher meal={meal} isTomorrowOffered={isTomorrowOffered} onChange={showMeal} />
       <NextMealSection meal={meal} />
       <ScheduleCard days={days} displayedMeal={meal} />
       <Button

@@ -13,6 +13,7 @@ import { MyMenuHeader } from '../components/myMenu/MyMenuHeader.js';
 import { SPACING } from '../constants/theme.js';
 import { useDishActions } from '../hooks/useDishActions.js';
 import { useAvoidFilter, useSlotDishes } from '../hooks/useDishes.js';
+import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
 import { useOverlay } from '../hooks/useRuntime.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
@@ -27,7 +28,8 @@ export function MyMenuScreen({ route }) {
   const [slot, setSlot] = useState(route.params?.slot ?? 'breakfast');
   const [filterName, setFilterName] = useState('all');
   const dishes = useSlotDishes()[slot].filter(DISH_FILTERS[filterName]);
-  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const buttonColumnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = buttonColumnCount + (useIsWideLayout() ? 1 : 0);
 
   const handleAddStandard = () =>
     openSheet(DishPickerSheet, {
@@ -44,7 +46,7 @@ export function MyMenuScreen({ route }) {
       <DishCard
         dish={dish}
         badge={isAvoided(dish) && t('myMenu.avoided')}
-        pictureHeight={108}
+        pictureHeight={116}
         onPress={() => openSheet(DishFormSheet, { dish })}
         style={styles.stretched}
       />
@@ -52,7 +54,7 @@ export function MyMenuScreen({ route }) {
   );
 
   const footer = (
-    <Grid columnCount={columnCount}>
+    <Grid columnCount={buttonColumnCount}>
       <Button
         variant="secondary"
         isCompact

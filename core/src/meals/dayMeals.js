@@ -2,6 +2,7 @@ import { compareStrings } from '../collections.js';
 import { MAIN_SLOTS, SLOTS } from '../constants.js';
 import { sumKcal } from '../numbers.js';
 import { toEpochMs } from '../records/changes.js';
+import { getItemsCategory } from './items.js';
 
 const ORIGIN_PRIORITIES = { user: 2, treat: 1, auto: 0, lastWeek: 0, ai: 0 };
 
@@ -23,12 +24,25 @@ export const selectVisiblePlan = (planEntries) =>
       compareStrings(first.id, second.id),
   )[0];
 
-function getMealStatus(plan, logs) {
-  const isPlanOpen = plan?.state === 'planned';
-  // Planned dishes stay open after a drink, a side or a photo, so that "Ate" remains available.
-  if (isPlanOpen && plan.items?.length > 0) return 'planned';
+/** Returns whether one of the `logs` of a main `slot` is a whole meal, not just a side or a drink. */
+export const hasLoggedMainMeal = ({ slot, logs }) =>
+  slot !== 'snack' &&
+  logs.some(({ items }) => items.length > 0 && getItemsCategory(items) === 'meal');
+
+const isDrinkLog = ({ items }) => items.length > 0 && getItemsCategory(items) === 'drink';
+
+/**
+ * Planned dishes stay open after a drink, a side or a photo, and an event after drinks. The logs
+ * decide, not only `plan.state`: another phone may have planned the slot without knowing of them.
+ */
+function isPlanOpen({ slot, plan, logs }) {
+  if (plan?.state !== 'planned') return false;
+  return plan.items?.length > 0 ? !hasLoggedMainMeal({ slot, logs }) : logs.every(isDrinkLog);
+}
+
+function getMealStatus({ slot, plan, logs }) {
+  if (isPlanOpen({ slot, plan, logs })) return 'planned';
   if (logs.length > 0) return 'eaten';
-  if (isPlanOpen) return 'planned';
   return plan?.state === 'skipped' ? 'skipped' : 'empty';
 }
 
@@ -47,7 +61,7 @@ export function buildDayMeals({ date, mealLogs, planEntries }) {
     return {
       date,
       slot,
-      status: getMealStatus(plan, logs),
+      status: getMealStatus({ slot, plan, logs }),
       plan,
       planEntries: slotEntries,
       logs,

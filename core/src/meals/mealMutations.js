@@ -141,17 +141,23 @@ export const unskipMeal = ({ plan }) => [
     : deleteRecord('planEntry', plan.id),
 ];
 
+const isSameSlot = (first, second) => first.date === second.date && first.slot === second.slot;
+
+/** Moves the plan of `meal` to `targetMeal`. A drink or side that is logged in `meal` stays. */
+export function movePlan(meal, targetMeal, context) {
+  if (!meal.plan || isSameSlot(meal, targetMeal)) return [];
+  const { items = [], eventNote } = meal.plan;
+  const fields = { items, eventNote: eventNote || undefined };
+  return [...clearPlan(meal), ...planMeal(targetMeal, fields, context)];
+}
+
 /**
  * Moves the logs of `meal` to `targetMeal`, or its plan if nothing is logged. Ids hold the date, so
  * a move deletes each record and creates another.
  */
 export function moveMeal(meal, targetMeal, context) {
-  if (meal.date === targetMeal.date && meal.slot === targetMeal.slot) return [];
-  if (meal.logs.length === 0) {
-    const { items = [], eventNote } = meal.plan;
-    const fields = { items, eventNote: eventNote || undefined };
-    return [...clearPlan(meal), ...planMeal(targetMeal, fields, context)];
-  }
+  if (meal.logs.length === 0) return movePlan(meal, targetMeal, context);
+  if (isSameSlot(meal, targetMeal)) return [];
   const sourceMutations =
     meal.plan?.state === 'eaten'
       ? [...meal.logs.map((log) => deleteRecord('mealLog', log.id)), ...clearPlan(meal)]

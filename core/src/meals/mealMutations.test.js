@@ -13,6 +13,7 @@ import {
   eatPlan,
   logMeal,
   moveMeal,
+  movePlan,
   planMeal,
   skipMeal,
   unskipMeal,
@@ -77,6 +78,23 @@ it.each([
   expect(getMeal().plan.state).toBe(expectedState);
 });
 
+it('shows a slot as eaten when another phone planned it without knowing of the log', () => {
+  const planMutations = planMeal(getMeal(), { items: curry }, context);
+  applyMutations(logMeal(getMeal(), { method: 'pick', items: udon }, context));
+  applyMutations(planMutations);
+  expect(getMeal().status).toBe('eaten');
+});
+
+it('keeps an event open after drinks, until any food is logged', () => {
+  applyMutations(planMeal(getMeal(), { eventNote: 'Party' }, context));
+  const statuses = ['drink', 'drink', 'side'].map((category) => {
+    const items = [{ name: category, kcal: 100, category }];
+    applyMutations(logMeal(getMeal(), { method: 'pick', items }, context));
+    return getMeal().status;
+  });
+  expect(statuses).toEqual(['planned', 'planned', 'eaten']);
+});
+
 it('reopens the plan when its log is deleted', () => {
   applyMutations(planMeal(getMeal(), { items: curry }, context));
   applyMutations(eatPlan(getMeal(), context));
@@ -117,4 +135,13 @@ it("moves a log to another month, at the target slot's meal time", () => {
   expect(getMeal('dinner', '2026-12-31').logs).toMatchObject([
     { method: 'rough', items: udon, localTime: '19:00' },
   ]);
+});
+
+it('moves a plan without the drink that is logged beside it', () => {
+  const coffee = [{ name: 'Coffee', kcal: 7, category: 'drink' }];
+  applyMutations(planMeal(getMeal(), { items: curry }, context));
+  applyMutations(logMeal(getMeal(), { method: 'pick', items: coffee }, context));
+  applyMutations(movePlan(getMeal(), getMeal('lunch', '2027-01-08'), context));
+  expect(getMeal()).toMatchObject({ plan: undefined, loggedItems: coffee });
+  expect(getMeal('lunch', '2027-01-08')).toMatchObject({ plan: { items: curry }, logs: [] });
 });

@@ -1,5 +1,3 @@
-import { getItemsCategory } from '../meals/items.js';
-
 /**
  * Returns what a board shows for `meal`: `{kind, items, eventNote, origin, photoKey}`,
  * where `kind` is `eaten`, `planned`, `skipped` or `empty`. A date before `today` shows only its
@@ -7,8 +5,7 @@ import { getItemsCategory } from '../meals/items.js';
  */
 export function getMealContent(meal, today = meal.date) {
   const { date, status, plan, logs, loggedItems, photoKeys } = meal;
-  const isMealLogged = loggedItems.length > 0 && getItemsCategory(loggedItems) === 'meal';
-  if (status === 'planned' && date >= today && !isMealLogged) {
+  if (status === 'planned' && date >= today) {
     const { items = [], eventNote, origin } = plan;
     return { kind: 'planned', items, eventNote, origin };
   }

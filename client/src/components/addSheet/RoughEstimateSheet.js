@@ -1,6 +1,7 @@
 import { listRoughEstimates } from '@tsugimeshi/catalog';
 import { AMOUNTS, resizeItem, sumKcal } from '@tsugimeshi/core';
 import { useState } from 'react';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLogAndClose } from '../../hooks/useLogAndClose.js';
 import { useMealLabel } from '../../hooks/useMealLabel.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -17,6 +18,7 @@ import { SheetLayout } from '../overlay/SheetLayout.js';
 export function RoughEstimateSheet({ target, subtitle, onConfirm, onClose }) {
   const { t, language, formatKcal } = useTranslation();
   const logAndClose = useLogAndClose();
+  const columnCount = useIsWideLayout() ? 5 : 3;
   const [estimate, setEstimate] = useState(null);
   const mealLabel = useMealLabel(target);
 
@@ -51,7 +53,7 @@ export function RoughEstimateSheet({ target, subtitle, onConfirm, onClose }) {
 
   return (
     <SheetLayout title={t('addSheet.rough')} subtitle={subtitle ?? mealLabel} footer={footer}>
-      <Grid role="radiogroup" aria-label={t('addSheet.roughType')} columnCount={3}>
+      <Grid role="radiogroup" aria-label={t('addSheet.roughType')} columnCount={columnCount}>
         {listRoughEstimates(language).map((dish) => (
           <DishTile
             key={dish.id}

@@ -24,7 +24,7 @@ export function SlotEditorSheet({ target, startDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openSheet, closeAllSheets } = useOverlay();
-  const { planMeal, clearPlan, moveMeal } = useMealActions();
+  const { planMeal, clearPlan, movePlan } = useMealActions();
   const { planEvent, copyToPlans } = usePlanActions();
   const today = useToday();
   const { dayMeals } = useDayMeals(target.date);
@@ -50,7 +50,8 @@ export function SlotEditorSheet({ target, startDate }) {
       confirmLabel: t('meal.moveHere'),
       initialTarget: target,
       minDate: today,
-      onConfirm: (newTarget) => closeAfter(moveMeal(target, newTarget)),
+      isForPlan: true,
+      onConfirm: (newTarget) => closeAfter(movePlan(target, newTarget)),
     });
 
   function handleOpenMeal() {

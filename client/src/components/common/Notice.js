@@ -7,14 +7,21 @@ import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 
 /** A tinted message that screen readers announce. `children` are its actions. */
-export function Notice({ message, icon = 'information-circle', accent = 'orange', children }) {
+export function Notice(props) {
+  const {
+    message,
+    icon = 'information-circle',
+    accent = 'orange',
+    numberOfLines,
+    children,
+  } = props;
   const { colors } = useTheme();
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${accent}Tint`] }]}>
       <Row>
         <Icon name={icon} size={20} color={accent} />
         <Fill>
-          <AppText role="alert" aria-live="polite" variant="caption">
+          <AppText role="alert" aria-live="polite" variant="caption" numberOfLines={numberOfLines}>
             {message}
           </AppText>
         </Fill>

@@ -1,31 +1,42 @@
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme.js';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Touchable } from '../common/Touchable.js';
 import { DishPicture } from './DishPicture.js';
 
+const SIDE_PICTURE_WIDTH = '56%';
+
 /**
  * The outlined picture card of a `dish`, with an optional `badge` text on the picture.
- * `children` are its buttons; pressing the rest calls `onPress`.
+ * `children` are its buttons; pressing the rest calls `onPress`. With `isHorizontal`, the picture
+ * stands beside the text and buttons.
  */
-export function DishCard({ dish, badge, pictureHeight, onPress, tabIndex, style, children }) {
+export function DishCard(props) {
+  const { dish, badge, pictureHeight, isHorizontal, onPress, tabIndex, style, children } = props;
   const styles = useStyles();
   const { formatKcal } = useTranslation();
   return (
     <View role="group" aria-label={dish.name} style={[styles.card, style]}>
-      <Touchable onPress={onPress} tabIndex={tabIndex} style={styles.summary}>
+      <Touchable
+        onPress={onPress}
+        tabIndex={tabIndex}
+        style={[styles.summary, isHorizontal && styles.horizontalSummary]}
+      >
         <DishPicture
           dish={dish}
           photoSize="full"
-          style={[styles.picture, { minHeight: pictureHeight }]}
+          style={[isHorizontal ? styles.sidePicture : styles.picture, { minHeight: pictureHeight }]}
         />
-        <View style={styles.text}>
-          <AppText variant="section" numberOfLines={2}>
+        <View style={isHorizontal ? styles.sideText : styles.text}>
+          <AppText
+            variant={isHorizontal ? 'title' : 'section'}
+            numberOfLines={isHorizontal ? 3 : 2}
+          >
             {dish.name}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant={isHorizontal ? 'body' : 'caption'} color="textSecondary">
             {formatKcal(dish.kcal)}
           </AppText>
         </View>
@@ -35,7 +46,7 @@ export function DishCard({ dish, badge, pictureHeight, onPress, tabIndex, style,
           </View>
         )}
       </Touchable>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, isHorizontal && styles.sideActions]}>{children}</View>
     </View>
   );
 }
@@ -65,4 +76,18 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   },
   text: { paddingHorizontal: SPACING.ms, paddingVertical: SPACING.sm },
   actions: { paddingHorizontal: SPACING.ms, paddingBottom: SPACING.ms },
+  horizontalSummary: { flexDirection: 'row' },
+  sidePicture: {
+    width: SIDE_PICTURE_WIDTH,
+    borderTopLeftRadius: RADIUS.lg - 2,
+    borderBottomLeftRadius: RADIUS.lg - 2,
+  },
+  sideText: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    paddingBottom: SIZES.button + SPACING.xl,
+  },
+  sideActions: { position: 'absolute', left: SIDE_PICTURE_WIDTH, right: 0, bottom: 0 },
 }));

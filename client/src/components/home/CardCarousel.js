@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SIZES, SPACING } from '../../constants/theme.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconButton } from '../common/IconButton.js';
@@ -27,7 +28,12 @@ export function CardCarousel({ label, dishes, renderCard }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const containerWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
-  const stepWidth = Math.min(MAX_CARD_WIDTH, containerWidth - SPACING.md - NEXT_CARD_VISIBLE_WIDTH);
+  // In a wide window no screen edge cuts the next card off, so one card fills the column.
+  const isWide = useIsWideLayout();
+  const stepWidth = isWide
+    ? containerWidth - SPACING.md
+    : Math.min(MAX_CARD_WIDTH, containerWidth - SPACING.md - NEXT_CARD_VISIBLE_WIDTH);
+  const arrowInset = isWide ? -SIZES.touchTarget : SPACING.xs;
   const lastIndex = dishes.length - 1;
   const [requestedIndex, setIndex] = useState(0);
   const index = Math.min(requestedIndex, lastIndex);
@@ -67,7 +73,10 @@ export function CardCarousel({ label, dishes, renderCard }) {
         <View style={styles.viewport}>
           <Animated.View style={[styles.track, trackStyle]}>
             {dishes.slice(0, index + 1 + PRELOADED_CARD_COUNT).map((dish, cardIndex) => (
-              <View key={dish.id} style={[styles.cell, { width: stepWidth }]}>
+              <View
+                key={dish.id}
+                style={[styles.cell, isWide && styles.wideCell, { width: stepWidth }]}
+              >
                 {renderCard(dish, {
                   style: styles.card,
                   tabIndex: cardIndex === index ? 0 : -1,
@@ -84,7 +93,7 @@ export function CardCarousel({ label, dishes, renderCard }) {
           size={20}
           label={t('home.previousCard')}
           onPress={() => setIndex(index - 1)}
-          style={[styles.arrow, styles.previousArrow]}
+          style={[styles.arrow, isWide && styles.wideArrow, { left: arrowInset }]}
         />
       )}
       {index < lastIndex && (
@@ -93,7 +102,7 @@ export function CardCarousel({ label, dishes, renderCard }) {
           size={20}
           label={t('home.nextCard')}
           onPress={() => setIndex(index + 1)}
-          style={[styles.arrow, styles.nextArrow]}
+          style={[styles.arrow, isWide && styles.wideArrow, { right: arrowInset }]}
         />
       )}
     </View>
@@ -105,6 +114,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   viewport: { overflow: 'hidden' },
   track: { flexDirection: 'row', paddingLeft: SPACING.md },
   cell: { paddingRight: SPACING.ms },
+  wideCell: { paddingRight: SPACING.md },
   card: { flexGrow: 1 },
   arrow: {
     position: 'absolute',
@@ -112,6 +122,5 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     backgroundColor: colors.bar,
     boxShadow: shadows.raised,
   },
-  previousArrow: { left: SPACING.xs },
-  nextArrow: { right: SPACING.xs },
+  wideArrow: { top: '50%', marginTop: -SIZES.touchTarget / 2 },
 }));

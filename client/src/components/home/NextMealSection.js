@@ -1,49 +1,43 @@
-import { canEatPlan } from '@tsugimeshi/core';
+import { canEatPlan, hasLoggedMainMeal } from '@tsugimeshi/core';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { DoubleTapGuard } from '../common/DoubleTapGuard.js';
 import { Notice } from '../common/Notice.js';
+import { EmptyMealCard } from '../meal/EmptyMealCard.js';
+import { EatenCard } from './EatenCard.js';
 import { EventCard } from './EventCard.js';
 import { LoggedMealRow } from './LoggedMealRow.js';
 import { PlanCard } from './PlanCard.js';
 import { SuggestedCards } from './SuggestedCards.js';
 
-/** The height of everything on Home except the card's picture, which takes what is left. */
-const FIXED_CONTENT_HEIGHT = 648;
-const PICTURE_HEIGHT_RANGE = { min: 124, max: 280 };
-
-/** The plan of `meal`, or the cards to choose one from. */
+/** The plan of `meal`, the cards to choose one from, or the outcome once it is eaten or skipped. */
 export function NextMealSection({ meal }) {
   const { t } = useTranslation();
-  const freeHeight = useWindowDimensions().height - useSafeAreaInsets().top - FIXED_CONTENT_HEIGHT;
-  const { min, max } = PICTURE_HEIGHT_RANGE;
-  const pictureHeight = Math.max(min, Math.min(max, freeHeight));
   // Choosing a card saves a new plan record, which ends the replacement.
   const [replacedPlan, setReplacedPlan] = useState(null);
-  const isReplacing = replacedPlan === meal.plan;
+  const isReplacing = meal.status === 'planned' && replacedPlan === meal.plan;
   const isPlanShown = meal.status === 'planned' && !isReplacing;
   const mealKey = `${meal.date}:${meal.slot}`;
-  const PlanComponent = canEatPlan(meal) ? PlanCard : EventCard;
+  const isMealLogged = hasLoggedMainMeal(meal);
+
+  function renderContent() {
+    if (isMealLogged) return <EatenCard meal={meal} />;
+    if (meal.status === 'skipped') return <EmptyMealCard meal={meal} />;
+    if (!isPlanShown) return <SuggestedCards key={mealKey} meal={meal} />;
+    const PlanComponent = canEatPlan(meal) ? PlanCard : EventCard;
+    return <PlanComponent meal={meal} onChange={() => setReplacedPlan(meal.plan)} />;
+  }
 
   return (
     <View style={styles.section}>
-      {meal.logs.length > 0 && <LoggedMealRow meal={meal} />}
+      {meal.logs.length > 0 && !isMealLogged && <LoggedMealRow meal={meal} />}
       {canEatPlan(meal) && Boolean(meal.plan.eventNote) && (
         <Notice icon="people" message={meal.plan.eventNote} />
       )}
-      {isPlanShown ? (
-        <PlanComponent
-          meal={meal}
-          pictureHeight={pictureHeight}
-          onChange={() => setReplacedPlan(meal.plan)}
-        />
-      ) : (
-        <SuggestedCards key={mealKey} meal={meal} pictureHeight={pictureHeight} />
-      )}
+      {renderContent()}
       {isReplacing && (
         <Button
           variant="plain"
@@ -52,7 +46,7 @@ export function NextMealSection({ meal }) {
           onPress={() => setReplacedPlan(null)}
         />
       )}
-      <DoubleTapGuard contentKey={`${mealKey}:${isPlanShown}`} />
+      <DoubleTapGuard contentKey={`${mealKey}:${meal.status}:${isReplacing}`} />
     </View>
   );
 }

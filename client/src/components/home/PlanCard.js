@@ -7,10 +7,10 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { Fill } from '../common/Fill.js';
 import { Row } from '../common/Row.js';
-import { DishCard } from '../dish/DishCard.js';
+import { HomeDishCard } from './HomeDishCard.js';
 
 /** The planned dishes of `meal` as one card, with "Ate" and "Change". */
-export function PlanCard({ meal, pictureHeight, onChange }) {
+export function PlanCard({ meal, onChange }) {
   const { t, language } = useTranslation();
   const navigation = useNavigation();
   const { eatPlan } = useMealActions();
@@ -19,10 +19,9 @@ export function PlanCard({ meal, pictureHeight, onChange }) {
   const { items } = plan;
 
   return (
-    <DishCard
+    <HomeDishCard
       dish={{ name: describeItems(items, language), kcal: sumKcal(items), items }}
       badge={t(plan.origin === 'treat' ? 'navigation.treatDay' : 'meal.status.planned')}
-      pictureHeight={pictureHeight}
       onPress={() => navigation.navigate('MealDetail', { date, slot })}
     >
       <Row>
@@ -35,6 +34,6 @@ export function PlanCard({ meal, pictureHeight, onChange }) {
           </Fill>
         )}
       </Row>
-    </DishCard>
+    </HomeDishCard>
   );
 }

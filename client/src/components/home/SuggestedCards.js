@@ -5,13 +5,13 @@ import { useNextMealCards } from '../../hooks/useNextMealCards.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
-import { DishCard } from '../dish/DishCard.js';
 import { DishStrip } from '../dish/DishStrip.js';
 import { EmptyMealCard } from '../meal/EmptyMealCard.js';
 import { CardCarousel } from './CardCarousel.js';
+import { HomeDishCard } from './HomeDishCard.js';
 
 /** The dishes offered for `meal`: the cards that fit the guide, and lighter ideas if few do. */
-export function SuggestedCards({ meal, pictureHeight }) {
+export function SuggestedCards({ meal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { planMeal } = useMealActions();
@@ -22,10 +22,9 @@ export function SuggestedCards({ meal, pictureHeight }) {
     navigation.navigate('MealDraft', { date, slot, items: createItemsFromDish(dish) });
 
   const renderCard = (dish, { style, tabIndex, guardPress }) => (
-    <DishCard
+    <HomeDishCard
       dish={dish}
       badge={t('useCount' in dish ? 'home.badge.own' : 'home.badge.standard')}
-      pictureHeight={pictureHeight}
       tabIndex={tabIndex}
       onPress={guardPress(() => handleOpen(dish))}
       style={style}
@@ -35,7 +34,7 @@ export function SuggestedCards({ meal, pictureHeight }) {
         tabIndex={tabIndex}
         onPress={guardPress(() => planMeal(meal, { items: createItemsFromDish(dish) }))}
       />
-    </DishCard>
+    </HomeDishCard>
   );
 
   if (cards.length + lighterDishes.length === 0) return <EmptyMealCard meal={meal} />;

@@ -8,7 +8,7 @@ import { Card } from '../common/Card.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { DishPickerSheet } from '../dish/DishPickerSheet.js';
 
-/** Stands in Meal detail for a `meal` that is empty or skipped. */
+/** Stands in Meal detail and on Home for a `meal` that is empty or skipped. */
 export function EmptyMealCard({ meal }) {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();

@@ -34,6 +34,7 @@ export function MealActionsCard({ meal, onMoved }) {
           confirmLabel: t('meal.moveHere'),
           initialTarget: { date: meal.date, slot: meal.slot },
           maxDate: hasLogs ? today : undefined,
+          isForPlan: !hasLogs,
           onConfirm: handleMove,
         }),
     },

@@ -1,6 +1,7 @@
 import { describeItems } from '@tsugimeshi/catalog';
-import { addDays } from '@tsugimeshi/core';
+import { addDays, hasLoggedMainMeal } from '@tsugimeshi/core';
 import { useState } from 'react';
+import { useDayMeals } from '../../hooks/useDayMeals.js';
 import { useMealActions } from '../../hooks/useMealActions.js';
 import { useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -8,6 +9,7 @@ import { Button } from '../common/Button.js';
 import { Grid } from '../common/Grid.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 import { MealTargetSelector } from './MealTargetSelector.js';
+import { PlanTargetNotice } from './PlanTargetNotice.js';
 
 /**
  * Repeats the `items` eaten at `source` (`{date, slot}`): as a log on a past date, as a plan on a
@@ -21,6 +23,7 @@ export function RepeatMealSheet({ source, items, onClose }) {
     date: source.date === today ? addDays(today, 1) : today,
     slot: source.slot,
   });
+  const targetMeal = useDayMeals(target.date).dayMeals[target.slot];
   const isToday = target.date === today;
 
   async function closeAfter(saveResult) {
@@ -33,6 +36,7 @@ export function RepeatMealSheet({ source, items, onClose }) {
         <Button
           variant={isToday ? 'secondary' : 'primary'}
           label={t('myMenu.repeat.plan')}
+          isDisabled={hasLoggedMainMeal(targetMeal)}
           onPress={() => closeAfter(planMeal(target, { items }))}
         />
       )}
@@ -53,6 +57,7 @@ export function RepeatMealSheet({ source, items, onClose }) {
       footer={footer}
     >
       <MealTargetSelector target={target} onChange={setTarget} />
+      <PlanTargetNotice meal={targetMeal} />
     </SheetLayout>
   );
 }

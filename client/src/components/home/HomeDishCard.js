@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { DishCard } from '../dish/DishCard.js';
+
+/** The height of everything on Home except the card's content. */
+const FIXED_CONTENT_HEIGHT = 512;
+/** The height of the name, kcal and buttons under the picture. */
+const CARD_BODY_HEIGHT = 136;
+const PICTURE_HEIGHT_RANGE = { min: 124, max: 280 };
+
+/** A `DishCard` whose picture takes the height that the rest of Home leaves. */
+export function HomeDishCard(props) {
+  const isHorizontal = useIsWideLayout();
+  const contentHeight =
+    useWindowDimensions().height - useSafeAreaInsets().top - FIXED_CONTENT_HEIGHT;
+  const freeHeight = contentHeight - (isHorizontal ? 0 : CARD_BODY_HEIGHT);
+  const { min, max } = PICTURE_HEIGHT_RANGE;
+  const pictureHeight = Math.max(min, Math.min(max, freeHeight));
+  return <DishCard isHorizontal={isHorizontal} pictureHeight={pictureHeight} {...props} />;
+}
