@@ -1,3 +1,4 @@
+import { PLAN_PREFERENCES } from '@tsugimeshi/ai';
 import { addDays, putRecord } from '@tsugimeshi/core';
 import { countAiUses } from '../support/aiRequests.js';
 import { FUTURE_DATE, pickFirstDish } from './support/ai.js';
@@ -35,7 +36,7 @@ test("Fridge suggests three dishes from a photo or a text, and one joins the use
 
   await getButton(page, 'Change').click();
   await getButton(page, 'Remove photo').click();
-  await getTextbox(page, 'Ingredients').fill('cabbage, pork, zorblax');
+  await getTextbox(page, 'Ingredients').fill('onion, zorblax');
   await getButton(page, 'Suggest three dishes').click();
   await expect(page.getByText('Not recognised: Zorblax')).toBeVisible();
   await expect(cards).toHaveCount(3);
@@ -59,6 +60,7 @@ test("AI Plan adds one slot or all with one Undo, and leaves the user's plan alo
   const suggestions = getButton(getBoard(page), /Add this suggestion/);
   await openBoard(page);
   await getButton(page, 'AI Plan').click();
+  await expect(page.getByRole('checkbox')).toHaveCount(PLAN_PREFERENCES.length);
   await page.getByRole('checkbox', { name: 'More vegetables' }).click();
   await page.getByRole('checkbox', { name: 'Light breakfast' }).click();
   const request = page.waitForRequest('**/ai/plan');

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { PLAN_PREFERENCES } from '@tsugimeshi/ai';
+import { MAX_PHOTOS_PER_AI_REQUEST } from '@tsugimeshi/core';
 import { AI_FEATURE_HANDLERS } from '../handlers/ai/featureHandlers.js';
 import { getAiResult } from '../handlers/ai/runMeteredRequest.js';
 import { isMultipartRequest, processUpload } from '../http/processUpload.js';
@@ -17,7 +18,6 @@ import {
 } from './aiSchemas.js';
 import { languageSchema } from './commonSchemas.js';
 
-const MAX_PHOTOS_PER_REQUEST = 6;
 const COMMON_ERROR_CODES = [
   'ai_free_limit',
   'ai_daily_limit',
@@ -92,7 +92,7 @@ export function addAiRoutes(addRoute, dependencies) {
       ...definition,
       method: 'post',
       path: `/ai/${feature}`,
-      maxFileCount: MAX_PHOTOS_PER_REQUEST,
+      maxFileCount: MAX_PHOTOS_PER_AI_REQUEST,
       errorCodes: [...COMMON_ERROR_CODES, ...errorCodes],
     };
     addRoute(route, async (context) => {
