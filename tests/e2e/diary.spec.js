@@ -64,6 +64,16 @@ test('an old meal is reached by scrolling, by its date and by search', async ({
     await expect(oldDay).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
 
+  // A covered list must neither render its other rows nor lose its scroll offset.
+  await getButton(oldDay, /^Dinner/).click();
+  await getButton(page, 'Have this again').click();
+  await getButton(getSheet(page), 'Close').click();
+  await expect(page.getByText('Yesterday', { exact: true })).toHaveCount(0);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Progress').click();
+  await getButton(page, 'Diary').click();
+  await expect(oldDay).toBeInViewport();
+
   await getButton(page, 'Previous week').click();
   await getRadio(page, 'Sat, Dec 26').click();
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('Sat, Dec 26, 2026');

@@ -1,6 +1,15 @@
+import { NavigationContext } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useImperativeHandle, useRef } from 'react';
-import { View } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
+import { Freeze } from 'react-freeze';
+import { Platform, View } from 'react-native';
 
 // New rows arrive at the top, and must not be scrolled out of view.
 const SCROLL_ANCHORING = { disabled: true };
@@ -17,19 +26,41 @@ function Cell({ index, onLayout, ...viewProps }) {
   return <View {...viewProps} onLayout={handleLayout} />;
 }
 
-/** A FlashList whose `data` may shrink at any time. */
+// In a browser a covered screen has `display: none`. FlashList would measure its rows as empty,
+// render and page through all of them, and lose its scroll offset. A sheet has no `navigation`.
+function useIsScreenCollapsed() {
+  const navigation = useContext(NavigationContext);
+  const subscribeToFocus = useCallback(
+    (listener) => {
+      const unsubscribers = ['focus', 'blur'].map((type) =>
+        navigation?.addListener(type, listener),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(
+    subscribeToFocus,
+    () => Platform.OS === 'web' && navigation?.isFocused() === false,
+  );
+}
+
+/** A FlashList whose `data` may shrink, and whose screen may be covered, at any time. */
 export function RecyclerList({ ref, ...listProps }) {
   const listRef = useRef(null);
+  const isCollapsed = useIsScreenCollapsed();
   useImperativeHandle(ref, () => listRef.current);
   return (
     <ListRefContext value={listRef}>
-      <FlashList
-        ref={listRef}
-        CellRendererComponent={Cell}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        {...listProps}
-      />
+      <Freeze freeze={isCollapsed}>
+        <FlashList
+          ref={listRef}
+          CellRendererComponent={Cell}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          {...listProps}
+        />
+      </Freeze>
     </ListRefContext>
   );
 }

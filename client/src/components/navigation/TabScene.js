@@ -9,4 +9,6 @@ export function TabScene({ children }) {
   return <Fill style={!isSelected && styles.hidden}>{children}</Fill>;
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+// With `display: none` a list would measure its rows as empty and render all of them. A phone
+// ignores `visibility`, and detaches the tab's native view instead.
+const styles = StyleSheet.create({ hidden: { visibility: 'hidden' } });
