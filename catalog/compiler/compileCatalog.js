@@ -20,6 +20,7 @@ export function compileCatalog(sources) {
   const { mainIngredients, foodsByKey } = compileIngredients(sources);
   return {
     ingredients: mainIngredients,
+    foodsByKey,
     dishes: compileDishes(sources, foodsByKey),
     exercises: compileExercises(sources.exercises),
     pictureIds: sources.pictureIds,

@@ -89,6 +89,16 @@ function createPictureModule(pictureIds) {
   ].join('\n');
 }
 
+/** Only the server reads these figures, so they stay out of the bundled catalog.json. */
+function encodeIngredientEnergy(foodsByKey) {
+  const table = {};
+  // An ingredient's first recipe key is its plain state.
+  for (const { id, nutrientsPerGram, purchaseRatio } of foodsByKey.values()) {
+    table[id] ??= { kcalPer100G: roundTo(nutrientsPerGram.kcal * 100), purchaseRatio };
+  }
+  return `${JSON.stringify(table, null, 2)}\n`;
+}
+
 /**
  * Returns the text of each file in catalog/generated for the compiled `catalog`, by file name.
  * Each section of catalog.json is itself a JSON string, so that importing the file parses none.
@@ -100,6 +110,7 @@ export function encodeCatalog(catalog) {
   ]);
   return {
     'catalog.json': `${JSON.stringify(Object.fromEntries(sections), null, 2)}\n`,
+    'ingredientEnergy.json': encodeIngredientEnergy(catalog.foodsByKey),
     'pictures.js': createPictureModule(catalog.pictureIds),
   };
 }

@@ -1,6 +1,6 @@
 import { getIngredient, listIngredients, listIngredientTerms } from '@tsugimeshi/catalog';
+import INGREDIENT_ENERGY from '@tsugimeshi/catalog/ingredientEnergy.json' with { type: 'json' };
 import { LANGUAGES, roundTo } from '@tsugimeshi/core';
-import FOOD_ENERGY from '../../generated/foodEnergy.json' with { type: 'json' };
 
 /** The catalog leaves kitchen basics unnamed. Names are in the order of `LANGUAGES`. */
 const BASIC_NAMES = {
@@ -73,11 +73,12 @@ const COOKED_GRAIN_SERVING_GRAMS = 180;
 const DRINK_GROUPS = ['beverage', 'alcohol'];
 
 /** Returns the kcal in one gram, as eaten, of ingredient `id`; undefined for a general food. */
-export const getKcalPerGram = (id) => FOOD_ENERGY[id] && FOOD_ENERGY[id][0] / 100;
+export const getKcalPerGram = (id) =>
+  INGREDIENT_ENERGY[id] && INGREDIENT_ENERGY[id].kcalPer100G / 100;
 
 /** Returns the kcal of `{id, grams}` from `getDishIngredients`, whose grams are as bought. */
 export const getPurchasedKcal = ({ id, grams }) =>
-  FOOD_ENERGY[id] ? (grams / FOOD_ENERGY[id][1]) * getKcalPerGram(id) : 0;
+  INGREDIENT_ENERGY[id] ? (grams / INGREDIENT_ENERGY[id].purchaseRatio) * getKcalPerGram(id) : 0;
 
 /** Returns `{id, text, language, isAlias}` for every name of an ingredient or kitchen basic. */
 export const listAllIngredientTerms = () => [
@@ -103,7 +104,7 @@ export function getIngredientFood(id, language) {
     : (SERVING_GRAMS[id] ?? SERVING_GRAMS[group]);
   return {
     name,
-    kcal: FOOD_ENERGY[id] ? roundTo(getKcalPerGram(id) * grams) : null,
+    kcal: INGREDIENT_ENERGY[id] ? roundTo(getKcalPerGram(id) * grams) : null,
     grams,
     category: DRINK_GROUPS.includes(group) ? 'drink' : 'side',
   };

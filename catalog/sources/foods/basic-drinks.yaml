@@ -34,14 +34,14 @@ orange-juice:
   recipe: {orange-juice: 208}
 
 beer:
-  names: [Beer/lager/draft beer, ビール/生ビール/なまびーる, 맥주/생맥주, 啤酒, 啤酒, Bia]
+  names: [Beer/lager/draft beer/Corona/Modelo/Heineken/Budweiser, ビール/生ビール/なまびーる/生中, 맥주/생맥주, 啤酒, 啤酒/台啤/台灣啤酒, Bia/Tiger/Heineken/bia Sài Gòn]
   category: drink
   slots: [dinner]
   serving: 1 glass
   recipe: {beer: 353}
 
 red-wine:
-  names: [Red wine/wine, 赤ワイン/ワイン/あかわいん, 레드 와인/와인, 红葡萄酒/红酒, 紅酒/葡萄酒, Rượu vang đỏ/rượu vang]
+  names: [Red wine/wine/pinot noir/cabernet/merlot/malbec, 赤ワイン/ワイン/あかわいん, 레드 와인/와인, 红葡萄酒/红酒, 紅酒/葡萄酒, Rượu vang đỏ/rượu vang]
   category: drink
   slots: [dinner]
   serving: 1 glass

@@ -23,7 +23,7 @@ green-salad:
   recipe: {lettuce: 45, cucumber: 25, cherry-tomato: 30, french-dressing: 10}
 
 fried-egg:
-  names: [Fried egg/sunny side up, 目玉焼き/めだまやき, 달걀 프라이/계란 후라이/계란 프라이, 煎蛋/荷包蛋, 荷包蛋/煎蛋, Trứng ốp la/ốp la]
+  names: [Fried egg/sunny side up/eggs over easy/over easy eggs, 目玉焼き/めだまやき, 달걀 프라이/계란 후라이/계란 프라이, 煎蛋/荷包蛋, 荷包蛋/煎蛋, Trứng ốp la/ốp la]
   category: side
   slots: [breakfast, lunch, dinner]
   serving: 1 egg
@@ -31,7 +31,7 @@ fried-egg:
   recipe: {egg: 50, oil: 2, salt: 0.2}
 
 boiled-egg:
-  names: [Boiled egg/egg/hard-boiled egg, ゆで卵/ゆでたまご/卵/たまご, 삶은 달걀/삶은 계란/달걀/계란, 水煮蛋/鸡蛋/煮鸡蛋, 水煮蛋/雞蛋/蛋, Trứng luộc/trứng]
+  names: [Boiled egg/egg/hard-boiled egg, ゆで卵/ゆでたまご/卵/たまご, 삶은 달걀/삶은 계란/달걀/계란/맥반석계란/구운란, 水煮蛋/鸡蛋/煮鸡蛋, 水煮蛋/雞蛋/蛋, Trứng luộc/trứng]
   category: side
   slots: [breakfast, lunch, snack]
   serving: 1 egg

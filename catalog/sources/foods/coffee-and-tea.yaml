@@ -115,7 +115,7 @@ black-tea:
   recipe: {black-tea: 200}
 
 oolong-tea:
-  names: [Oolong tea, ウーロン茶/うーろんちゃ/烏龍茶, 우롱차, 乌龙茶/铁观音, 烏龍茶/高山茶, Trà ô long]
+  names: [Oolong tea, ウーロン茶/うーろんちゃ/烏龍茶, 우롱차, 乌龙茶/铁观音, 烏龍茶/高山茶/四季春, Trà ô long]
   serving: 1 cup
   picture: black-tea
   recipe: {oolong-tea: 200}
@@ -178,3 +178,9 @@ barley-tea:
   serving: 1 glass
   picture: iced-tea
   recipe: {barley-tea: 200}
+
+coconut-latte:
+  names: [Coconut latte, ココナッツラテ, 코코넛 라떼, 生椰拿铁/椰子拿铁, 生椰拿鐵, Cà phê cốt dừa/cà phê dừa]
+  serving: 1 glass
+  picture: iced-latte
+  recipe: {coffee: 60, coconut-milk: 80, coconut-water: 150, sugar: 8}

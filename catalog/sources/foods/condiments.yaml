@@ -155,3 +155,45 @@ sesame-oil:
   serving: 1 teaspoon
   picture: sauces
   recipe: {sesame-oil: 4}
+
+coffee-creamer:
+  names: [Coffee creamer/creamer/half and half, コーヒーフレッシュ, 커피 크림/프림, 咖啡伴侣, 奶精/奶球, Kem sữa pha cà phê]
+  serving: 1 tablespoon
+  picture: spreads
+  recipe: {coffee-creamer: 15}
+
+cheese-dip:
+  names: [Cheese dip/queso/cheese sauce/nacho cheese, チーズディップ/チーズソース, 치즈 소스, 芝士酱, 起司醬, Sốt phô mai]
+  serving: 4 tablespoon
+  picture: sauces
+  recipe: {cheese: 28, milk: 26, salsa: 6}
+
+spinach-dip:
+  names: [Spinach dip/spinach artichoke dip/spinach and artichoke dip/artichoke dip, スピナッチディップ, 시금치 딥, 菠菜蘸酱, 菠菜沾醬, Sốt chấm cải bó xôi]
+  serving: 4 tablespoon
+  picture: sauces
+  recipe: {spinach-boiled: 22, cream-cheese: 18, sour-cream: 10, mayonnaise: 5, parmesan: 5}
+
+gravy:
+  names: [Gravy/brown gravy, グレイビーソース, 그레이비, 肉汁酱, 肉汁醬, Nước sốt thịt]
+  serving: 4 tablespoon
+  picture: sauces
+  recipe: {gravy: 60}
+
+tzatziki:
+  names: [Tzatziki/raita/yogurt sauce, ザジキ/ライタ, 차지키, 酸奶黄瓜酱, 優格黃瓜醬, Sốt tzatziki]
+  serving: 2 tablespoon
+  picture: sauces
+  recipe: {yogurt: 22, cucumber: 7, olive-oil: 1.5, salt: 0.3}
+
+cranberry-sauce:
+  names: [Cranberry sauce, クランベリーソース, 크랜베리 소스, 蔓越莓酱, 蔓越莓醬, Sốt nam việt quất]
+  serving: 4 tablespoon
+  picture: spreads
+  recipe: {blueberry: 35, sugar: 23, water: 10}
+
+fermented-tofu:
+  names: [Fermented tofu, 腐乳/ふにゅう, 푸루, 腐乳/豆腐乳, 豆腐乳/腐乳, Chao đậu hũ]
+  serving: 1 piece
+  picture: plain-tofu
+  recipe: {tofu-pressed: 10, salt: 1, shaoxing-wine: 3}

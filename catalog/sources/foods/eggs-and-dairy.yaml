@@ -13,7 +13,7 @@ poached-egg:
   recipe: {egg-poached: 48}
 
 soft-boiled-egg:
-  names: [Soft-boiled egg, 半熟卵/はんじゅくたまご, 반숙란/반숙 계란, 半熟蛋, 半熟蛋, Trứng lòng đào]
+  names: [Soft-boiled egg, 半熟卵/はんじゅくたまご/煮卵, 반숙란/반숙 계란, 半熟蛋, 半熟蛋, Trứng lòng đào]
   serving: 1 egg
   picture: boiled-egg
   recipe: {egg-boiled: 50}
@@ -68,7 +68,7 @@ cheese:
   recipe: {cheddar: 20}
 
 sliced-cheese:
-  names: [Sliced cheese/cheese slice/American cheese, スライスチーズ/プロセスチーズ, 슬라이스 치즈, 芝士片/奶酪片, 起司片, Phô mai lát]
+  names: [Sliced cheese/cheese slice/American cheese/Swiss cheese/provolone/pepper jack, スライスチーズ/プロセスチーズ, 슬라이스 치즈, 芝士片/奶酪片, 起司片, Phô mai lát]
   serving: 1 slice
   picture: cheese
   recipe: {cheese: 18}
@@ -102,3 +102,21 @@ balut:
   serving: 1 egg
   picture: boiled-egg
   recipe: {egg-boiled: 45, egg-yolk: 15}
+
+salted-duck-egg:
+  names: [Salted duck egg/salted egg, 塩漬け卵/しおづけたまご, 소금에 절인 오리알, 咸鸭蛋/咸蛋, 鹹鴨蛋/鹹蛋, Trứng muối/trứng vịt muối]
+  serving: 1 egg
+  picture: boiled-egg
+  recipe: {egg-boiled: 48, egg-yolk: 12, salt: 3.5}
+
+goat-cheese:
+  names: [Goat cheese/feta/feta cheese/chevre, シェーブルチーズ/フェタチーズ, 페타 치즈/염소 치즈, 羊奶酪/菲达奶酪, 羊奶起司/菲達起司, Phô mai dê/phô mai feta]
+  serving: 30 g
+  picture: cheese
+  recipe: {goat-cheese: 30}
+
+blue-cheese:
+  names: [Blue cheese/gorgonzola/bleu cheese, ブルーチーズ/ゴルゴンゾーラ, 블루치즈, 蓝纹奶酪, 藍紋起司, Phô mai xanh]
+  serving: 30 g
+  picture: cheese
+  recipe: {blue-cheese: 30}

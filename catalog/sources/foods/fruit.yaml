@@ -143,3 +143,15 @@ pomegranate:
   serving: 1/2 fruit
   picture: cut-fruit
   recipe: {pomegranate: 80}
+
+applesauce:
+  names: [Applesauce, アップルソース, 사과 퓌레, 苹果泥, 蘋果泥, Táo nghiền]
+  serving: 1 tub
+  picture: apple
+  recipe: {apple: 108, sugar: 4}
+
+blackberries:
+  names: [Blackberries/mulberries, ブラックベリー, 블랙베리/오디/복분자, 黑莓/桑葚, 黑莓/桑椹, Mâm xôi đen/dâu tằm]
+  serving: 1 handful
+  picture: blueberries
+  recipe: {raspberry: 70}

@@ -68,7 +68,7 @@ plain-rice-cake:
   recipe: {rice-cake: 70}
 
 cornflakes:
-  names: [Cornflakes (dry)/corn flakes, コーンフレーク, 콘플레이크/콘푸레이크, 早餐玉米片, 早餐玉米脆片, Ngũ cốc ngô]
+  names: [Cornflakes (dry)/corn flakes/Frosted Flakes/Special K/Rice Krispies, コーンフレーク, 콘플레이크/콘푸레이크, 早餐玉米片, 早餐玉米脆片, Ngũ cốc ngô]
   serving: 1 bowl
   picture: cereal
   recipe: {cornflakes: 40}
@@ -90,3 +90,21 @@ sekihan:
   serving: 1 rice-bowl
   picture: brown-rice
   recipe: {sekihan: 150, sesame: 1, salt: 0.4}
+
+couscous:
+  names: [Couscous/bulgur/farro, クスクス, 쿠스쿠스, 古斯米, 北非小米, Couscous]
+  serving: 1 measuring-cup
+  picture: brown-rice
+  recipe: {pasta-dry: 52, water: 105}
+
+grits:
+  names: [Grits/polenta, グリッツ/ポレンタ, 그리츠/폴렌타, 玉米糊/玉米粥, 玉米糊, Cháo bột ngô]
+  serving: 1 bowl
+  picture: millet-congee
+  recipe: {cornmeal: 40, water: 200, butter: 5, salt: 1}
+
+oat-cereal:
+  names: [Oat cereal/Cheerios/Honey Nut Cheerios, オーツシリアル/チェリオス, 귀리 시리얼, 燕麦圈, 燕麥圈, Ngũ cốc vòng yến mạch]
+  serving: 1 bowl
+  picture: cereal
+  recipe: {oats: 32, cornstarch: 3, sugar: 4, salt: 0.5}

@@ -83,7 +83,7 @@ cooked-ground-beef:
   recipe: {ground-beef: 110, salt: 0.5}
 
 cooked-lamb:
-  names: [Lamb/mutton, ラム肉/らむにく/羊肉, 양고기, 羊肉, 羊肉, Thịt cừu]
+  names: [Lamb/mutton/lamb chops, ラム肉/らむにく/羊肉, 양고기, 羊肉, 羊肉, Thịt cừu]
   serving: 100 g
   servedGrams: 100
   picture: cooked-beef
@@ -137,3 +137,92 @@ luncheon-meat:
   serving: 2 slice
   picture: deli-meats
   recipe: {luncheon-meat: 56}
+
+ribeye-steak:
+  names: [Ribeye steak/ribeye/rib eye/prime rib, リブロースステーキ/リブアイ, 꽃등심 스테이크/꽃등심/립아이, 肉眼牛排/眼肉牛排, 肋眼牛排, Bít tết đầu thăn]
+  serving: 1 serving
+  servedGrams: 200
+  picture: cooked-beef
+  recipe: {beef-steak: 260, salt: 1.5}
+
+strip-steak:
+  names: [Strip steak/NY strip/New York strip/T-bone/T-bone steak/porterhouse, サーロインステーキ, 채끝 스테이크/채끝살/티본, 西冷牛排/T骨牛排, 紐約客牛排/沙朗牛排/丁骨牛排, Bít tết thăn ngoại]
+  serving: 1 serving
+  servedGrams: 172
+  picture: cooked-beef
+  recipe: {beef-sirloin: 225, salt: 1.3}
+
+filet-mignon:
+  names: [Filet mignon/beef tenderloin/fillet steak, ヒレステーキ/フィレステーキ, 안심 스테이크, 菲力牛排, 菲力牛排, Bít tết thăn nội]
+  serving: 1 serving
+  servedGrams: 152
+  picture: cooked-beef
+  recipe: {beef-fillet: 200, salt: 1.2}
+
+skirt-steak:
+  names: [Skirt steak/flank steak/carne asada/hanger steak, ハラミ, 안창살/토시살, 烤牛横膈膜肉, 烤牛橫膈膜, Diềm thăn bò nướng]
+  serving: 100 g
+  servedGrams: 100
+  picture: cooked-beef
+  recipe: {beef-skirt: 115, salt: 0.8}
+
+roast-beef:
+  names: [Roast beef/deli roast beef, ローストビーフ, 로스트비프, 英式烤牛肉, 英式烤牛肉, Thịt bò đút lò]
+  serving: 4 slice
+  picture: cooked-beef
+  recipe: {roast-beef: 80}
+
+corned-beef:
+  names: [Corned beef/pastrami, コンビーフ/パストラミ, 콘비프/파스트라미, 咸牛肉, 鹹牛肉/煙燻牛肉, Thịt bò muối]
+  serving: 4 slice
+  picture: deli-meats
+  recipe: {corned-beef: 80}
+
+pulled-pork:
+  names: [Pulled pork/carnitas/pork shoulder, プルドポーク, 풀드포크, 手撕猪肉, 手撕豬肉, Thịt heo xé]
+  serving: 1 serving
+  servedGrams: 115
+  picture: cooked-beef
+  recipe: {pork-shoulder: 150, salt: 1.2}
+
+italian-sausage:
+  names: [Italian sausage/chorizo/kielbasa/andouille, サルシッチャ/チョリソー, 이탈리안 소시지/초리소, 意式香肠, 義式香腸, Xúc xích Ý]
+  serving: 1 stick
+  servedGrams: 80
+  picture: deli-meats
+  recipe: {sausage-fresh: 95}
+
+sausage-patty:
+  names: [Sausage patty, ソーセージパティ, 소시지 패티, 猪柳饼, 早餐豬肉排, Chả xúc xích dẹt]
+  serving: 1 piece
+  servedGrams: 40
+  picture: deli-meats
+  recipe: {sausage-fresh: 50}
+
+turkey-bacon:
+  names: [Turkey bacon, ターキーベーコン, 칠면조 베이컨, 火鸡培根, 火雞培根, Thịt gà tây xông khói]
+  serving: 2 slice
+  servedGrams: 18
+  picture: deli-meats
+  recipe: {turkey: 28, chicken-skin: 7, salt: 0.8}
+
+smoked-duck:
+  names: [Smoked duck, 合鴨スモーク/あいがもすもーく, 훈제오리/오리훈제, 烟熏鸭胸, 煙燻鴨胸, Vịt xông khói]
+  serving: 100 g
+  servedGrams: 100
+  picture: cooked-chicken-leg
+  recipe: {duck: 110, salt: 1.5, sugar: 1}
+
+pork-floss:
+  names: [Pork floss/rousong, 肉でんぶ/にくでんぶ, 러우쑹, 肉松, 肉鬆, Chà bông/ruốc/ruốc thịt]
+  serving: 2 tablespoon
+  servedGrams: 15
+  picture: deli-meats
+  recipe: {pork-lean: 32, sugar: 3, soy-sauce: 3, lard: 1}
+
+chinese-sausage:
+  names: [Chinese sausage/lap cheong, 中華ソーセージ/ラプチョン, 랍청, 腊肠/广式腊肠, 臘腸, Lạp xưởng]
+  serving: 1 stick
+  servedGrams: 42
+  picture: taiwanese-sausage
+  recipe: {pork-belly: 42, pork-lean: 20, sugar: 5, salt: 1.5}

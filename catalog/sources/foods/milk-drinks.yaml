@@ -90,3 +90,15 @@ rice-peanut-milk:
   serving: 1 glass
   picture: misugaru
   recipe: {rice-raw: 16, peanut: 9, sugar: 20, water: 255}
+
+horchata:
+  names: [Horchata, オルチャータ, 오르차타, 欧洽塔, 歐洽塔, Sữa gạo quế]
+  serving: 1 glass
+  picture: misugaru
+  recipe: {rice-flour: 14, milk: 100, sugar: 28, water: 200}
+
+papaya-milk:
+  names: [Papaya milk, パパイヤミルク, 파파야 우유, 木瓜牛奶, 木瓜牛奶/木瓜牛乳, Sữa đu đủ/sinh tố đu đủ]
+  serving: 1 glass
+  picture: sinh-to-xoai
+  recipe: {papaya: 180, milk: 250, sugar: 18}

@@ -119,3 +119,9 @@ chia-seeds:
   serving: 1 tablespoon
   picture: mixed-nuts
   recipe: {chia-seed: 12}
+
+pecans:
+  names: [Pecans, ピーカンナッツ, 피칸, 碧根果, 胡桃, Hạt hồ đào]
+  serving: 1 handful
+  picture: mixed-nuts
+  recipe: {pecan: 25}

@@ -1,7 +1,7 @@
 defaults: {category: side, slots: []}
 
 potato-chips:
-  names: [Potato chips/chips/crisps, ポテトチップス/ポテチ, 감자칩/포테이토칩, 薯片, 洋芋片, Snack khoai tây/bim bim]
+  names: [Potato chips/chips/crisps/Pringles/Lay's/Ruffles, ポテトチップス/ポテチ, 감자칩/포테이토칩, 薯片, 洋芋片, Snack khoai tây/bim bim]
   slots: [snack]
   serving: 1 bag
   recipe: {potato-chips: 50}
@@ -45,7 +45,7 @@ kaki-no-tane:
   recipe: {arare: 21, peanut: 9}
 
 crackers:
-  names: [Crackers/saltines/soda crackers, クラッカー, 크래커, 苏打饼干, 蘇打餅乾, Bánh quy giòn/bánh quy mặn]
+  names: [Crackers/saltines/soda crackers/Ritz/Triscuits/Wheat Thins, クラッカー, 크래커, 苏打饼干, 蘇打餅乾, Bánh quy giòn/bánh quy mặn]
   slots: [snack]
   serving: 6 sheet
   recipe: {cracker: 20}
@@ -67,3 +67,22 @@ wafers:
   serving: 3 sheet
   picture: crackers
   recipe: {wafer: 21}
+
+cheese-crackers:
+  names: [Cheese crackers/Cheez-Its/Goldfish/Goldfish crackers, チーズクラッカー, 치즈 크래커, 芝士饼干, 起司餅乾, Bánh quy phô mai]
+  serving: 1 handful
+  servedGrams: 30
+  picture: crackers
+  recipe: {cracker: 22, cheddar: 6, oil: 3}
+
+pork-rinds:
+  names: [Pork rinds/chicharrones, ポークスクラッチング, 돼지껍질 튀김, 炸猪皮, 炸豬皮, Da heo chiên giòn/tóp mỡ]
+  serving: 1 handful
+  picture: potato-chips
+  recipe: {gelatin: 10, lard: 5, salt: 0.7}
+
+spicy-gluten-sticks:
+  names: [Spicy gluten sticks/latiao, ラーティアオ, 라티아오, 辣条, 辣條, Que cay]
+  serving: 1 bag
+  picture: potato-chips
+  recipe: {flour: 34, chili-oil: 13, sugar: 4, salt: 3, water: 11}

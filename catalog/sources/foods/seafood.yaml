@@ -188,3 +188,15 @@ soy-marinated-crab:
   serving: 1 serving
   picture: shellfish
   recipe: {blue-crab: 100, soy-sauce: 22, sugar: 4, garlic: 2}
+
+fried-fish-balls:
+  names: [Fried fish balls, 揚げつみれ/あげつみれ, 피시볼 튀김, 炸鱼丸, 炸魚丸, Cá viên chiên]
+  serving: 5 piece
+  picture: chicken-nuggets
+  recipe: {fish-ball: 80, oil: 6}
+
+fish-cake-bar:
+  names: [Fish cake bar, かまぼこバー, 핫바/어묵바, 鱼饼棒, 魚板棒, Chả cá que]
+  serving: 1 stick
+  picture: fish-cakes
+  recipe: {eomuk: 80, oil: 3}

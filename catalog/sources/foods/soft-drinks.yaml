@@ -6,13 +6,13 @@ water:
   recipe: {water: 250}
 
 sparkling-water:
-  names: [Sparkling water/seltzer/club soda, 炭酸水/たんさんすい, 탄산수, 气泡水/苏打水, 氣泡水, Nước khoáng có ga]
+  names: [Sparkling water/seltzer/club soda/LaCroix/Topo Chico, 炭酸水/たんさんすい, 탄산수, 气泡水/苏打水, 氣泡水, Nước khoáng có ga]
   serving: 1 glass
   picture: water
   recipe: {water: 250}
 
 lemon-lime-soda:
-  names: [Lemon-lime soda/sprite/7up, サイダー/ラムネ/スプライト, 사이다/스프라이트, 柠檬汽水/雪碧/汽水, 汽水/雪碧, Nước ngọt vị chanh/sprite/7up]
+  names: [Lemon-lime soda/sprite/7up/Mountain Dew, サイダー/ラムネ/スプライト, 사이다/스프라이트, 柠檬汽水/雪碧/汽水, 汽水/雪碧, Nước ngọt vị chanh/sprite/7up]
   serving: 1 can
   picture: water
   recipe: {lemon-soda: 360}
@@ -35,7 +35,7 @@ cola:
   recipe: {cola: 355}
 
 diet-cola:
-  names: [Diet cola/diet coke/coke zero/diet soda, ゼロコーラ/コーラゼロ/ダイエットコーラ, 제로 콜라, 无糖可乐/零度可乐, 零卡可樂, Coca không đường/coca zero]
+  names: [Diet cola/diet coke/coke zero/diet soda, ゼロコーラ/コーラゼロ/ダイエットコーラ, 제로 콜라/콜라 제로, 无糖可乐/零度可乐, 零卡可樂, Coca không đường/coca zero]
   serving: 1 can
   picture: cola
   recipe: {water: 355}
@@ -116,3 +116,39 @@ winter-melon-tea:
   serving: 1 cup
   picture: iced-tea
   recipe: {water: 440, winter-melon: 15, brown-sugar: 45}
+
+root-beer:
+  names: [Root beer/Dr Pepper/cream soda, ルートビア/ドクターペッパー, 루트비어/닥터페퍼, 根汁汽水, 沙士/黑松沙士, Xá xị]
+  serving: 1 can
+  picture: cola
+  recipe: {cola: 355}
+
+ginger-ale:
+  names: [Ginger ale/ginger beer/tonic water, ジンジャーエール, 진저에일, 姜汁汽水, 薑汁汽水, Soda gừng]
+  serving: 1 can
+  picture: highball
+  recipe: {lemon-soda: 320, water: 35}
+
+cranberry-juice:
+  names: [Cranberry juice/fruit punch, クランベリージュース, 크랜베리 주스, 蔓越莓汁, 蔓越莓汁, Nước nam việt quất]
+  serving: 1 glass
+  picture: smoothie
+  recipe: {grape-juice: 65, sugar: 20, water: 160}
+
+kombucha:
+  names: [Kombucha, コンブチャ, 콤부차, 康普茶, 康普茶, Kombucha]
+  serving: 1 bottle
+  picture: iced-tea
+  recipe: {black-tea: 430, sugar: 13, vinegar: 10}
+
+sour-plum-drink:
+  names: [Sour plum drink, 梅ジュース/うめじゅーす, 매실차/매실주스, 酸梅汤, 酸梅湯, Nước mơ/nước sấu]
+  serving: 1 glass
+  picture: iced-tea
+  recipe: {plum: 15, sugar: 24, water: 260}
+
+sweet-herbal-tea:
+  names: [Sweet herbal tea, 涼茶/りゃんちゃ, 량차, 凉茶/王老吉/加多宝, 青草茶, Nước sâm/trà thảo mộc ngọt]
+  serving: 1 glass
+  picture: iced-tea
+  recipe: {barley-tea: 285, sugar: 25}

@@ -32,7 +32,7 @@ chocolate-biscuit-sticks:
   recipe: {chocolate-biscuit: 35}
 
 candy-bar:
-  names: [Candy bar/snickers, チョコバー/スニッカーズ, 초코바/스니커즈, 花生夹心巧克力/士力架, 花生巧克力棒/士力架, Thanh sô cô la đậu phộng]
+  names: [Candy bar/snickers/Kit Kat/Twix, チョコバー/スニッカーズ, 초코바/스니커즈, 花生夹心巧克力/士力架, 花生巧克力棒/士力架, Thanh sô cô la đậu phộng]
   serving: 1 bar
   picture: chocolate
   recipe: {milk-chocolate: 20, caramel: 19, peanut: 11}
@@ -74,14 +74,14 @@ konjac-jelly:
   recipe: {konjac-jelly: 50}
 
 granola-bar:
-  names: [Granola bar/cereal bar/energy bar, シリアルバー/グラノーラバー, 시리얼바/에너지바, 谷物棒/能量棒, 穀物棒/能量棒, Thanh ngũ cốc]
+  names: [Granola bar/cereal bar/energy bar/Kind bar, シリアルバー/グラノーラバー, 시리얼바/에너지바, 谷物棒/能量棒, 穀物棒/能量棒, Thanh ngũ cốc]
   slots: [snack]
   serving: 1 bar
   picture: snack-bars
   recipe: {granola: 26, honey: 5, almond: 4}
 
 protein-bar:
-  names: [Protein bar, プロテインバー, 단백질바/프로틴바, 蛋白棒, 蛋白棒, Thanh protein]
+  names: [Protein bar/Clif bar/Quest bar/RXBar, プロテインバー, 단백질바/프로틴바, 蛋白棒, 蛋白棒, Thanh protein]
   slots: [snack]
   serving: 1 bar
   picture: snack-bars
@@ -104,3 +104,15 @@ fruit-jelly:
   serving: 1 tub
   picture: gummies
   recipe: {jelly: 120}
+
+sandwich-cookies:
+  names: [Sandwich cookies/Oreos/Oreo cookies, クリームサンドクッキー/オレオ, 샌드 쿠키/오레오, 夹心饼干/奥利奥, 夾心餅乾/奧利奧, Bánh quy kẹp kem/bánh Oreo]
+  serving: 3 piece
+  picture: chocolate-chip-cookies
+  recipe: {hard-biscuit: 21, cocoa: 2, sugar: 8, shortening: 3.5}
+
+peanut-butter-cups:
+  names: [Peanut butter cups/Reese's/Reese's cups, ピーナッツバターカップ, 땅콩버터 초콜릿, 花生酱巧克力杯, 花生醬巧克力杯, Sô-cô-la bơ đậu phộng]
+  serving: 2 piece
+  picture: chocolate
+  recipe: {milk-chocolate: 24, peanut-butter: 11, sugar: 7}

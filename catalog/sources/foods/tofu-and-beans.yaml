@@ -13,7 +13,7 @@ silken-tofu:
   recipe: {silken-tofu: 150}
 
 thick-fried-tofu:
-  names: [Thick fried tofu/atsuage, 厚揚げ/あつあげ/生揚げ, 튀긴 두부, 油豆腐, 油豆腐, Đậu phụ chiên sẵn]
+  names: [Thick fried tofu/atsuage, 厚揚げ/あつあげ/生揚げ, 튀긴 두부, 油豆腐, 油豆腐, Đậu phụ chiên sẵn/đậu rán]
   serving: 1 chunk
   picture: plain-tofu
   recipe: {fried-tofu: 100}

@@ -85,7 +85,7 @@ bitter-melon:
   recipe: {bitter-melon: 100}
 
 corn-on-the-cob:
-  names: [Corn on the cob/corn/boiled corn, とうもろこし/ゆでとうもろこし, 찐 옥수수/옥수수, 煮玉米/玉米, 水煮玉米/玉米, Ngô luộc/bắp luộc/ngô/bắp]
+  names: [Corn on the cob/corn/boiled corn, とうもろこし/ゆでとうもろこし, 찐 옥수수/옥수수, 煮玉米/玉米, 水煮玉米/玉米, Ngô luộc/bắp luộc/ngô/bắp/bắp ngô]
   slots: [snack]
   serving: 1 ear
   recipe: {corn: 140}
@@ -145,7 +145,7 @@ umeboshi:
   recipe: {umeboshi: 10}
 
 pickled-radish:
-  names: [Yellow pickled radish/takuan/danmuji, たくあん/沢庵, 단무지, 腌黄萝卜, 醃黃蘿蔔, Củ cải vàng muối]
+  names: [Yellow pickled radish/takuan/danmuji, たくあん/沢庵, 단무지/치킨무, 腌黄萝卜, 醃黃蘿蔔, Củ cải vàng muối]
   serving: 3 wedge
   picture: pickles
   recipe: {pickled-radish: 25}
@@ -155,3 +155,39 @@ zha-cai:
   serving: 1 small-dish
   picture: pickles
   recipe: {zha-cai: 15}
+
+brussels-sprouts:
+  names: [Brussels sprouts/brussel sprouts, 芽キャベツ/めきゃべつ, 방울양배추, 抱子甘蓝, 球芽甘藍, Bắp cải tí hon]
+  serving: 100 g
+  picture: broccoli
+  recipe: {brussels-sprout: 100}
+
+sauerkraut:
+  names: [Sauerkraut/kraut, ザワークラウト, 사우어크라우트, 德式酸菜, 德式酸菜, Bắp cải muối]
+  serving: 1 small-dish
+  picture: pickles
+  recipe: {cabbage: 70, salt: 1.2}
+
+jalapenos:
+  names: [Jalapeños/hot peppers/sport peppers/banana peppers/pepperoncini, ハラペーニョ, 할라피뇨, 墨西哥辣椒, 墨西哥辣椒, Ớt jalapeño]
+  serving: 1 small-dish
+  picture: garden-vegetables
+  recipe: {shishito: 25, vinegar: 4, salt: 0.8}
+
+giardiniera:
+  names: [Giardiniera, ジャルディニエラ, 자르디니에라, 意式油浸泡菜, 義式油漬泡菜, Rau củ ngâm dầu]
+  serving: 2 tablespoon
+  picture: broccoli
+  recipe: {cauliflower: 8, carrot: 6, celery: 6, shishito: 5, oil: 5, salt: 0.8}
+
+pickled-shallots:
+  names: [Pickled shallots/pickled onions, らっきょう, 락교, 糖醋藠头, 醃蕗蕎, Dưa hành/hành muối/củ kiệu/dưa kiệu]
+  serving: 1 small-dish
+  picture: pickles
+  recipe: {onion: 40, sugar: 4, vinegar: 5, salt: 1}
+
+pickled-mustard-greens:
+  names: [Pickled mustard greens, 高菜漬け/たかなづけ, 갓 절임, 雪菜/雪里蕻, 雪裡紅, Dưa muối/dưa cải muối/dưa cải chua]
+  serving: 1 small-dish
+  picture: pickles
+  recipe: {mustard-greens-pickled: 50}

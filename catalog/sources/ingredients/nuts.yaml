@@ -14,3 +14,4 @@ sesame: {names: [Sesame/sesame seeds/tahini, ごま/胡麻, 참깨/깨, 芝麻, 
 sunflower-seed: {names: [Sunflower seeds, ひまわりの種, 해바라기씨, 葵花籽/瓜子, 葵瓜子, Hạt hướng dương], parent: null, food: 05027}
 chia-seed: {names: [Chia seeds/chia, チアシード, 치아시드, 奇亚籽, 奇亞籽, Hạt chia], parent: null, food: 05046}
 lotus-seed: {names: [Lotus seeds, はすの実, 연자육, 莲子, 蓮子, Hạt sen], aisle: pantry, parent: null, food: 05043}
+pecan: {names: [Pecans, ピーカンナッツ, 피칸, 碧根果, 胡桃, Hạt hồ đào], food: 05030}

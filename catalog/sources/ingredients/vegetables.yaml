@@ -39,3 +39,4 @@ kimchi: {names: [Kimchi, キムチ, 김치/배추김치, 辛奇/泡菜/辣白菜
 pickled-radish: {names: [Pickled radish/takuan, たくあん/漬物, 단무지, 腌萝卜/萝卜干, 醃蘿蔔/菜脯, Củ cải muối], aisle: chilled, food: 06138, variants: {fukujinzuke: 06143}}
 zha-cai: {names: [Zha cai, ザーサイ, 짜사이, 榨菜, 榨菜, Cải muối Tứ Xuyên], aisle: pantry, food: 06088}
 olive: {names: [Olives/olive, オリーブ, 올리브, 橄榄, 橄欖, Ô liu], aisle: pantry, food: 07038}
+brussels-sprout: {names: [Brussels sprouts, 芽キャベツ/めきゃべつ, 방울양배추, 抱子甘蓝, 球芽甘藍, Bắp cải tí hon], food: 06284}

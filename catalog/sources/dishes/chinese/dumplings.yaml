@@ -86,7 +86,7 @@ har-gow:
   recipe: {shrimp: 55, starch: 26, water: 26, bamboo-shoot: 8, lard: 5, salt: 0.7}
 
 siu-mai:
-  names: [Cantonese siu mai/siomai, 広東シュウマイ/えびしゅうまい, 사오마이/쇼마이, 广式烧卖/干蒸烧卖, 港式燒賣/鮮蝦燒賣, Xíu mại tôm thịt]
+  names: [Cantonese siu mai/siomai, 広東シュウマイ/えびしゅうまい/シュウマイ, 사오마이/쇼마이, 广式烧卖/干蒸烧卖/烧麦, 港式燒賣/鮮蝦燒賣, Xíu mại tôm thịt]
   category: side
   slots: [breakfast, lunch]
   serving: 4 piece

@@ -186,3 +186,82 @@ tomato-beef-brisket:
   servedGrams: 270
   picture: beef-stew
   recipe: {beef-rib: 45, beef: 55, tomato: 130, potato: 40, onion: 20, soy-sauce: 10, sugar: 3, oil: 4, water: 40}
+
+braised-chicken-feet:
+  names: [Braised chicken feet/chicken feet, もみじの煮込み/もみじのにこみ, 중국식 닭발찜, 凤爪/鸡爪/豉汁凤爪/泡椒凤爪, 鳳爪/雞腳/雞爪/雞腳凍, Chân gà]
+  category: side
+  slots: [lunch, dinner]
+  serving: 4 piece
+  picture: buffalo-wings
+  recipe: {chicken-wing: 85, soy-sauce: 8, sugar: 4, oil: 3}
+
+soy-braised-beef:
+  names: [Soy-braised beef shank, 牛すねの醤油煮/ぎゅうすねのしょうゆに, 오향장육, 酱牛肉/卤牛肉, 滷牛腱/滷牛肉, Bắp bò ngâm tương]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 105
+  picture: cooked-beef
+  recipe: {beef-lean: 150, soy-sauce: 14, sugar: 3}
+
+mouthwatering-chicken:
+  names: [Chicken in chili oil, よだれ鶏/よだれどり, 커우수이지, 口水鸡, 口水雞, Gà sốt dầu ớt]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 180
+  picture: white-cut-chicken
+  recipe: {chicken-thigh: 150, chili-oil: 14, soy-sauce: 12, peanut: 6, sugar: 3, cucumber: 30}
+
+chongqing-chicken:
+  names: [Chongqing chili chicken/laziji, ラーズーチー, 라조기/라즈지, 辣子鸡, 辣子雞, Gà chiên ớt khô]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 150
+  picture: kung-pao-chicken
+  recipe: {chicken-thigh: 160, starch: 8, oil: 16, chili-dried: 5, soy-sauce: 9}
+
+sichuan-boiled-pork:
+  names: [Sichuan boiled pork, 水煮肉片/しゅいじゅーろうぴぇん, 수이주러우, 水煮肉片, 水煮肉片, Thịt heo nấu cay Tứ Xuyên]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: sichuan-boiled-fish
+  recipe: {pork-lean: 130, bean-sprouts: 70, napa-cabbage: 50, doubanjiang: 15, chili-oil: 25, starch: 7, water: 90}
+
+moo-shu-pork:
+  names: [Moo shu pork, ムースーロー, 무슈러우, 木须肉/木樨肉, 木須肉, Thịt xào trứng mộc nhĩ]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 195
+  picture: yuxiang-pork
+  recipe: {pork-lean: 60, egg: 55, wood-ear: 30, cucumber: 50, oil: 13, soy-sauce: 10}
+
+scallion-beef:
+  names: [Beef and scallion stir-fry/Mongolian beef, 牛肉のねぎ炒め/ぎゅうにくのねぎいため, 몽골리안 비프, 葱爆牛肉, 蔥爆牛肉, Bò xào hành lá]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 180
+  picture: pepper-pork
+  recipe: {beef-round: 120, scallion: 60, oil: 13, soy-sauce: 13, starch: 4, sugar: 3}
+
+beef-and-broccoli:
+  names: [Beef and broccoli/broccoli beef, 牛肉とブロッコリーの炒め物/ぎゅうにくとぶろっこりーのいためもの, 소고기 브로콜리 볶음, 西兰花炒牛肉, 花椰菜炒牛肉, Bò xào bông cải]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 235
+  picture: bo-xao
+  recipe: {beef-round: 110, broccoli: 120, oil: 12, oyster-sauce: 16, starch: 5, sugar: 3}
+
+hakka-stir-fry:
+  names: [Hakka stir-fry, 客家炒め/はっかいため, 하카식 볶음, 客家小炒, 客家小炒, Món xào Khách Gia]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 165
+  picture: twice-cooked-pork
+  recipe: {pork-belly: 55, tofu-pressed: 50, squid-dried: 12, celery: 30, scallion: 15, oil: 7, soy-sauce: 10}

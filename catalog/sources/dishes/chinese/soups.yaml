@@ -34,3 +34,43 @@ pork-thick-soup:
   serving: 1 bowl
   picture: hot-and-sour-soup
   recipe: {pork-leg: 55, fish-ball: 25, bamboo-shoot: 25, daikon: 25, wood-ear: 10, starch: 14, soy-sauce: 8, black-vinegar: 5, sugar: 3, chinese-stock: 230}
+
+yanduxian:
+  names: [Pork and bamboo shoot soup/yanduxian, イエンドゥーシエン, 옌두셴, 腌笃鲜, 醃篤鮮, Canh măng thịt muối]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: pork-rib-soup
+  recipe: {pork-belly: 40, bacon: 25, bamboo-shoot: 70, tofu-skin: 20, water: 230, salt: 0.8}
+
+chinese-chicken-soup:
+  names: [Chinese chicken soup, 中華風鶏スープ/ちゅうかふうとりすーぷ, 중국식 닭곰탕, 鸡汤/老母鸡汤/香菇鸡汤, 雞湯/香菇雞湯, Canh gà]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: pork-rib-soup
+  recipe: {chicken-thigh: 70, shiitake: 20, chicken-stock: 240, salt: 1.8}
+
+sesame-oil-chicken:
+  names: [Sesame oil chicken soup, マーヨージー, 마유지, 麻油鸡, 麻油雞/燒酒雞, Gà hầm dầu mè]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: pork-rib-soup
+  recipe: {chicken-thigh: 150, sesame-oil: 15, ginger: 12, sake: 40, water: 200, salt: 1}
+
+four-herb-soup:
+  names: [Four-herb soup, 四神湯/すーしぇんたん, 쓰선탕, 四神汤, 四神湯, Canh tứ thần]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: pork-rib-soup
+  recipe: {pork-offal: 45, barley: 45, lotus-seed: 15, yam: 15, water: 230, salt: 1.8}
+
+fish-ball-soup:
+  names: [Fish ball soup, つみれ汁/つみれじる, 피시볼탕, 鱼丸汤, 魚丸湯, Canh cá viên]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: pork-ball-soup
+  recipe: {fish-ball: 85, celery: 6, chinese-stock: 250, salt: 1}

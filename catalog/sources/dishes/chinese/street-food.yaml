@@ -68,3 +68,28 @@ run-bing:
   serving: 1 roll
   picture: chicken-wrap
   recipe: {spring-roll-wrapper: 45, cabbage: 70, bean-sprouts: 40, char-siu: 30, tofu-pressed: 20, egg: 15, peanut: 12, sugar: 8, oil: 5}
+
+pig-blood-cake:
+  names: [Pig's blood cake, 豚の血もち/ぶたのちもち, 돼지피 떡, 猪血糕, 豬血糕/米血/米血糕, Bánh nếp huyết]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 stick
+  picture: korean-blood-sausage
+  recipe: {sticky-rice: 85, pork-liver: 12, peanut: 7, soy-sauce: 6, sugar: 3}
+
+sausage-in-rice-sausage:
+  names: [Sausage in sticky rice, もち米ホットドッグ/もちごめほっとどっぐ, 찹쌀 소시지 핫도그, 大肠包小肠, 大腸包小腸, Xúc xích kẹp xôi]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  picture: hot-dog
+  recipe: {sticky-rice: 125, sausage-fresh: 65, sugar: 5, lard: 5, mustard-greens-pickled: 15, soy-sauce: 6}
+
+pepper-bun:
+  names: [Pepper pork bun, 胡椒餅/こしょうもち, 후자오빙, 胡椒饼, 胡椒餅, Bánh nướng nhân thịt tiêu]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  servedGrams: 160
+  picture: shaobing
+  recipe: {flour: 58, water: 30, ground-pork: 65, scallion: 20, lard: 7, soy-sauce: 7, sesame: 2}

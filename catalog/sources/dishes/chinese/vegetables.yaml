@@ -7,7 +7,7 @@ stir-fried-bok-choy:
   recipe: {bok-choy: 160, shiitake: 15, garlic: 3, oil: 7, salt: 1.1}
 
 blanched-greens:
-  names: [Blanched greens with soy sauce, ゆで青菜/ゆであおな, 중국식 데친 채소, 白灼菜心/白灼青菜/蚝油生菜, 燙青菜/燙地瓜葉, Cải luộc dầu hào]
+  names: [Blanched greens with soy sauce, ゆで青菜/ゆであおな, 중국식 데친 채소, 白灼菜心/白灼青菜/蚝油生菜, 燙青菜/燙地瓜葉/地瓜葉, Cải luộc dầu hào]
   category: side
   slots: [lunch, dinner]
   serving: 1 plate
@@ -91,3 +91,54 @@ chinese-steamed-egg:
   serving: 1 bowl
   picture: chawanmushi
   recipe: {egg: 75, water: 110, soy-sauce: 5, sesame-oil: 1.5, scallion: 2}
+
+preserved-radish-omelette:
+  names: [Preserved radish omelette, 切り干し大根の卵焼き/ツァイプーダン, 차이푸단, 菜脯蛋/萝卜干煎蛋, 菜脯蛋, Trứng chiên củ cải muối]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 130
+  picture: trung-chien
+  recipe: {egg: 100, pickled-radish: 25, scallion: 6, oil: 12}
+
+chive-egg-stir-fry:
+  names: [Garlic chive and egg stir-fry, ニラ玉/にらたま, 부추 달걀볶음, 韭菜炒蛋/韭菜炒鸡蛋, 韭菜炒蛋, Trứng xào hẹ]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 170
+  picture: scrambled-eggs
+  recipe: {egg: 100, garlic-chives: 80, oil: 12, salt: 1.4}
+
+dry-pot-cauliflower:
+  names: [Dry pot cauliflower, カリフラワーのピリ辛炒め/かりふらわーのぴりからいため, 콜리플라워 볶음, 干锅花菜, 乾鍋花椰菜, Súp lơ xào cay]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 205
+  picture: stir-fried-cabbage
+  recipe: {cauliflower: 190, pork-belly: 25, oil: 13, soy-sauce: 10, chili: 5}
+
+wood-ear-salad:
+  names: [Wood ear salad, きくらげの和え物/きくらげのあえもの, 목이버섯 무침, 凉拌木耳, 涼拌木耳, Nộm mộc nhĩ]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 small-dish
+  picture: simmered-hijiki
+  recipe: {wood-ear: 90, black-vinegar: 8, soy-sauce: 7, sesame-oil: 4, sugar: 2}
+
+kelp-salad:
+  names: [Seaweed salad/kelp salad, 海藻サラダ/かいそうさらだ, 미역줄기볶음/미역무침, 凉拌海带丝/海带丝, 涼拌海帶絲/海帶絲, Gỏi rong biển]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 small-dish
+  picture: simmered-hijiki
+  recipe: {wakame: 80, sesame-oil: 4, soy-sauce: 6, vinegar: 6, sugar: 3}
+
+braised-wheat-gluten:
+  names: [Braised wheat gluten/kaofu, カオフー, 카오푸, 四喜烤麸/烤麸, 烤麩, Mì căn kho]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 small-dish
+  picture: home-style-tofu
+  recipe: {wheat-gluten: 70, wood-ear: 14, peanut: 8, oil: 8, soy-sauce: 9, sugar: 7}

@@ -53,3 +53,56 @@ takoyaki:
   serving: 6 piece
   servedGrams: 175
   recipe: {flour: 32, dashi: 100, egg: 22, octopus-boiled: 28, tempura-bits: 6, scallion: 5, oil: 5, okonomiyaki-sauce: 16, mayonnaise: 7, aonori: 0.2}
+
+chikuwa-tempura:
+  names: [Chikuwa tempura, ちくわ天/ちくわてん/磯辺揚げ/ちくわの磯辺揚げ/ちくわの天ぷら, 치쿠와 튀김, 竹轮天妇罗, 竹輪天婦羅, Tempura chả cá ống]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 stick
+  servedGrams: 60
+  picture: shrimp-tempura
+  recipe: {chikuwa: 40, tempura-flour: 10, water: 8, oil: 8}
+
+chicken-tempura:
+  names: [Chicken tempura/toriten, とり天/とりてん/かしわ天/鶏天, 닭고기 덴푸라, 鸡肉天妇罗, 雞肉天婦羅, Tempura gà]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  servedGrams: 68
+  picture: chicken-nuggets
+  recipe: {chicken-breast: 55, tempura-flour: 11, water: 8, oil: 8, soy-sauce: 3}
+
+kakiage:
+  names: [Vegetable tempura fritter/kakiage, かき揚げ/かきあげ/野菜かき揚げ, 야채튀김, 什锦蔬菜天妇罗, 炸蔬菜餅, Tempura rau củ thái sợi]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  servedGrams: 85
+  picture: assorted-tempura
+  recipe: {onion: 45, carrot: 15, tempura-flour: 20, water: 15, oil: 22}
+
+ham-katsu:
+  names: [Ham cutlet, ハムカツ, 햄카츠, 炸火腿排, 炸火腿排, Giăm bông chiên xù]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  servedGrams: 66
+  picture: potato-croquette
+  recipe: {ham: 40, flour: 5, egg: 6, breadcrumbs: 10, oil: 9}
+
+niku-dofu:
+  names: [Simmered beef and tofu, 肉豆腐/にくどうふ, 소고기 두부조림, 日式牛肉炖豆腐, 日式牛肉燉豆腐, Bò om đậu phụ]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: sukiyaki
+  recipe: {beef: 60, tofu: 150, onion: 40, soy-sauce: 15, mirin: 10, sugar: 5, dashi: 40}
+
+buta-kimchi:
+  names: [Pork and kimchi stir-fry, 豚キムチ/ぶたきむち/豚キムチ炒め, 돼지고기 김치볶음, 泡菜炒猪肉, 泡菜炒豬肉, Thịt heo xào kim chi]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 170
+  picture: spicy-pork
+  recipe: {pork-belly: 75, kimchi: 80, onion: 30, sesame-oil: 3, soy-sauce: 4}

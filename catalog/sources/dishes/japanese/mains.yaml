@@ -7,7 +7,7 @@ grilled-salmon:
   recipe: {salmon-salted: 80, lemon: 5}
 
 karaage:
-  names: [Karaage/Japanese fried chicken, 鶏の唐揚げ/唐揚げ/からあげ/から揚げ/とりのからあげ, 가라아게/닭튀김, 日式炸鸡块, 日式唐揚雞/唐揚雞, Gà chiên karaage]
+  names: [Karaage/Japanese fried chicken, 鶏の唐揚げ/唐揚げ/からあげ/から揚げ/とりのからあげ/鳥の唐揚げ, 가라아게/닭튀김, 日式炸鸡块, 日式唐揚雞/唐揚雞, Gà chiên karaage]
   category: side
   slots: [lunch, dinner]
   serving: 5 chunk

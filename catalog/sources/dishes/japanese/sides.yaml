@@ -117,3 +117,19 @@ tsukemono:
   slots: [breakfast, lunch, dinner]
   serving: 1 small-dish
   recipe: {cucumber-pickled: 18, pickled-radish: 12, napa-cabbage-pickled: 15}
+
+shiraae:
+  names: [Mashed tofu salad/shiraae, 白和え/しらあえ, 두부무침, 日式豆腐拌菜, 日式豆腐拌菜, Rau trộn đậu phụ]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 small-dish
+  picture: spinach-ohitashi
+  recipe: {tofu: 50, spinach-boiled: 30, carrot: 10, sesame: 4, sugar: 3, soy-sauce: 4}
+
+glass-noodle-salad:
+  names: [Glass noodle salad, 春雨サラダ/はるさめさらだ, 당면 샐러드, 凉拌粉丝, 涼拌冬粉, Gỏi miến]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 small-dish
+  picture: japchae
+  recipe: {glass-noodles: 55, cucumber: 20, ham: 10, soy-sauce: 6, vinegar: 6, sugar: 3, sesame-oil: 2}

@@ -1,5 +1,5 @@
 kake-udon:
-  names: [Kake udon/udon in broth, かけうどん/素うどん/すうどん, 가케 우동, 清汤乌冬面, 清湯烏龍麵, Mì udon nước dùng]
+  names: [Kake udon/udon in broth, かけうどん/素うどん/すうどん/ぶっかけうどん, 가케 우동, 清汤乌冬面, 清湯烏龍麵, Mì udon nước dùng]
   category: meal
   slots: [breakfast, lunch, dinner]
   serving: 1 bowl

@@ -88,3 +88,35 @@ stir-fried-fish-cake:
   slots: [breakfast, lunch, dinner]
   serving: 1 small-dish
   recipe: {eomuk: 45, onion: 10, carrot: 5, soy-sauce: 3, starch-syrup: 3, oil: 2}
+
+acorn-jelly-salad:
+  names: [Acorn jelly salad/dotorimuk, トトリムク, 도토리묵/도토리묵무침/묵무침, 凉拌橡子冻, 涼拌橡實凍, Thạch sồi trộn]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  picture: century-egg-tofu
+  recipe: {starch: 17, water: 125, cucumber: 20, soy-sauce: 10, sesame-oil: 3, chili-powder: 1}
+
+spicy-dried-squid:
+  names: [Spicy shredded squid, さきいかの甘辛和え/さきいかのあまからあえ, 진미채/진미채볶음/오징어채볶음/진미채무침, 辣拌鱿鱼丝, 辣拌魷魚絲, Mực xé sốt cay]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 small-dish
+  picture: kimchi
+  recipe: {squid-shredded: 22, gochujang: 6, starch-syrup: 4, mayonnaise: 2}
+
+braised-black-beans:
+  names: [Braised black soybeans/kongjaban, 黒豆煮/くろまめに/煮豆, 콩자반/콩조림, 酱黑豆, 蜜黑豆, Đậu đen rim]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 small-dish
+  picture: beans
+  recipe: {soybean: 26, soy-sauce: 4, starch-syrup: 5}
+
+pickled-perilla-leaves:
+  names: [Pickled perilla leaves, えごまの葉の醤油漬け/えごまのしょうゆづけ, 깻잎장아찌/깻잎김치/깻잎절임/장아찌, 腌苏子叶, 醃芝麻葉, Lá mè ngâm tương]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 small-dish
+  picture: leafy-greens
+  recipe: {shiso: 15, soy-sauce: 8, sugar: 2}

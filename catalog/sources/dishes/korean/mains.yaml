@@ -233,3 +233,75 @@ yukhoe:
   slots: [dinner]
   serving: 1 plate
   recipe: {beef-lean: 110, pear: 40, egg-yolk: 17, soy-sauce: 7, sugar: 5, sesame-oil: 6, garlic: 3, pine-nut: 2}
+
+spicy-chicken-feet:
+  names: [Spicy chicken feet/dakbal, タッパル, 닭발/무뼈닭발, 韩式辣鸡爪, 韓式辣雞腳, Chân gà sốt cay]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 160
+  picture: dakgalbi
+  recipe: {chicken-wing: 140, gochujang: 22, chili-powder: 4, sugar: 7, soy-sauce: 7}
+
+spicy-duck:
+  names: [Spicy stir-fried duck, オリチュムロク, 오리주물럭/오리불고기, 韩式辣炒鸭肉, 韓式辣炒鴨肉, Vịt xào cay]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 205
+  picture: spicy-pork
+  recipe: {duck: 140, onion: 50, garlic-chives: 20, gochujang: 20, sugar: 5, soy-sauce: 7}
+
+tteokgalbi:
+  names: [Grilled short rib patty/tteokgalbi, トッカルビ, 떡갈비, 韩式牛肉饼, 韓式牛肉餅, Chả sườn bò nướng]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  servedGrams: 100
+  picture: hamburg-steak
+  recipe: {ground-beef: 60, ground-pork: 35, onion: 12, soy-sauce: 8, sugar: 6}
+
+donggeurangttaeng:
+  names: [Pan-fried meat patties, トングランテン, 동그랑땡/완자전, 韩式煎肉饼, 韓式煎肉餅, Chả thịt áp chảo]
+  category: side
+  slots: [lunch, dinner]
+  serving: 5 piece
+  servedGrams: 105
+  picture: chicken-nuggets
+  recipe: {ground-pork: 55, tofu: 22, egg: 18, flour: 6, onion: 10, oil: 6, salt: 0.8}
+
+mung-bean-pancake:
+  names: [Mung bean pancake/bindaetteok, ピンデトック, 빈대떡/녹두전, 绿豆煎饼, 綠豆煎餅, Bánh đậu xanh chiên]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 sheet
+  servedGrams: 185
+  picture: seafood-pajeon
+  recipe: {mung-bean-dry: 55, water: 65, bean-sprouts: 30, ground-pork: 25, kimchi: 20, oil: 18}
+
+potato-pancake:
+  names: [Potato pancake/latke/gamjajeon, じゃがいもチヂミ, 감자전, 土豆饼, 馬鈴薯煎餅, Bánh khoai tây áp chảo]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 sheet
+  servedGrams: 180
+  picture: scallion-pancake
+  recipe: {potato: 220, starch: 8, oil: 14, salt: 1}
+
+zucchini-jeon:
+  names: [Pan-fried zucchini, ズッキーニのジョン, 호박전/애호박전, 煎西葫芦, 煎櫛瓜, Bí ngòi tẩm trứng chiên]
+  category: side
+  slots: [lunch, dinner]
+  serving: 6 piece
+  servedGrams: 115
+  picture: seafood-pajeon
+  recipe: {zucchini: 90, egg: 22, flour: 8, oil: 7, salt: 0.6}
+
+spicy-braised-monkfish:
+  names: [Spicy braised monkfish/agujjim, アグチム, 아귀찜/아구찜/해물찜, 辣炖安康鱼, 辣燉鮟鱇魚, Cá chày om cay]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 360
+  picture: spicy-octopus
+  recipe: {cod: 200, soybean-sprouts: 150, water-parsley: 20, chili-powder: 10, starch: 10, soy-sauce: 15, sugar: 6, sesame-oil: 4}

@@ -73,3 +73,11 @@ kimchi-jjim:
   servedGrams: 310
   picture: kimchi-stew
   recipe: {kimchi: 170, pork-shoulder: 110, onion: 25, garlic: 4, chili-powder: 3, sugar: 4, sesame-oil: 2, water: 60}
+
+spicy-fish-stew:
+  names: [Spicy fish stew/maeuntang, メウンタン, 매운탕/동태찌개/동태탕/생태탕/대구탕, 韩式辣鱼汤, 韓式辣魚湯, Canh cá cay]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: soft-tofu-stew
+  recipe: {pollock: 150, daikon: 60, tofu: 50, soybean-sprouts: 30, gochujang: 12, chili-powder: 5, anchovy-stock: 260, salt: 1.5}

@@ -93,3 +93,19 @@ kimchi-jeon:
   serving: 1 sheet
   servedGrams: 160
   recipe: {flour: 45, water: 45, kimchi: 70, onion: 15, oil: 12}
+
+fried-seaweed-rolls:
+  names: [Fried seaweed rolls/gimmari, キムマリ, 김말이/김말이튀김, 炸紫菜卷, 炸海苔捲, Rong biển cuộn chiên]
+  category: side
+  slots: [lunch, dinner]
+  serving: 3 piece
+  picture: chinese-spring-rolls
+  recipe: {glass-noodles: 55, nori: 2, tempura-flour: 16, oil: 11, soy-sauce: 4}
+
+sotteok:
+  names: [Sausage and rice cake skewer, ソトクソトク, 소떡소떡/소떡, 香肠年糕串, 香腸年糕串, Xiên xúc xích bánh gạo]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 skewer
+  picture: yakitori
+  recipe: {rice-cake: 60, sausage: 50, ketchup: 9, gochujang: 5, starch-syrup: 6, oil: 3}

@@ -34,3 +34,74 @@ banh-trang-tron:
   slots: [snack]
   serving: 1 bag
   recipe: {rice-paper: 45, mango: 35, quail-egg: 20, beef-jerky: 9, shrimp-dried: 3, peanut: 8, chili-oil: 7, cilantro: 3, lime-juice: 6, soy-sauce: 4}
+
+bot-chien:
+  names: [Fried rice flour cakes/bot chien, ボッチエン, 봇찌엔, 越式炒粿, 越式煎粿, Bột chiên]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 plate
+  servedGrams: 255
+  picture: radish-cake
+  recipe: {rice-flour: 50, tapioca-starch: 10, water: 100, egg: 55, oil: 20, green-papaya: 30, soy-sauce: 14, sugar: 4}
+
+banh-khot:
+  names: [Mini shrimp pancakes/banh khot, バインコット, 반콧, 越式小煎饼, 越式小煎餅, Bánh khọt/bánh căn]
+  category: side
+  slots: [lunch, dinner]
+  serving: 8 piece
+  servedGrams: 240
+  picture: banh-beo
+  recipe: {rice-flour: 55, coconut-milk: 35, water: 60, shrimp: 50, oil: 14, lettuce: 30, nuoc-cham: 25}
+
+banh-goi:
+  names: [Fried pillow dumpling/banh goi, バインゴイ, 반고이, 越式炸角, 越式炸餃, Bánh gối/bánh xếp]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  servedGrams: 92
+  picture: chive-pocket
+  recipe: {flour: 28, water: 12, ground-pork: 25, glass-noodles: 14, quail-egg: 10, wood-ear: 5, oil: 10, salt: 0.6}
+
+banh-trang-nuong:
+  names: [Grilled rice paper, バインチャンヌン, 반짱느엉, 越式烤米纸, 越式烤米紙, Bánh tráng nướng]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  servedGrams: 105
+  picture: jianbing
+  recipe: {rice-paper: 22, egg: 50, sausage: 18, shrimp-dried: 4, scallion: 8, mayonnaise: 8, chili-sauce: 8}
+
+banh-chuoi-chien:
+  names: [Banana fritter, 揚げバナナ/あげばなな, 바나나 튀김, 炸香蕉, 炸香蕉, Bánh chuối chiên/chuối chiên/bánh khoai]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 piece
+  servedGrams: 98
+  picture: hash-browns
+  recipe: {banana: 70, flour: 20, sugar: 5, oil: 13}
+
+nem-chua:
+  names: [Fermented pork roll/nem chua, ネムチュア, 넴쭈아, 越式酸肉, 越式酸肉, Nem chua]
+  category: side
+  slots: [lunch, dinner]
+  serving: 2 piece
+  picture: gio-lua
+  recipe: {pork-lean: 42, gelatin: 3, sugar: 3, garlic: 2, salt: 1}
+
+nem-chua-ran:
+  names: [Fried fermented pork rolls, 揚げネムチュア/あげねむちゅあ, 넴쭈아 튀김, 越式炸酸肉, 越式炸酸肉, Nem chua rán/nem chua chiên]
+  category: side
+  slots: [lunch, dinner]
+  serving: 5 piece
+  servedGrams: 115
+  picture: chicken-nuggets
+  recipe: {ground-pork: 90, gelatin: 3, breadcrumbs: 14, oil: 11, sugar: 3, salt: 1.3}
+
+nem-nuong:
+  names: [Grilled pork sausage/nem nuong, ネムヌン, 넴느엉, 越式烤肉肠, 越式烤肉腸, Nem nướng/nem lụi]
+  category: side
+  slots: [lunch, dinner]
+  serving: 4 skewer
+  servedGrams: 120
+  picture: tsukune
+  recipe: {ground-pork: 130, sugar: 7, fish-sauce: 8, tapioca-starch: 5}

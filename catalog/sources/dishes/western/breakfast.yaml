@@ -71,7 +71,7 @@ french-toast:
   recipe: {bread: 75, egg: 45, milk: 50, sugar: 5, butter: 8, maple-syrup: 20, strawberry: 25}
 
 waffles:
-  names: [Waffles/waffle/Belgian waffle, ワッフル/ベルギーワッフル, 와플, 华夫饼/格子饼, 格子鬆餅/比利時鬆餅, Bánh waffle/bánh kẹp tổ ong]
+  names: [Waffles/waffle/Belgian waffle/Eggo, ワッフル/ベルギーワッフル, 와플, 华夫饼/格子饼, 格子鬆餅/比利時鬆餅, Bánh waffle/bánh kẹp tổ ong]
   category: meal
   slots: [breakfast, snack]
   serving: 2 sheet
@@ -101,7 +101,7 @@ breakfast-sandwich:
   recipe: {english-muffin: 58, egg: 50, sausage-fresh: 50, cheese: 16, butter: 4}
 
 bacon-egg-muffin:
-  names: [Bacon and egg muffin/bacon egg and cheese/bacon and egg sandwich, ベーコンエッグマフィン, 베이컨 에그 머핀, 培根蛋堡, 培根蛋瑪芬堡/培根蛋堡, Bánh muffin kẹp trứng thịt xông khói]
+  names: [Bacon and egg muffin/bacon egg and cheese/bacon and egg sandwich/Egg McMuffin, ベーコンエッグマフィン, 베이컨 에그 머핀, 培根蛋堡, 培根蛋瑪芬堡/培根蛋堡, Bánh muffin kẹp trứng thịt xông khói]
   category: meal
   slots: [breakfast]
   serving: 1 piece

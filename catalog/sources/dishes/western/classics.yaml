@@ -1,5 +1,5 @@
 spaghetti-bolognese:
-  names: [Spaghetti bolognese/spaghetti/pasta/meat sauce pasta, ミートソーススパゲッティ/ボロネーゼ/パスタ/スパゲティ, 미트소스 스파게티/스파게티/파스타, 肉酱意大利面/意大利面/意面, 肉醬義大利麵/義大利麵, Mì Ý sốt bò băm/mì Ý]
+  names: [Spaghetti bolognese/spaghetti/pasta/meat sauce pasta, ミートソーススパゲッティ/ボロネーゼ/パスタ/スパゲティ, 미트소스 스파게티/스파게티/파스타, 肉酱意大利面/意大利面/意面/肉酱意面, 肉醬義大利麵/義大利麵, Mì Ý sốt bò băm/mì Ý]
   category: meal
   slots: [lunch, dinner]
   serving: 1 plate
@@ -60,7 +60,7 @@ oatmeal:
   recipe: {oats: 40, milk: 150, water: 50, banana: 45, blueberry: 20, honey: 6}
 
 roast-chicken:
-  names: [Roast chicken with vegetables/roast chicken, ローストチキン, 로스트 치킨, 烤鸡腿配蔬菜/烤鸡, 烤雞腿佐時蔬/烤雞, Đùi gà nướng rau củ/gà nướng]
+  names: [Roast chicken with vegetables/roast chicken/rotisserie chicken, ローストチキン, 로스트 치킨, 烤鸡腿配蔬菜/烤鸡, 烤雞腿佐時蔬/烤雞, Đùi gà nướng rau củ/gà nướng]
   category: meal
   slots: [lunch, dinner]
   serving: 1 plate

@@ -40,7 +40,7 @@ carbonara:
   recipe: {pasta: 220, bacon: 38, egg: 45, parmesan: 15, cream: 15, black-pepper: 0.5}
 
 spaghetti-and-meatballs:
-  names: [Spaghetti and meatballs/meatballs/meatball pasta, ミートボールスパゲッティ/ミートボールパスタ, 미트볼 스파게티/미트볼, 肉丸意面, 肉丸義大利麵, Mì Ý thịt viên]
+  names: [Spaghetti and meatballs/meatball pasta, ミートボールスパゲッティ/ミートボールパスタ, 미트볼 스파게티, 肉丸意面, 肉丸義大利麵, Mì Ý thịt viên]
   category: meal
   slots: [lunch, dinner]
   serving: 1 plate

@@ -15,7 +15,7 @@ chicken-tacos:
   recipe: {corn-tortilla: 80, chicken-thigh-skinless: 145, oil: 7, onion: 18, red-cabbage: 20, salsa: 35, cilantro: 3, salt: 1.2}
 
 pork-tacos:
-  names: [Pork tacos/tacos al pastor/carnitas tacos/al pastor/carnitas, ポークタコス/カルニタス, 돼지고기 타코/까르니따스, 猪肉塔可, 豬肉塔可, Taco thịt heo]
+  names: [Pork tacos/tacos al pastor/carnitas tacos/al pastor, ポークタコス/カルニタス, 돼지고기 타코/까르니따스, 猪肉塔可, 豬肉塔可, Taco thịt heo]
   category: meal
   slots: [lunch, dinner]
   serving: 3 piece

@@ -43,7 +43,7 @@ burger-and-fries:
   setMeal: {cheeseburger: 1, french-fries: 1}
 
 fried-chicken-sandwich:
-  names: [Fried chicken sandwich/chicken sandwich/chicken burger/crispy chicken sandwich, チキンバーガー/チキンフィレサンド, 치킨버거/싸이버거, 炸鸡汉堡/鸡腿堡/鸡肉汉堡, 卡啦雞腿堡/炸雞漢堡/雞腿堡, Burger gà giòn/burger gà]
+  names: [Fried chicken sandwich/chicken sandwich/chicken burger/crispy chicken sandwich/McChicken, チキンバーガー/チキンフィレサンド, 치킨버거/싸이버거, 炸鸡汉堡/鸡腿堡/鸡肉汉堡/麦辣鸡腿堡/香辣鸡腿堡, 卡啦雞腿堡/炸雞漢堡/雞腿堡, Burger gà giòn/burger gà]
   category: meal
   slots: [lunch, dinner]
   serving: 1 piece
@@ -68,7 +68,7 @@ grilled-chicken-sandwich:
   recipe: {burger-bun: 65, chicken-breast: 125, oil: 3, mayonnaise: 11, lettuce: 12, tomato: 25, red-onion: 6, salt: 1.2}
 
 pulled-pork-sandwich:
-  names: [Pulled pork sandwich/pulled pork/barbecue sandwich, プルドポークサンド/プルドポーク, 풀드포크 샌드위치/풀드포크, 手撕猪肉汉堡, 手撕豬肉堡, Burger thịt heo xé]
+  names: [Pulled pork sandwich/barbecue sandwich, プルドポークサンド, 풀드포크 샌드위치, 手撕猪肉汉堡, 手撕豬肉堡, Burger thịt heo xé]
   category: meal
   slots: [lunch, dinner]
   serving: 1 piece

@@ -45,3 +45,36 @@ chili-con-carne:
   serving: 1 bowl
   servedGrams: 350
   recipe: {ground-beef: 90, kidney-bean: 90, canned-tomato: 140, onion: 35, water: 30, cheddar: 12, sour-cream: 12, chili-powder: 3, salt: 2}
+
+broccoli-cheddar-soup:
+  names: [Broccoli cheddar soup/broccoli cheese soup, ブロッコリーチーズスープ, 브로콜리 치즈 수프/브로콜리 수프, 西兰花芝士浓汤, 花椰菜起司濃湯, Súp bông cải phô mai]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: corn-soup
+  recipe: {broccoli: 55, milk: 110, chicken-stock: 70, cheddar: 28, butter: 8, flour: 8, salt: 1.2}
+
+mushroom-soup:
+  names: [Cream of mushroom soup/mushroom soup, きのこのポタージュ, 양송이 수프/버섯 수프, 奶油蘑菇汤/蘑菇汤, 蘑菇濃湯, Súp kem nấm]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: clam-chowder
+  recipe: {button-mushroom: 55, milk: 90, chicken-stock: 80, cream: 12, butter: 6, flour: 8, salt: 1.4}
+
+french-onion-soup:
+  names: [French onion soup/onion soup, オニオングラタンスープ, 양파 수프, 法式洋葱汤, 法式洋蔥湯, Súp hành kiểu Pháp]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  servedGrams: 300
+  picture: macaroni-gratin
+  recipe: {onion: 110, beef-stock: 180, butter: 7, baguette: 20, gouda: 28, salt: 1.4}
+
+lentil-soup:
+  names: [Lentil soup/split pea soup/bean soup, レンズ豆のスープ/れんずまめのすーぷ, 렌틸콩 수프, 扁豆汤, 扁豆湯, Súp đậu lăng]
+  category: side
+  slots: [lunch, dinner]
+  serving: 1 bowl
+  picture: minestrone
+  recipe: {lentil: 110, carrot: 25, onion: 25, chicken-stock: 150, olive-oil: 4, salt: 1.6}
