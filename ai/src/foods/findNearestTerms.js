@@ -1,5 +1,12 @@
 // A candidate is `{term, similarity}`; lists of them are ordered best first.
-import { findIngredientTerm, hasHead, isFilling, isNounToken } from '../sentence/tokens.js';
+import { getIngredient } from '@tsugimeshi/catalog';
+import {
+  findIngredientTerm,
+  getTokenDish,
+  hasHead,
+  isFilling,
+  isNounToken,
+} from '../sentence/tokens.js';
 import { joinKeys } from '../text/atoms.js';
 
 const MIN_SIMILARITY = 0.72;
@@ -7,6 +14,18 @@ const MIN_SIMILARITY = 0.72;
 const MIN_VARIANT_GAIN = 0.08;
 const PLAIN_BASE_PATTERN = /^plain-|^green-salad$|yogurt$/;
 const QUALIFIER_TYPES = ['conjunction', 'placeNext', 'separator'];
+const FRYING_PATTERN = /fr(y|ied)$|sauteed|炒|볶|xao|chien/;
+const OIL_TERM = { kind: 'ingredient', id: 'oil' };
+
+/** The oil has more energy than the vegetable: "sautéed kale", 가지볶음. */
+function isFriedVegetable(head, nouns) {
+  const group = getIngredient(findIngredientTerm(head)?.id, 'en')?.group;
+  return (
+    ['vegetable', 'mushroom'].includes(group) &&
+    getTokenDish(head)?.kind !== 'dish' &&
+    nouns.some(({ type, atoms }) => type === 'modifier' && FRYING_PATTERN.test(joinKeys(atoms)))
+  );
+}
 
 /** Returns the tokens that name the food, head noun first, without "with …" and the like. */
 function listNounTokens(tokens, grammar) {
@@ -53,7 +72,7 @@ export function findNearestTerms(query, tokens, candidates, context) {
 
   const headTerm = head.terms?.[0];
   const headFood = headTerm && foodIndex.getFood(headTerm);
-  const otherFoods = nouns.filter((token) => token !== head && token.type === 'food');
+  const otherFoods = nouns.filter(({ terms }) => terms && terms[0].id !== headTerm?.id);
   // "Apple strudel" is no kind of apple.
   const hasUnknownHead = nouns.slice(0, nouns.indexOf(head)).some(({ type }) => type === 'unknown');
   if (hasUnknownHead && (!headTerm || findIngredientTerm(head))) return [];
@@ -72,6 +91,8 @@ export function findNearestTerms(query, tokens, candidates, context) {
   if (variant) return [variant.term];
   // "Nước mía" is sugarcane juice, which water says nothing about.
   if (headTerm.id === 'water' && nouns.length > 1) return [];
+  if (isFriedVegetable(head, nouns))
+    return [...otherFoods.map(({ terms }) => terms[0]), headTerm, OIL_TERM];
   // Plain rice or lettuce alone would leave out the energy of what is on it.
   const isBase =
     headFood.isStaple ||

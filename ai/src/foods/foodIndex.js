@@ -10,18 +10,20 @@ import {
 } from '@tsugimeshi/catalog';
 import { groupBy } from '@tsugimeshi/core';
 import { createTerm } from '../text/atoms.js';
+import { listKanaSpellings } from '../text/kanaSpellings.js';
 import { listFeatures } from '../text/similarity.js';
-import { listGenericTerms } from './genericNames.js';
 import { getIngredientFood, listAllIngredientTerms } from './ingredientFoods.js';
+import { listNearestNameTerms } from './nearestNames/listNearestNameTerms.js';
 
 const KIND_COSTS = { own: -0.1, dish: 0, rough: 0.02, ingredient: 0.03 };
 const ALIAS_COST = 0.01;
-const GENERIC_NAME_COST = 0.005;
+const NEAREST_NAME_COST = 0.005;
 const OTHER_CUISINE_COST = 0.004;
 const OTHER_SCRIPT_VARIANT_COST = 0.015;
 const OTHER_LANGUAGE_COST = 0.15;
 // Shorter names collide across languages: English "tom" and "me" against Vietnamese "tôm" and "mè".
 const MIN_FOREIGN_LATIN_LENGTH = 5;
+const MIN_KANA_SPELLING_LENGTH = 3;
 
 // A set that is named by listing its dishes would swallow the amounts written for each of them.
 const LIST_NAME_PATTERN = / (and|with|và|với) |[와과] |.と.|配/;
@@ -67,24 +69,38 @@ const listDishEntries = (dishes, kind) =>
       .map((term) => ({ ...term, id, kind, cuisine })),
   );
 
+/** Returns `entries` with the other spellings of their Japanese names, where no entry has those. */
+function addKanaSpellings(entries) {
+  const japaneseEntries = entries.filter(({ language }) => language === 'ja');
+  const knownTexts = new Set(japaneseEntries.map(({ text }) => text));
+  const otherSpellings = japaneseEntries.flatMap((entry) =>
+    listKanaSpellings(entry.text)
+      .filter((text) => text.length >= MIN_KANA_SPELLING_LENGTH && !knownTexts.has(text))
+      .map((text) => ({ ...entry, text, isAlias: true })),
+  );
+  return [...entries, ...otherSpellings];
+}
+
 let catalogIndex;
 
 /** Returns the index of the catalog's names in every language, building it on first use. */
 export function getCatalogIndex() {
-  catalogIndex ??= indexTerms([
-    ...listDishEntries(listDishes('en'), 'dish'),
-    ...listDishEntries(listRoughEstimates('en'), 'rough').flatMap((entry) =>
-      entry.text.split(CHOICE_SEPARATOR_PATTERN).map((text) => ({ ...entry, text })),
-    ),
-    ...listGenericTerms().map((term) => ({ ...term, kind: 'dish' })),
-    ...listAllIngredientTerms().map((term) => ({ ...term, kind: 'ingredient' })),
-  ]);
+  catalogIndex ??= indexTerms(
+    addKanaSpellings([
+      ...listDishEntries(listDishes('en'), 'dish'),
+      ...listDishEntries(listRoughEstimates('en'), 'rough').flatMap((entry) =>
+        entry.text.split(CHOICE_SEPARATOR_PATTERN).map((text) => ({ ...entry, text })),
+      ),
+      ...listNearestNameTerms().map((term) => ({ ...term, kind: 'dish' })),
+      ...listAllIngredientTerms().map((term) => ({ ...term, kind: 'ingredient' })),
+    ]),
+  );
   return catalogIndex;
 }
 
 /** Returns the cost of reading `term` in a text in `textLanguage`; a lower cost wins a tie. */
 export function getTermCost(
-  { kind, cuisine, key, atoms, language, isAlias, isGeneric },
+  { kind, cuisine, key, atoms, language, isAlias, isNearest },
   textLanguage,
 ) {
   if (kind === 'own') return KIND_COSTS.own;
@@ -92,7 +108,7 @@ export function getTermCost(
   const cost =
     KIND_COSTS[kind] +
     (isAlias ? ALIAS_COST : 0) +
-    (isGeneric ? GENERIC_NAME_COST : 0) +
+    (isNearest ? NEAREST_NAME_COST : 0) +
     (isOtherCuisine ? OTHER_CUISINE_COST : 0);
   if (language === textLanguage) return cost;
   if (isChinese(language) && isChinese(textLanguage)) return cost + OTHER_SCRIPT_VARIANT_COST;

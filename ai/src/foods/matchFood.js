@@ -84,7 +84,7 @@ export function matchFood(name, foodIndex) {
   const canBeTypo = tokens.some(({ type }) => type !== 'food');
   const readings =
     spelledTerms || similarTerms.filter((term) => canBeTypo && isTypoOf(query, term));
-  const isExact = readings.length > 0 && !readings[0].isGeneric;
+  const isExact = readings.length > 0 && !readings[0].isNearest;
   const terms =
     readings.length > 0
       ? [preferServedFood(readings[0], similarTerms)]

@@ -15,7 +15,13 @@ const BITE_SIZED_PIECE_GRAMS = 25;
 const NUT_GRAMS = 1.5;
 const MIN_SLICEABLE_GRAMS = 100;
 
-const STATED_UNITS = { glass: 'serving', bottle: 'serving', slice: 'piece', animal: 'piece' };
+const STATED_UNITS = {
+  glass: 'serving',
+  bottle: 'serving',
+  slice: 'piece',
+  sushi: 'piece',
+  animal: 'piece',
+};
 
 /** Returns the weight of one serving of `food` in grams, or undefined if it is not known. */
 function getServingGrams({ grams, items }) {
@@ -54,7 +60,7 @@ function getUnitGrams(mention, food) {
 }
 
 function isCountedInPieces({ count, unit }, { id, pieceCount }) {
-  if (unit === 'slice') return true;
+  if (unit === 'slice' || unit === 'sushi') return true;
   if (![undefined, 'piece', 'animal'].includes(unit) || WHOLE_DISH_PATTERN.test(id)) return false;
   // "Half the gyoza" is half a serving, not half a dumpling.
   return count >= 1 || pieceCount <= 1;
@@ -78,6 +84,7 @@ export function convertToServings(mention, food) {
 export function describePortion(mention, food) {
   const { count, unit } = mention;
   if (count === undefined) return undefined;
-  const impliedUnit = food?.pieceCount && isCountedInPieces(mention, food) ? 'piece' : 'serving';
+  const hasPieces = food && (food.pieceCount || getUnitGrams(mention, food));
+  const impliedUnit = hasPieces && isCountedInPieces(mention, food) ? 'piece' : 'serving';
   return { count: roundTo(count, 2), unit: STATED_UNITS[unit] ?? unit ?? impliedUnit };
 }

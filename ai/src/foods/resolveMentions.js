@@ -12,6 +12,8 @@ import { getKcalPerGram } from './ingredientFoods.js';
 import { matchFood } from './matchFood.js';
 import { describePortion } from './portions.js';
 
+const SUSHI_ID_PATTERN = /sushi|nigiri|maki|roll/;
+
 function findKcalPerGram(name, foodIndex) {
   const { terms, readings } = matchFood(name, foodIndex);
   const term = readings.find(({ kind }) => kind === 'ingredient') ?? terms[0];
@@ -42,12 +44,23 @@ function selectTerms({ terms, readings }, { count, unit }, foodIndex) {
   return category === 'meal' && isPartOfMeal ? [ingredientTerm] : terms;
 }
 
-function createEntries(mention, foodIndex, isMenu) {
-  const matches = [mention.name, mention.englishName]
-    .filter(Boolean)
-    .map((name) => matchFood(name, foodIndex));
+/** まぐろ4貫 is four pieces of sushi, whose rice the fish alone would leave out. */
+function matchSushi(name, foodIndex) {
+  const match = matchFood(`${name}の握り`, foodIndex);
+  return match.isExact ? match : { ...matchFood('握り寿司', foodIndex), isExact: false };
+}
+
+function matchMention({ name, englishName, unit }, foodIndex) {
+  const matches = [name, englishName].filter(Boolean).map((text) => matchFood(text, foodIndex));
   const match =
     matches.find(({ isExact }) => isExact) ?? matches.find(({ terms }) => terms[0]) ?? matches[0];
+  const [{ id, kind } = {}] = match.terms;
+  const isSushiTopping = unit === 'sushi' && kind !== 'own' && !SUSHI_ID_PATTERN.test(id);
+  return isSushiTopping ? matchSushi(name, foodIndex) : match;
+}
+
+function createEntries(mention, foodIndex, isMenu) {
+  const match = matchMention(mention, foodIndex);
   const foods = selectTerms(match, mention, foodIndex).map(foodIndex.getFood);
   const isKnown = match.isExact && foods[0].kcal !== null;
   const composedFood = isKnown ? undefined : composeFood(mention, foodIndex);

@@ -3,9 +3,11 @@
 // `{element, before, after, earlierPhrases, grammar, isTrailing}`, where `before` and `after` are
 // the rest of the clause, nearest element first.
 import { joinKeys } from '../text/atoms.js';
+import { FLUID_OUNCE_ML, OUNCE_GRAMS } from './lexicons/en.js';
 import { areJoined, CLAUSE_BOUNDARY_TYPES, getTokenDish } from './tokens.js';
 
 const LEFTOVER_PATTERN = /^(left|残|남|剩|bo)/;
+const MIN_BEER_ML = 200;
 const MAX_NEGATION_DISTANCE = 3;
 
 const isPhrase = (element) => element?.type === 'phrase';
@@ -14,6 +16,15 @@ const hasType = (elements, ...types) => elements.some(({ type }) => types.includ
 const listUntilPhrase = (elements) => elements.slice(0, Math.max(0, elements.findIndex(isPhrase)));
 const findTarget = ({ before, after }, isBackward) =>
   (isBackward ? [...before, ...after] : [...after, ...before]).find(isPhrase);
+
+/** Returns `amount` as a volume where it measures a drink: "12 oz cola", 맥주 500. */
+function convertDrinkAmount(amount, phrase) {
+  const dish = getTokenDish(phrase.tokens.at(-1));
+  if (dish?.category !== 'drink') return amount;
+  const { count, unit, factor } = amount;
+  if (factor === OUNCE_GRAMS) return { count: (count / factor) * FLUID_OUNCE_ML, unit: 'ml' };
+  return !unit && dish.id === 'beer' && count >= MIN_BEER_ML ? { count, unit: 'ml' } : amount;
+}
 
 /** Combines a further `amount` with the one that `phrase` has: "2 cans" and "330 ml". */
 function addAmount(phrase, { count, unit, unitGrams, size }) {
@@ -83,7 +94,7 @@ function attachAmount(position) {
   const isShared = hasType(after.slice(0, 2), 'each') || before[0]?.type === 'eachNext';
   const sharingPhrases = isShared ? [...earlierPhrases, ...before.filter(isPhrase)] : [];
   for (const phrase of new Set([target, ...sharingPhrases.filter(({ amount }) => !amount)])) {
-    addAmount(phrase, element);
+    addAmount(phrase, convertDrinkAmount(element, phrase));
   }
 }
 

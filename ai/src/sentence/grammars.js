@@ -1,5 +1,6 @@
 // A lexicon lists words separated by white space; a hyphen joins the words of a phrase. Each key of
 // its `words` is a token type. A type that ends in Next or Previous acts on the food on that side.
+// `heads` are kinds of dish, and `compoundHeads` those that are named after several fillings.
 import { groupBy } from '@tsugimeshi/core';
 import { createTerm } from '../text/atoms.js';
 import { ENGLISH } from './lexicons/en.js';
@@ -44,6 +45,12 @@ function compileGrammar(lexicon) {
     ]),
     halfSuffixes: indexByKey(createEntries(lexicon.halfSuffix)),
     heads: createEntries(lexicon.heads),
+    compoundHeads: Object.fromEntries(
+      Object.entries(lexicon.compoundHeads ?? {}).map(([kind, list]) => [
+        kind,
+        createEntries(list),
+      ]),
+    ),
     patterns: Object.entries(lexicon.patterns ?? {}),
     wordSegmenter: lexicon.isUnspaced
       ? new Intl.Segmenter(lexicon.language, { granularity: 'word' })

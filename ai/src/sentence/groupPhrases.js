@@ -1,24 +1,24 @@
 // Decides whether neighbouring nouns are one food ("tuna sandwich") or a list ("rice soup kimchi").
 import { joinKeys } from '../text/atoms.js';
+import { countFillingElements } from './compounds.js';
 import {
   areJoined,
   findIngredientTerm,
   getTokenDish,
   hasHeadWord,
+  isDrink,
   isFilling,
   isHeadWord,
   isNounToken,
+  isOwnDish,
+  isPlural,
+  isStaple,
 } from './tokens.js';
 
-const COORDINATORS = ['and', 'と'];
-const MASS_NOUNS = ['ham', 'cheese', 'bacon', 'spinach', 'beef', 'tuna', 'mushroom'];
 const KOREAN_PARTICIPLE_PATTERN = /[운은찐긴친]/;
 
 const isNamed = ({ type }) => type === 'food' || type === 'head';
 const isIngredient = (token) => Boolean(findIngredientTerm(token));
-const isStaple = (token) => Boolean(getTokenDish(token)?.isStaple);
-const isDrink = (token) => getTokenDish(token)?.category === 'drink';
-const isOwnDish = ({ terms }) => terms?.[0].kind === 'own';
 
 /** Returns whether the food `dependent` says which kind of `head` ("juice", 丼) is meant. */
 function qualifiesHeadWord(dependent, head, isSpaced, grammar) {
@@ -36,12 +36,7 @@ function isCompound(dependent, head, isSpaced, grammar) {
   if (isHeadWord(head, grammar)) return qualifiesHeadWord(dependent, head, isSpaced, grammar);
   const isTight = !isSpaced && !grammar.isHeadInitial;
   if (isStaple(head))
-    return (
-      isTight &&
-      isIngredient(dependent) &&
-      !isDrink(dependent) &&
-      !/s$/.test(dependent.atoms.at(-1).text)
-    );
+    return isTight && isIngredient(dependent) && !isDrink(dependent) && !isPlural(dependent);
   if (!isFilling(dependent) || isDrink(head)) return false;
   return hasHeadWord(head, grammar) || (isTight && !isIngredient(head));
 }
@@ -49,6 +44,8 @@ function isCompound(dependent, head, isSpaced, grammar) {
 function continuesHeadInitialPhrase(phraseTokens, token, next, grammar) {
   if (!isNamed(token)) return true;
   const head = phraseTokens.find(isNamed);
+  // Synonyms are paired: "bắp ngô".
+  if (token.terms && token.terms[0].id === head.terms?.[0].id) return true;
   const isTopping = token.type === 'head' || isIngredient(token);
   // "Thịt bò xào hành tây" is one dish, and "rau luộc thịt kho" is two.
   if (phraseTokens.at(-1).type === 'modifier')
@@ -92,20 +89,6 @@ function continuesPhrase(phraseTokens, token, next, grammar) {
     : continuesHeadFinalPhrase(phraseTokens, token, next, { grammar, isSpaced });
 }
 
-/** Returns whether `elements` end in "a ham and" or 豆腐と, before a compound that shares its head. */
-function endsInSharedFilling(elements, phraseTokens, grammar) {
-  const [determiner, filling, coordinator] = [-3, -2, -1].map((index) => elements.at(index));
-  if (!COORDINATORS.includes(coordinator?.atoms[0].key) || filling?.tokens?.length !== 1)
-    return false;
-  // An article before a mass noun belongs to a later head noun.
-  if (determiner?.type === 'article' && MASS_NOUNS.includes(joinKeys(filling.atoms))) return true;
-  if (phraseTokens.length < 2 || !isFilling(filling.tokens[0]) || !isFilling(phraseTokens[0]))
-    return false;
-  if (grammar.isVerbFinal) return phraseTokens.some(({ type }) => type === 'link');
-  const isCounted = filling.atoms.at(-1).text.endsWith('s') || Boolean(determiner?.unit);
-  return isHeadWord(phraseTokens.at(-1), grammar) && !isCounted;
-}
-
 function collectPhraseTokens(tokens, startIndex, grammar) {
   const phraseTokens = [tokens[startIndex]];
   for (;;) {
@@ -132,9 +115,10 @@ export function groupPhrases(tokens, grammar) {
     }
     const phraseTokens = collectPhraseTokens(tokens, index, grammar);
     index += phraseTokens.length;
-    if (endsInSharedFilling(elements, phraseTokens, grammar)) {
-      const [filling, coordinator] = elements.splice(-2);
-      phraseTokens.unshift(...filling.tokens, coordinator);
+    for (let count; (count = countFillingElements(elements, phraseTokens, grammar)) > 0;) {
+      phraseTokens.unshift(
+        ...elements.splice(-count).flatMap((element) => element.tokens ?? element),
+      );
     }
     elements.push({
       type: 'phrase',

@@ -6,17 +6,24 @@ import { selectFoodPhrases } from './selectFoodPhrases.js';
 import { tokenize } from './tokenize.js';
 import { sliceText } from './tokens.js';
 
-/** In "two eggs on toast" the count is of the eggs, although the catalog has the whole as a dish. */
-function splitCountedFood(mention, foodIndex) {
-  const [, countedName, otherName] = /^(.+s) (?:with|on|and) (.+)$/i.exec(mention.name) ?? [];
-  if (!countedName || !(mention.count > 1) || mention.unit === 'serving') return mention;
-  const [whole, ...parts] = [mention.name, countedName, otherName].map((name) =>
+/**
+ * Splits a name such as "eggs on toast", which the catalog has as one dish, if a count or a further
+ * word describes only its first food: "two eggs on toast", "onion bagel with cream cheese".
+ */
+function splitListedFoods(mention, foodIndex) {
+  const [, firstName, conjunction, otherName] =
+    /^(.+) (with|on|and) (.+)$/i.exec(mention.name) ?? [];
+  if (!firstName) return mention;
+  const [whole, first, other] = [mention.name, firstName, otherName].map((name) =>
     matchFood(name, foodIndex),
   );
-  const isList = whole.terms[0]?.kind !== 'own' && parts.every(({ isExact }) => isExact);
+  const isCounted =
+    first.isExact && /s$/i.test(firstName) && mention.count > 1 && mention.unit !== 'serving';
+  const isQualified = !whole.isExact && !/and/i.test(conjunction) && first.terms.length > 0;
+  const isList = whole.terms[0]?.kind !== 'own' && other.isExact && (isCounted || isQualified);
   return isList
     ? [
-        { ...mention, name: countedName },
+        { ...mention, name: firstName },
         { name: otherName, isExcluded: mention.isExcluded },
       ]
     : mention;
@@ -27,7 +34,7 @@ function splitCountedFood(mention, foodIndex) {
  * @param {object} foodIndex the result of `createFoodIndex`
  * @returns {{name: string, count?: number, unit?: string, unitGrams?: number, size?: string,
  *   isExcluded?: boolean}[]} `name` is as written. `unit` is `serving`, `glass`, `bottle`, `piece`,
- *   `slice`, `animal`, `g` or `ml`; `unitGrams` is the weight of a household measure such as a spoon.
+ *   `slice`, `sushi`, `animal`, `g` or `ml`; `unitGrams` is the weight of a household measure such as a spoon.
  */
 export function parseSentence(sentence, foodIndex) {
   const reading = tokenize(sentence, foodIndex);
@@ -39,5 +46,5 @@ export function parseSentence(sentence, foodIndex) {
     size,
     isExcluded: isExcluded || amount?.count === 0,
   }));
-  return mentions.flatMap((mention) => splitCountedFood(mention, foodIndex));
+  return mentions.flatMap((mention) => splitListedFoods(mention, foodIndex));
 }

@@ -48,6 +48,17 @@ test.each([
   ['vi', 'toi an nua chen com voi hai qua trung luoc', 'rice 0.5 serving, boiled-egg 2 piece'],
   ['vi', 'không ăn cơm, chỉ uống 0,2 lít sữa tươi', 'milk 200 ml'],
   ['en', '親子丼と味噌汁', 'oyakodon, miso-soup'],
+  ['en', 'strawberry banana smoothie, large', 'berry-smoothie large'],
+  ['en', 'turkey sandwich chips apple', 'turkey-sandwich, potato-chips, apple'],
+  ['en', 'asiago bagel with cream cheese', 'plain-bagel, cream-cheese'],
+  ['en', 'nachos, 12 oz coke', 'nachos, cola 354.84 ml'],
+  ['ja', '焼きいも半分', 'baked-sweet-potato 0.5 piece'],
+  ['ja', '回転寿司でまぐろ4貫とえび2貫', 'tuna-nigiri 4 piece, nigiri-sushi 2 piece'],
+  ['ko', '탕수육 소, 맥주 500', 'tangsuyuk small, beer 500 ml'],
+  ['zh-Hans', '１２个白菜猪肉饺子', 'boiled-dumplings 12 piece'],
+  ['zh-Hans', '鸡蛋玉米豆浆', 'boiled-egg, corn-on-the-cob, soy-milk'],
+  ['zh-Hant', '紅豆車輪餅2個、小薯', 'wheel-cake 2 piece, french-fries small'],
+  ['vi', '2 bắp ngô luộc', 'corn-on-the-cob 2 piece'],
 ])('%s: %s', async (language, text, expected) => {
   expect((await readItems(language, text)).map(formatItem).join(', ')).toBe(expected);
 });
@@ -74,10 +85,20 @@ test.each([
   ['en', 'homemade bobotie and rice', 'Bobotie'],
   ['ja', 'ご飯とジョロフを食べた', 'ジョロフ'],
   ['zh-Hans', '吃了一份蚂蚱和米饭', '蚂蚱'],
+  ['zh-Hans', '米饭，奶奶烧的蚂蚱', '蚂蚱'],
+  ['zh-Hans', '今天蚂蚱和米饭', '蚂蚱'],
+  ['zh-Hant', '白飯、一份鱉', '鱉'],
 ])('%s: an unknown food keeps its name and gets no figure', async (language, text, name) => {
   const items = await readItems(language, text);
   expect(items).toHaveLength(2);
   expect(items).toContainEqual(expect.objectContaining({ name, kcal: null, match: 'none' }));
+});
+
+test('a fried vegetable includes its oil', async () => {
+  const [raw, fried] = await readItems('en', 'kale, sautéed kale');
+  // A tablespoon of oil has about 120 kcal.
+  expect(fried.kcal - raw.kcal).toBeGreaterThan(40);
+  expect(fried.kcal - raw.kcal).toBeLessThan(120);
 });
 
 test('a variant keeps its name and says whose figure it has', async () => {

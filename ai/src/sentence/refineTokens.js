@@ -74,6 +74,14 @@ function isJapanesePredicate(token, next) {
     isScript(other, 'hiragana') &&
     JAPANESE_ENDING_PATTERN.test(other.atoms.at(-1).text);
   if (isScript(token, 'han')) return areJoined(token, next) && isEnding(next);
+  // ずんだ in ずんだもち starts a name, although it ends like a verb.
+  const startsName =
+    isNounToken(next) &&
+    areJoined(token, next) &&
+    isScript(next, 'hiragana') &&
+    token.atoms.length >= MIN_HIRAGANA_NAME_LENGTH &&
+    !/[たてでくい]/.test(token.atoms.at(-1).text);
+  if (startsName) return false;
   const isFragment = token.atoms.length < MIN_HIRAGANA_NAME_LENGTH && !isNounToken(next);
   return isEnding(token) || (isScript(token, 'hiragana') && isFragment);
 }
@@ -100,8 +108,13 @@ function refineVietnameseToken(token, [secondPrevious, previous, next]) {
   return atoms[0].text === 'cua' && next?.type === 'filler' ? token : food;
 }
 
-function refineToken(token, neighbors, grammar) {
+function refineToken(token, neighbors, { text, grammar }) {
   const [, previous, next] = neighbors;
+  const menuSize = grammar.menuSizes?.get(sliceText(text, token.atoms));
+  const isSeparateWord =
+    !areJoined(previous, token) && !(areJoined(token, next) && isNounToken(next));
+  if (menuSize && isNounToken(previous) && isSeparateWord)
+    return { type: menuSize, atoms: token.atoms };
   if (token.type === 'unknown')
     return isJapanesePredicate(token, next) ? toUnknownFiller(token) : token;
   // A unit without a number ends a name: "burrito bowl", "granola bar", 肉包.
@@ -132,7 +145,7 @@ export function refineTokens(reading) {
     refineToken(
       token,
       [-2, -1, 1].map((offset) => tokens[index + offset]),
-      grammar,
+      reading,
     ),
   );
 }

@@ -19,6 +19,8 @@ const SPLIT_KATAKANA_COST = 0.6;
 const SPLIT_HANGUL_COST = 0.2;
 const KNOWN_BOUNDARY_WEIGHT = 0.3;
 const SPANNED_SPACE_COST = 1.2;
+// "Chips and guac" is one dish, unless "chips" ends a longer name such as "tortilla chips".
+const SPANNED_CONJUNCTION_COST = 1.02;
 const SECOND_LANGUAGE_COST = 0.7;
 const MAX_NAME_ATOM_COUNT = 40;
 const PARTICLE_TYPES = ['conjunction', 'link', 'verb', 'filler', 'placePrevious', 'venue', 'each'];
@@ -54,11 +56,17 @@ function matchFoods(source, index) {
       grammar.isUnspaced &&
       entry.kind !== 'own' &&
       /\P{ASCII} \P{ASCII}/u.test(text.slice(atoms[index].start, atoms[endIndex - 1].end));
+    const spansConjunction =
+      entry.kind !== 'own' && entry.atoms.some(({ key }) => key === 'and' || key === 'with');
     return {
       type: 'food',
       terms: spanMatches.map((match) => match.entry),
       endIndex,
-      cost: FOOD_COST + cost + (spansSpace ? SPANNED_SPACE_COST : 0),
+      cost:
+        FOOD_COST +
+        cost +
+        (spansSpace ? SPANNED_SPACE_COST : 0) +
+        (spansConjunction ? SPANNED_CONJUNCTION_COST : 0),
     };
   });
 }

@@ -1,9 +1,9 @@
-import { getDish, getIngredient } from '@tsugimeshi/catalog';
+import { getDish, getDishIngredients, getIngredient } from '@tsugimeshi/catalog';
 import { joinKeys } from '../text/atoms.js';
 
 const NOUN_TYPES = ['food', 'head', 'modifier', 'unknown'];
 const FILLING_GROUPS = ['meat', 'fish', 'shellfish', 'vegetable', 'mushroom', 'seaweed'];
-const FILLING_IDS = ['cheese', 'tofu', 'egg', 'peanut-butter', 'potato', 'tofu-pouch'];
+const FILLING_ID_PATTERN = /cheese$|^(tofu|tofu-pouch|egg|peanut-butter|potato|mozzarella)$/;
 
 export const CLAUSE_BOUNDARY_TYPES = ['separator', 'conjunction', 'subordinator'];
 
@@ -24,10 +24,23 @@ export const findIngredientTerm = (token) => token.terms?.find(({ kind }) => kin
 export const getTokenDish = ({ terms }) =>
   terms?.[0].kind === 'dish' ? getDish(terms[0].id, 'en') : undefined;
 
+export const isStaple = (token) => Boolean(getTokenDish(token)?.isStaple);
+export const isDrink = (token) => getTokenDish(token)?.category === 'drink';
+export const isOwnDish = ({ terms }) => terms?.[0].kind === 'own';
+export const isPlural = ({ atoms }) => /[^su]s$/.test(atoms.at(-1).text);
+
+/** Returns the ingredient that `token` names, also as a single food such as "feta". */
+function getTokenIngredient(token) {
+  const dish = getTokenDish(token);
+  const ingredients = dish?.kind === 'food' ? getDishIngredients(dish.id) : [];
+  const { id } = findIngredientTerm(token) ?? (ingredients.length === 1 ? ingredients[0] : {});
+  return getIngredient(id, 'en');
+}
+
 /** Returns whether `token` is a savoury ingredient that dishes are named after. */
 export function isFilling(token) {
-  const { id, group } = getIngredient(findIngredientTerm(token)?.id, 'en') ?? {};
-  return (FILLING_GROUPS.includes(group) && id !== 'kimchi') || FILLING_IDS.includes(id);
+  const { id, group } = getTokenIngredient(token) ?? {};
+  return (FILLING_GROUPS.includes(group) && id !== 'kimchi') || FILLING_ID_PATTERN.test(id);
 }
 
 /** Returns whether `headAtoms` stand where `grammar` puts the head noun of the name `atoms`. */

@@ -1,3 +1,6 @@
+export const OUNCE_GRAMS = 28.35;
+export const FLUID_OUNCE_ML = 29.57;
+
 export const ENGLISH = {
   language: 'en',
   numbers: {
@@ -46,20 +49,25 @@ export const ENGLISH = {
   halfSuffix: 'and-a-half',
   units: {
     serving: `serving portion helping order plate plateful bowl bowlful cup mug can tin pot tub pack
-      packet bag box carton pouch container jar side-of side-order round tray basket whole entire`,
+      packet bag box carton pouch container jar side-of side-order round tray basket sleeve rack slab whole entire`,
     glass: 'glass shot',
     bottle: 'bottle',
-    piece: 'piece pc pcs stick skewer fillet link scoop bar ear cob sheet stalk',
+    piece: 'piece pc pcs stick skewer fillet filet link scoop bar ear cob sheet stalk',
     slice: 'slice wedge rasher strip square chunk cube sliver segment',
   },
   measures: {
     g: {
       'g gr gm gram gramme': 1,
       'kg kilo kilogram': 1000,
-      'oz ounce': 28.35,
+      'oz ounce': OUNCE_GRAMS,
       'lb lbs pound': 453.6,
     },
-    ml: { 'ml mls cc milliliter millilitre': 1, cl: 10, 'l liter litre': 1000, 'fl-oz': 29.57 },
+    ml: {
+      'ml mls cc milliliter millilitre': 1,
+      cl: 10,
+      'l liter litre': 1000,
+      'fl-oz': FLUID_OUNCE_ML,
+    },
   },
   householdGrams: {
     'tablespoon tbsp spoon spoonful dollop': 15,
@@ -70,7 +78,7 @@ export const ENGLISH = {
   },
   words: {
     article: 'a an another',
-    small: `small smallish smaller little tiny mini kids kid-size sm a-little a-bit a-bit-of
+    small: `small smallish smaller little tiny mini kids kid-size fun-size sm a-little a-bit a-bit-of
       a-little-bit bit-of light-on less`,
     large:
       'large larger big bigger huge giant massive jumbo generous heaping heaped xl venti lg lots a-lot loads plenty extra-large',
@@ -94,7 +102,8 @@ export const ENGLISH = {
       boiled hard-boiled soft-boiled poached scrambled sauteed seared pan-seared braised stewed smoked mashed
       toasted buttered pickled raw dried iced spicy crispy creamy salted breaded glazed stuffed bbq sliced
       chopped diced shredded mixed sweet sour green red white black brown dark diet vegan veggie vegetarian
-      low-fat nonfat fat-free sugar-free unsweetened skim skimmed decaf whole-wheat whole-grain double`,
+      low-fat nonfat fat-free sugar-free unsweetened skim skimmed decaf whole-wheat whole-grain double
+      creamed blackened marinated candied loaded frosted sugared ground chop patty cutlet spears florets`,
     filler: `didn't-finish couldn't-finish i i'm i've i'd we we've me my myself our us you your he she his her him they them their it it's its the
       that this these those there here some any of for as up down out off back away home work office desk
       school today yesterday tonight tomorrow morning afternoon evening night noon midday midnight last
@@ -113,11 +122,19 @@ export const ENGLISH = {
       honestly actually basically literally sadly unfortunately which what who where how if than
       wasn't weren't isn't monday tuesday wednesday thursday friday saturday sunday weekend day week cafe
       cafeteria canteen side x other own same such mostly oz-of ripe organic fridge freezer
-      starbucks mcdonald's subway kfc`,
+      over-easy over-medium over-hard medium-rare medium-well well-done on-the-rocks neat dipped tall-boy
+      starbucks mcdonald's subway kfc dunkin wendy's panera chick-fil-a taco-bell popeyes costco trader-joe's`,
   },
   heads: `sandwich sub panini wrap burrito taco salad soup stew chowder curry juice smoothie shake tea
     latte milk cake pie tart muffin cookie pudding ice-cream yogurt pizza pasta spaghetti noodles ramen udon
     risotto burger omelette omelet pancakes waffle dumplings roll bun bread bagel croissant donut chips
     fries steak sushi sashimi tempura porridge oatmeal cereal sauce dressing jam fried-rice bar bowl
-    sausage nuggets wings skewers casserole quesadilla cheese butter oil lasagna quiche`,
+    sausage nuggets wings skewers casserole quesadilla cheese butter oil lasagna quiche scone biscuit dip`,
+  compoundHeads: {
+    sweet: `smoothie shake juice latte cake pie tart muffin cookie scone donut pudding ice-cream yogurt bar
+      pancakes waffle oatmeal oats`,
+    savory: `sandwich sub panini wrap burrito taco quesadilla burger pizza omelette omelet quiche soup stew
+      curry pasta dumplings casserole bowl sausage`,
+    bread: 'sandwich sub panini wrap burrito taco bagel croissant biscuit',
+  },
 };

@@ -25,7 +25,8 @@ export const VIETNAMESE = {
   },
   halfSuffix: 'rưỡi',
   units: {
-    serving: 'bát tô chén đĩa dĩa phần suất xuất hộp hũ hủ lon gói bịch túi tách nồi xửng ổ mẹt',
+    serving:
+      'bát tô chén đĩa dĩa phần suất xuất hộp hũ hủ lon gói bịch túi tách nồi xửng ổ mẹt chùm',
     glass: 'ly cốc',
     bottle: 'chai',
     piece: 'cái chiếc quả trái con củ cây que xiên cuốn cuộn viên thanh bìa khúc cục hột',
@@ -45,7 +46,7 @@ export const VIETNAMESE = {
     conjunction:
       'và với vs cùng kèm thêm rồi sau-đó xong nhưng mà còn nên vì chấm cộng lẫn với-lại',
     alternative: 'hay hoặc',
-    verb: 'ăn uống gọi mua làm dùng có là gồm nhậu đặt order lấy nhâm-nhi quất',
+    verb: 'ăn uống gọi mua làm dùng có là gồm nhậu đặt order lấy nhâm-nhi quất mẹ-nấu vợ-nấu tự-nấu nhà-nấu',
     meal: `bữa bữa-sáng bữa-trưa bữa-tối bữa-phụ bữa-xế bữa-cơm cơm-trưa cơm-tối cơm-chiều sáng trưa chiều tối khuya xế
       tráng-miệng ăn-vặt ăn-nhẹ lót-dạ điểm-tâm`,
     placeNext: 'ở tại ngoài ra ghé từ gần',
