@@ -51,6 +51,38 @@ export function measurePlausibility(name, foodIndex) {
   return knownFeatures.length / (features.length || 1);
 }
 
+/** Returns whether `atoms[index]` is more likely a misreading of `expectedAtom` than another word. */
+function isMisreading(atoms, index, expectedAtom, foodIndex) {
+  const atom = atoms[index];
+  const pairs = [atoms[index - 1]?.key + atom.key, atom.key + atoms[index + 1]?.key];
+  if (pairs.some((pair) => foodIndex.listTermsWithFeature(pair).length > 0)) return false;
+  if (atom.script !== 'hangul') return !isFoodCharacter(atom, foodIndex);
+  // The small strokes of a syllable, which are the ones misread, are its vowel and final consonant.
+  const [jamo, expectedJamo] = [atom, expectedAtom].map(({ text }) => text.normalize('NFD'));
+  return jamo[0] === expectedJamo[0] && countEdits(jamo, expectedJamo) === 1;
+}
+
+/** Replaces one misread character of a known food within the longer name `text`: 해물 누릉지탕. */
+function correctEmbeddedName(text, terms, foodIndex) {
+  const { atoms } = createTerm(text);
+  const corrections = terms.flatMap((term) =>
+    atoms.slice(term.atoms.length - 1).flatMap((_, offset) => {
+      const indexes = term.atoms.flatMap(({ key }, index) =>
+        key === atoms[offset + index].key ? [] : index,
+      );
+      const [index] = indexes;
+      if (
+        indexes.length !== 1 ||
+        !isMisreading(atoms, offset + index, term.atoms[index], foodIndex)
+      )
+        return [];
+      const { start, end } = atoms[offset + index];
+      return text.slice(0, start) + term.atoms[index].text + text.slice(end);
+    }),
+  );
+  return new Set(corrections).size === 1 ? corrections[0] : text;
+}
+
 /**
  * Returns the OCR result `name` with misread characters replaced. A known food that is one
  * character away replaces it only if no food name has that character, so 羊肉面 never becomes 牛肉面.
@@ -59,15 +91,20 @@ export function correctReading(name, foodIndex) {
   const lookalikes = LOOKALIKES[foodIndex.textLanguage] ?? [];
   const text = lookalikes.reduce((result, rule) => result.replace(...rule), name);
   const { key, atoms } = createTerm(text);
-  const strayAtom = atoms.find((atom) => !isFoodCharacter(atom, foodIndex));
-  if (!strayAtom || atoms.length < MIN_CORRECTABLE_LENGTH) return text;
-  const candidates = matchFood(text, foodIndex).similarTerms.filter(
+  if (atoms.length < MIN_CORRECTABLE_LENGTH || atoms.every(({ script }) => script === 'latin'))
+    return text;
+  const { readings, similarTerms } = matchFood(text, foodIndex);
+  if (readings[0]?.key === key) return text;
+  const terms = similarTerms.filter(
     (term) =>
-      term.language === foodIndex.textLanguage &&
-      term.key.length >= MIN_CORRECTABLE_LENGTH &&
-      !term.key.includes(strayAtom.key) &&
-      countEdits(key, term.key) === 1,
+      term.language === foodIndex.textLanguage && term.atoms.length >= MIN_CORRECTABLE_LENGTH,
+  );
+  const strayAtom = atoms.find((atom) => !isFoodCharacter(atom, foodIndex));
+  const candidates = terms.filter(
+    (term) => strayAtom && !term.key.includes(strayAtom.key) && countEdits(key, term.key) === 1,
   );
   const isUnambiguous = new Set(candidates.map(({ id }) => id)).size === 1;
-  return isUnambiguous ? candidates[0].atoms.map((atom) => atom.text).join('') : text;
+  return isUnambiguous
+    ? candidates[0].atoms.map((atom) => atom.text).join('')
+    : correctEmbeddedName(text, terms, foodIndex);
 }

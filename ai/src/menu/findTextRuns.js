@@ -2,6 +2,9 @@
 // apart, whatever the number of columns and however their rows are offset.
 import { INK_THRESHOLD } from './preparePage.js';
 
+// The horizontal strokes of a Ming typeface are faint, and 三 has no others. A pixel this dark is
+// print if it touches print.
+const HAIRLINE_THRESHOLD = 205;
 const MIN_GLYPH_PX = 8;
 const MAX_GLYPH_COUNT = 12_000;
 // In glyph sizes.
@@ -43,7 +46,7 @@ function findComponents({ pixels, width }) {
       const [left, top] = [index % width, Math.floor(index / width)];
       extendBox(box, { left, top, right: left + 1, bottom: top + 1 });
       for (const offset of offsets) {
-        if (isVisited[index + offset] === 0 && pixels[index + offset] < INK_THRESHOLD) {
+        if (isVisited[index + offset] === 0 && pixels[index + offset] < HAIRLINE_THRESHOLD) {
           isVisited[index + offset] = 1;
           stack.push(index + offset);
         }
