@@ -34,6 +34,15 @@ test('the best-covered dish comes first, and each names what is missing', async 
   }
 });
 
+test.each([
+  ['en', 'chicken thighs, broccoli, rice', /nuggets/],
+  ['ja', '鶏もも 大根', /feet|salad-chicken|wings/],
+  ['zh-Hant', '豬肉片 高麗菜', /sausage|ribs/],
+])('%s: %s suggests no ready-made food and no other cut', async (language, text, idPattern) => {
+  const { suggestions } = await suggestDishes(language, text);
+  expect(suggestions.filter(({ dishId }) => idPattern.test(dishId))).toEqual([]);
+});
+
 test('an unknown ingredient is reported by name, and ham is no pork', async () => {
   const { ingredients, suggestions } = await suggestDishes('en', 'ham, ackee');
   expect(ingredients).toEqual([

@@ -25,6 +25,9 @@ const MAX_CANDIDATES_PER_SLOT = 40;
 const MAX_SNACK_KCAL = 250;
 // Seeded noise on the shortlist, so that asking again gives another week.
 const SHORTLIST_NOISE = 0.5;
+// One variant of each of these is shortlisted, so that a week does not hold three kinds of pizza.
+const DISH_FAMILY_PATTERN =
+  /pizza|spaghetti|burger$|burrito|tacos|fried-rice|hot-pot|curry-rice|ramen|ramyeon|tteokbokki|naengmyeon|bibimbap|gukbap/;
 
 const isAlcoholic = ({ id, category }) =>
   category === 'drink' &&
@@ -37,14 +40,12 @@ export function createPlanOptions({ diary, language, startDate, preferences, see
     listDates(firstDate, dayCount).map((date) => buildDayMeals({ date, mealLogs, planEntries }));
   const ownDishes = buildSlotDishes({ mealLogs, storedDishes });
   const isAvoided = createAvoidFilter(avoidTerms, language);
-  const scoreDish = createDishScorer({
-    preferences,
-    cuisine: getCuisineForLanguage(language),
-    knownKeys: new Set([
-      ...Object.values(ownDishes).flat().map(getDishKey),
-      ...mealLogs.flatMap(({ items }) => items.map(getItemKey)),
-    ]),
-  });
+  const knownKeys = new Set([
+    ...Object.values(ownDishes).flat().map(getDishKey),
+    ...mealLogs.flatMap(({ items }) => items.map(getItemKey)),
+  ]);
+  const cuisine = getCuisineForLanguage(language);
+  const scoreDish = createDishScorer({ preferences, cuisine, knownKeys });
   const standardDishes = listDishes(language).filter((dish) => !isAlcoholic(dish));
 
   function listCandidates(slot) {
@@ -61,7 +62,9 @@ export function createPlanOptions({ diary, language, startDate, preferences, see
       .sort((first, second) => second.rank - first.rank);
     for (const { dish, key } of rankedDishes) {
       if (dishesByKey.size === MAX_CANDIDATES_PER_SLOT) break;
-      if (!dishesByKey.has(key) && !isAvoided(dish)) dishesByKey.set(key, dish);
+      const family = !knownKeys.has(key) && DISH_FAMILY_PATTERN.exec(dish.id)?.[0];
+      const shortlistKey = family ? `family:${family}` : key;
+      if (!dishesByKey.has(shortlistKey) && !isAvoided(dish)) dishesByKey.set(shortlistKey, dish);
     }
     return [...dishesByKey.values()];
   }

@@ -1,4 +1,4 @@
-import { createAvoidFilter } from '@tsugimeshi/catalog';
+import { createAvoidFilter, getDish } from '@tsugimeshi/catalog';
 import { countDaysBetween, groupBy, RECORD_SCHEMAS, sumKcal } from '@tsugimeshi/core';
 import { expect, test } from 'vitest';
 import { createDiary } from '../../../tests/support/createDiary.js';
@@ -90,4 +90,17 @@ test("the model's days are kept if they pass the recheck, and replanned otherwis
   const dinnerNames = proposals.filter(({ slot }) => slot === 'dinner').map(({ name }) => name);
   expect([extractor, dinnerNames[4]]).toEqual(['model', dinnerNames[0]]);
   expectSoundWeek(proposals);
+});
+
+test("a preference keeps breakfast in the user's cuisine", async () => {
+  const { proposals } = await createPlan({
+    language: 'en',
+    diary: { ...diary, mealLogs: [], storedDishes: [] },
+    preferences: ['moreVegetables', 'lightBreakfast'],
+  });
+  const breakfasts = proposals.filter(({ slot }) => slot === 'breakfast');
+  expect(breakfasts).toHaveLength(7);
+  for (const { dishId } of breakfasts) {
+    expect(['western', 'common']).toContain(getDish(dishId, 'en').cuisine);
+  }
 });

@@ -25,6 +25,8 @@ const SLOT_SHARES = {
 };
 const USUAL_DISH_SCORE = 0.3;
 const OWN_CUISINE_SCORE = 0.5;
+// Without these a preference outweighs habit, and plans a Korean stew as an American breakfast.
+const OTHER_CUISINE_SCORES = { breakfast: -1.5, lunch: -0.3, dinner: -0.2, snack: -1 };
 
 export const PLAN_PREFERENCES = [
   ...Object.keys(LIGHT_SLOTS),
@@ -47,9 +49,10 @@ export function createDishScorer({ preferences, knownKeys, cuisine }) {
     : USUAL_DISH_SCORE + OWN_CUISINE_SCORE;
 
   return function scoreDish(dish, slot) {
-    let score = knownKeys.has(getDishKey(dish))
-      ? knownDishScore
-      : OWN_CUISINE_SCORE * [cuisine, 'common'].includes(dish.cuisine);
+    const cuisineScore = [cuisine, 'common'].includes(dish.cuisine)
+      ? OWN_CUISINE_SCORE
+      : OTHER_CUISINE_SCORES[slot];
+    let score = knownKeys.has(getDishKey(dish)) ? knownDishScore : cuisineScore;
     if (lightSlots.includes(slot)) score += 1.5 * scaleScore(dish.kcal, ...LIGHT_KCAL_RANGES[slot]);
     const totals = nutrientScores.length > 0 && summarizeItems(createItemsFromDish(dish));
     if (totals.kcal > 0) {
