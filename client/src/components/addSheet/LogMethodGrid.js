@@ -58,12 +58,13 @@ export function LogMethodGrid({ target }) {
 
   return (
     <>
-      <Grid columnCount={2}>
+      {/* The sheet grows upwards, so the tiles do not move when the connection drops. */}
+      {!isOnline && <AiOfflineNotice />}
+      <Grid columnCount={3} largeTextColumnCount={2}>
         {actions.map(({ label, ...tileProps }) => (
           <Tile key={label} title={label} {...tileProps} />
         ))}
       </Grid>
-      {!isOnline && <AiOfflineNotice />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -6,20 +6,16 @@ import { AppText } from '../common/AppText.js';
 import { Grid } from '../common/Grid.js';
 import { Touchable } from '../common/Touchable.js';
 
-/** Above this text size, a third of the card no longer holds a dish name. */
-const MAX_GRID_FONT_SCALE = 1.2;
-
 /** The next-best matches of a result's item. Pressing one of `items` passes it to `onSelect`. */
 export function AlternativeList({ items, onSelect }) {
   const styles = useStyles();
   const { t, formatKcal } = useTranslation();
-  const isStacked = useWindowDimensions().fontScale > MAX_GRID_FONT_SCALE;
   return (
     <View role="group" aria-label={t('aiResult.alternatives')} style={styles.list}>
       <AppText variant="tiny" color="textSecondary">
         {t('aiResult.alternatives')}
       </AppText>
-      <Grid columnCount={isStacked ? 1 : 3}>
+      <Grid columnCount={3} largeTextColumnCount={1}>
         {items.map((item, index) => (
           <Touchable key={index} onPress={() => onSelect(item)} style={styles.alternative}>
             <AppText variant="captionStrong" align="center" numberOfLines={3}>

@@ -31,7 +31,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.tile,
