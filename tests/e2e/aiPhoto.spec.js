@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { pushMutations } from '../../dev/server/seed/pushMutations.js';
 import { countAiUses } from '../support/aiRequests.js';
 import { uploadPhoto } from '../support/imageFixtures.js';
 import { startTestBackend } from '../support/index.js';
@@ -10,7 +11,7 @@ import {
   submitSentence,
 } from './support/ai.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getGroup, getTodayBar } from './support/locators.js';
+import { getButton, getGroup } from './support/locators.js';
 import { chooseFromLibrary, createPhotoFile } from './support/photos.js';
 import { expectRecords, fetchRecords, putMealLog } from './support/records.js';
 
@@ -53,7 +54,7 @@ async function degradeConnection(page, faults) {
   return methods;
 }
 
-test('one meal of a bulk choice is read as a labelled sample, and the other saved unread', async ({
+test('photos are read as a labelled sample, saved unread, or read later on another phone', async ({
   createDieter,
   openApp,
 }) => {
@@ -86,21 +87,18 @@ test('one meal of a bulk choice is read as a labelled sample, and the other save
     { slot: 'breakfast', items: [] },
   ]);
   expect(await countAiUses(account)).toBe(1);
-});
 
-test('a photo saved on another phone is read from Meal detail', async ({
-  createDieter,
-  openApp,
-}) => {
+  // Another phone saves a photo, which this one must download to read it from Meal detail.
   const photoKey = crypto.randomUUID();
   const log = putMealLog({ slot: 'breakfast', method: 'photo', items: [], photoKeys: [photoKey] });
-  const account = await createDieter({ mutations: [log] });
   await uploadPhoto(account, { photoKey, purpose: 'meal' });
-  const page = await openApp({ account });
-  await getTodayBar(page, 'Breakfast').click();
+  await pushMutations(account, [log]);
+  await getButton(page, /^Breakfast, Eaten/).click();
   await getButton(page, 'Read this photo').click();
   await getLogButton(page).click();
   await expectRecords(account, 'mealLog').toMatchObject([
+    { slot: 'lunch' },
+    { slot: 'breakfast', items: [] },
     { id: log.id, items: SAMPLE_ITEMS, photoKeys: [photoKey] },
   ]);
 });
@@ -146,6 +144,8 @@ test('at 200 kbit/s with lost replies, a photo is still read and costs one use',
   await chooseFromLibrary(page, [await createCameraSizedFile()]);
   const methods = await degradeConnection(page, ['reset', 'stall']);
   await getButton(page, 'Read this photo').click();
+  await expect(getButton(page, 'Save photo')).toBeDisabled();
+  await expect(getButton(page, 'Remove photo')).toHaveCount(0);
 
   await expect.poll(() => methods, { timeout: 30_000 }).toEqual(['POST', 'GET']);
   await page.clock.fastForward(20_000);

@@ -1,7 +1,7 @@
 import { PLAN_PREFERENCES } from '@tsugimeshi/ai';
 import { addDays, putRecord } from '@tsugimeshi/core';
 import { countAiUses } from '../support/aiRequests.js';
-import { FUTURE_DATE, pickFirstDish } from './support/ai.js';
+import { FAILURE_MESSAGE, FUTURE_DATE, pickFirstDish } from './support/ai.js';
 import { getBoard, openBoard } from './support/board.js';
 import { expect, test, TODAY } from './support/fixtures.js';
 import {
@@ -35,6 +35,9 @@ test("Fridge suggests three dishes from a photo or a text, and one joins the use
   await expect(cards).toHaveCount(3);
 
   await getButton(page, 'Change').click();
+  await getButton(page, 'Back to the suggestions').click();
+  await expect(cards).toHaveCount(3);
+  await getButton(page, 'Change').click();
   await getButton(page, 'Remove photo').click();
   await getTextbox(page, 'Ingredients').fill('onion, zorblax');
   await getButton(page, 'Suggest three dishes').click();
@@ -44,6 +47,7 @@ test("Fridge suggests three dishes from a photo or a text, and one joins the use
   const name = await cards.first().getAttribute('aria-label');
   await getButton(cards.first(), 'Add to plan').click();
   await getRadio(page, 'Dinner').click();
+  await expect(getSheet(page)).toContainText('Planned now: Birthday cake');
   await getButton(getSheet(page), 'Add to plan').click();
   await expectRecords(account, 'planEntry').toMatchObject([
     { date: FUTURE_DATE, slot: 'dinner', origin: 'user', items: [OWN_ITEM, { name }] },
@@ -63,8 +67,13 @@ test("AI Plan adds one slot or all with one Undo, and leaves the user's plan alo
   await expect(page.getByRole('checkbox')).toHaveCount(PLAN_PREFERENCES.length);
   await page.getByRole('checkbox', { name: 'More vegetables' }).click();
   await page.getByRole('checkbox', { name: 'Light breakfast' }).click();
-  const request = page.waitForRequest('**/ai/plan');
+  const failure = { status: 503, json: { error: { code: 'ai_unavailable' } } };
+  await page.route('**/ai/plan', (route) => route.fulfill(failure), { times: 1 });
   await getButton(page, 'Plan my week').click();
+  await expect(page.getByText(FAILURE_MESSAGE)).toContainText('Try again in a moment');
+  await expect(getButton(page, 'Pick the meals myself')).toBeVisible();
+  const request = page.waitForRequest('**/ai/plan');
+  await getButton(page, 'Try again').click();
   expect((await request).postDataJSON().preferences).toEqual(['lightBreakfast', 'moreVegetables']);
 
   await expect(getButton(page, /Dinner, Planned by you, Birthday cake/)).toBeVisible();
@@ -72,6 +81,8 @@ test("AI Plan adds one slot or all with one Undo, and leaves the user's plan alo
   expect(suggestionCount).toBeGreaterThanOrEqual(20);
   expect(await fetchRecords(account, 'planEntry')).toEqual([ownEntry]);
 
+  await getButton(page, 'Try other preferences').click();
+  await getButton(page, 'Back to the suggestions').click();
   await suggestions.first().click();
   await expect(suggestions).toHaveCount(suggestionCount - 1);
   const expectedEntries = [ownEntry, { date: FUTURE_DATE, slot: 'breakfast', origin: 'ai' }];
@@ -102,6 +113,7 @@ test('the weekly review covers an unpushed meal, and is reread offline for free'
   await page.route('**/sync', (route) => pushRelease.then(() => route.continue()));
   await getButton(page, 'Add').click();
   await pickFirstDish(page);
+  await expect(card).not.toContainText('Log a meal first');
   await getButton(card, 'Review the last 7 days').click();
   await getButton(card, 'Writing…').waitFor();
   releasePush();

@@ -81,7 +81,7 @@ test('a purchase lifts the limit, applies offline, and the limit returns at expi
   await expect(getSheet(page)).toContainText(UPGRADE_MESSAGE);
 });
 
-test('Restore finds a purchase from another phone, and a premium code extends it', async ({
+test('Restore finds a purchase, a code extends it, and its daily limit says to try tomorrow', async ({
   backend,
   createDieter,
   openApp,
@@ -106,15 +106,10 @@ test('Restore finds a purchase from another phone, and a premium code extends it
   await expect(getSheet(page)).toHaveCount(0);
   const { body: extended } = await account.request('GET', '/entitlement');
   expect(Date.parse(extended.expiresAt) - Date.parse(purchased.expiresAt)).toBe(7 * 86_400_000);
-});
 
-test('a daily limit reached on another phone says to try tomorrow and keeps the text', async ({
-  createDieter,
-  openApp,
-}) => {
-  const account = await createDieter();
-  await setEntitlement(account, 'premium');
-  const page = await openApp({ account });
+  // Another phone spends the day's uses while the Write sheet is open.
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await openLogMethod(page, 'Write');
   await expect(page.getByText('20 uses available today')).toBeVisible();
   await spendAiUses(account, 20);

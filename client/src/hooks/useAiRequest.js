@@ -12,11 +12,14 @@ const getAccountLimitCode = ({ session, services }) =>
   });
 
 /**
- * Returns `{send, isPending, error}` for an AI `feature`: `sentence`, `photo`, `menu`, `fridge`,
- * `plan` or `review`. `send(fields, photos)` resolves to the reply, or to null after a failure or
- * an unmount. A photo is `{uri}` or `{photoKey}`. Render the result with `AiButton`.
+ * Returns `{feature, send, isPending, error}`. `feature` is `sentence`, `photo`, `menu`, `fridge`,
+ * `plan` or `review`. `send()` resolves to the reply, or to null after a failure or an unmount.
+ * `error` is cleared when the input changes. Render the result with `AiButton`.
+ * @param {object} [input.fields] The request's fields, without `language` and `requestId`.
+ * @param {object[]} [input.photos] Each is `{uri}` or `{photoKey}`.
+ * @param {number} [input.recordCount] The number of stored records that are also an input.
  */
-export function useAiRequest(feature) {
+export function useAiRequest(feature, { fields, photos = [], recordCount }) {
   const runtime = useRuntime();
   const diary = useDiary();
   const { language } = useTranslation();
@@ -24,15 +27,22 @@ export function useAiRequest(feature) {
   const controllerRef = useRef(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function send(fields, photos = []) {
+  const input = {
+    feature,
+    fields: { ...fields, language },
+    photos: photos.map(({ uri, photoKey }) => ({ uri, photoKey })),
+  };
+  const inputKey = JSON.stringify([input, recordCount]);
+  const [previousInputKey, setPreviousInputKey] = useState(inputKey);
+  if (inputKey !== previousInputKey) {
+    setPreviousInputKey(inputKey);
+    if (state.error) setState({});
+  }
+
+  async function send() {
     if (controllerRef.current) return null;
     controllerRef.current = new AbortController();
     setState({ isPending: true });
-    const input = {
-      feature,
-      fields: { ...fields, language },
-      photos: photos.map(({ uri, photoKey }) => ({ uri, photoKey })),
-    };
     try {
       const reply = await getAiRequester(runtime, diary)(input, controllerRef.current.signal);
       // A count that cannot be stored must not discard the result that it paid for.
@@ -50,5 +60,5 @@ export function useAiRequest(feature) {
     }
   }
 
-  return { ...state, send };
+  return { ...state, feature, send };
 }

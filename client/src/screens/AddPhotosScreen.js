@@ -32,7 +32,7 @@ export function AddPhotosScreen({ navigation, route: { params: defaultTarget } }
   const mealLabel = useMealLabel(defaultTarget);
   const [photos, setPhotos] = useState([]);
   const [saveProgress, setSaveProgress] = useState(null);
-  // One meal is read at a time, since only one result can be open.
+  // A result logs the photos that were sent, so none is saved, moved or removed while one is read.
   const [isReading, setIsReading] = useState(false);
   const [hasLogged, setHasLogged] = useState(false);
   const hasPhotos = photos.length > 0;
@@ -98,7 +98,7 @@ export function AddPhotosScreen({ navigation, route: { params: defaultTarget } }
       variant={isReadingPrimary ? 'secondary' : 'primary'}
       icon="checkmark"
       label={t('photos.import.save', { count: photos.length })}
-      isDisabled={Boolean(capture.progress)}
+      isDisabled={isReading || Boolean(capture.progress)}
       onPress={handleSave}
     />
   );
@@ -127,6 +127,7 @@ export function AddPhotosScreen({ navigation, route: { params: defaultTarget } }
         <PhotoDraftCard
           key={`${group.target.date}:${group.target.slot}`}
           {...group}
+          isDisabled={isReading}
           onMove={handleMove}
           onRemove={handleRemove}
         >

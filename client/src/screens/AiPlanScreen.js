@@ -26,10 +26,12 @@ export function AiPlanScreen({ navigation, route }) {
   const now = useNow();
   const { mealTimes } = useProfile();
   const { acceptProposals } = useAiActions();
-  const request = useAiRequest('plan');
   const { days } = useMealsOfDays(startDate, DAYS_PER_WEEK);
   const [preferences, setPreferences] = useState([]);
+  const request = useAiRequest('plan', { fields: { startDate, preferences } });
+  // Proposals have cost an AI use, so they are kept until others replace them.
   const [proposals, setProposals] = useState([]);
+  const [isPreviewing, setIsPreviewing] = useState(false);
   const { days: previewDays, pendingProposals } = previewAiPlan({
     days,
     proposals,
@@ -37,13 +39,16 @@ export function AiPlanScreen({ navigation, route }) {
     mealTimes,
   });
   const hasProposals = proposals.length > 0;
+  const canAddAll = isPreviewing && pendingProposals.length > 0;
   const leaveScreen = useScreenDiscardGuard(
     hasProposals && pendingProposals.length === proposals.length,
   );
 
   async function handleGenerate() {
-    const reply = await request.send({ startDate, preferences });
-    if (reply) setProposals(reply.proposals);
+    const reply = await request.send();
+    if (!reply) return;
+    setProposals(reply.proposals);
+    setIsPreviewing(true);
   }
 
   async function handleAddAll() {
@@ -56,17 +61,26 @@ export function AiPlanScreen({ navigation, route }) {
       : navigation.navigate('MealDetail', { date, slot });
 
   function renderMainAction() {
-    if (pendingProposals.length > 0) {
+    if (canAddAll) {
       return <Button icon="add" label={t('aiPlan.addAll')} onPress={handleAddAll} />;
     }
-    if (hasProposals) return <Button label={t('common.done')} onPress={leaveScreen} />;
+    if (isPreviewing) return <Button label={t('common.done')} onPress={leaveScreen} />;
     return (
       <>
-        <AiStatus />
+        {!request.error && <AiStatus />}
         <AiButton
           request={request}
           label={t('aiPlan.generate')}
           pendingLabel={t('aiPlan.generating')}
+          failureActions={
+            <Button
+              variant="secondary"
+              icon="search"
+              isCompact
+              label={t('aiPlan.pickMyself')}
+              onPress={() => navigation.goBack()}
+            />
+          }
           onPress={handleGenerate}
         />
       </>
@@ -76,21 +90,30 @@ export function AiPlanScreen({ navigation, route }) {
   const footer = (
     <>
       {renderMainAction()}
-      <DoubleTapGuard contentKey={pendingProposals.length > 0} />
+      <DoubleTapGuard contentKey={canAddAll} />
     </>
   );
 
   return (
     // The key starts each step scrolled to the top.
     <Screen
-      key={hasProposals ? 'preview' : 'preferences'}
+      key={isPreviewing ? 'preview' : 'preferences'}
       title={t('aiPlan.title')}
       footer={footer}
     >
       <AppText role="heading" aria-level={2} variant="section" align="center">
         {formatWeek(startDate, now.date)}
       </AppText>
-      {hasProposals ? (
+      {hasProposals && !isPreviewing && (
+        <Button
+          variant="secondary"
+          icon="arrow-undo"
+          isCompact
+          label={t('aiResult.backToSuggestions')}
+          onPress={() => setIsPreviewing(true)}
+        />
+      )}
+      {isPreviewing ? (
         <>
           <Notice accent="blue" icon="add-circle" message={t('aiPlan.previewHint')} />
           <View>
@@ -107,7 +130,7 @@ export function AiPlanScreen({ navigation, route }) {
             variant="secondary"
             icon="options"
             label={t('aiPlan.changePreferences')}
-            onPress={() => setProposals([])}
+            onPress={() => setIsPreviewing(false)}
           />
         </>
       ) : (

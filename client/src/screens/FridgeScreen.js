@@ -1,11 +1,12 @@
 import { MAX_NOTE_LENGTH, sanitizeText } from '@tsugimeshi/core';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AiButton } from '../components/ai/AiButton.js';
 import { AiStatus } from '../components/ai/AiStatus.js';
 import { InputPhotos } from '../components/ai/InputPhotos.js';
 import { useInputPhotos } from '../components/ai/useInputPhotos.js';
+import { Button } from '../components/common/Button.js';
 import { Card } from '../components/common/Card.js';
 import { EmptyState } from '../components/common/EmptyState.js';
 import { FormTextField } from '../components/common/FormTextField.js';
@@ -23,23 +24,30 @@ export function FridgeScreen() {
   const { t } = useTranslation();
   const { validateLength } = useValidators();
   const { refusalCode } = useAiAvailability({ needsPhotoReader: true });
-  const request = useAiRequest('fridge');
   const inputPhotos = useInputPhotos();
-  const { control, formState, handleSubmit } = useForm({ defaultValues: { text: '' } });
+  const { control, formState, handleSubmit, reset } = useForm({ defaultValues: { text: '' } });
+  const text = sanitizeText(useWatch({ control, name: 'text' }));
+  const request = useAiRequest('fridge', { fields: { text }, photos: inputPhotos.photos });
+  // A reply has cost an AI use, so it is kept until another one replaces it.
   const [reply, setReply] = useState(null);
+  const [isEditing, setIsEditing] = useState(true);
   const hasPhotos = inputPhotos.photos.length > 0;
   const canReadPhotos = refusalCode !== 'ai_not_configured';
-  useScreenDiscardGuard((formState.isDirty || hasPhotos) && !reply);
+  useScreenDiscardGuard(formState.isDirty || (hasPhotos && !reply));
 
-  const handleSuggest = handleSubmit(async ({ text }) => {
+  const handleSuggest = handleSubmit(async (values) => {
     Keyboard.dismiss();
-    setReply(await request.send({ text: sanitizeText(text) }, inputPhotos.photos));
+    const newReply = await request.send();
+    if (!newReply) return;
+    reset(values, { keepValues: true });
+    setReply(newReply);
+    setIsEditing(false);
   });
 
-  if (reply) {
+  if (!isEditing) {
     return (
       <Screen key="result" title={t('navigation.fridge')}>
-        <FridgeResult reply={reply} onEdit={() => setReply(null)} />
+        <FridgeResult reply={reply} onEdit={() => setIsEditing(true)} />
       </Screen>
     );
   }
@@ -55,6 +63,15 @@ export function FridgeScreen() {
 
   return (
     <Screen title={t('navigation.fridge')} footer={footer}>
+      {reply && (
+        <Button
+          variant="secondary"
+          icon="arrow-undo"
+          isCompact
+          label={t('aiResult.backToSuggestions')}
+          onPress={() => setIsEditing(false)}
+        />
+      )}
       <Card style={styles.card}>
         <EmptyState
           icon="snow"
@@ -69,9 +86,9 @@ export function FridgeScreen() {
           placeholder={t('fridge.placeholder')}
           hint={!canReadPhotos && t('fridge.textOnly')}
           multiline
-          validate={(text) =>
-            sanitizeText(text) || hasPhotos
-              ? validateLength(text, MAX_NOTE_LENGTH)
+          validate={(value) =>
+            sanitizeText(value) || hasPhotos
+              ? validateLength(value, MAX_NOTE_LENGTH)
               : t('fridge.required')
           }
         />

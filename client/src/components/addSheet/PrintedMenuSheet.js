@@ -26,14 +26,14 @@ export const PRINTED_MENU_METHOD = {
 function PrintedMenuSheet({ target, onLog }) {
   const { t, language } = useTranslation();
   const { openSheet } = useOverlay();
-  const request = useAiRequest('menu');
   const inputPhotos = useInputPhotos();
   const [menuLanguage, setMenuLanguage] = useState(language);
+  const request = useAiRequest('menu', { fields: { menuLanguage }, photos: inputPhotos.photos });
   const hasPhotos = inputPhotos.photos.length > 0;
   useSheetDiscardGuard(hasPhotos);
 
   async function handleRead() {
-    const reply = await request.send({ menuLanguage }, inputPhotos.photos);
+    const reply = await request.send();
     if (reply) openSheet(AiResultSheet, { reply, method: 'menu', target, onLog });
   }
 

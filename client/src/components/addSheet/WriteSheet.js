@@ -1,5 +1,5 @@
 import { MAX_NOTE_LENGTH, sanitizeText } from '@tsugimeshi/core';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAiRequest } from '../../hooks/useAiRequest.js';
 import { useMealLabel } from '../../hooks/useMealLabel.js';
@@ -22,15 +22,15 @@ function WriteSheet({ target, onLog }) {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
   const { validateLength } = useValidators();
-  const request = useAiRequest('sentence');
   const pickAction = usePickAction({ target, onLog });
   const { control, formState, handleSubmit } = useForm({ defaultValues: { text: '' } });
+  const text = sanitizeText(useWatch({ control, name: 'text' }));
+  const request = useAiRequest('sentence', { fields: { text } });
   useSheetDiscardGuard(formState.isDirty);
 
-  const handleRead = handleSubmit(async (values) => {
+  const handleRead = handleSubmit(async () => {
     Keyboard.dismiss();
-    const text = sanitizeText(values.text);
-    const reply = await request.send({ text });
+    const reply = await request.send();
     if (reply) openSheet(AiResultSheet, { reply, method: 'write', text, target, onLog });
   });
 
@@ -52,8 +52,10 @@ function WriteSheet({ target, onLog }) {
         placeholder={t('aiResult.write.placeholder')}
         autoFocus
         multiline
-        validate={(text) =>
-          sanitizeText(text) ? validateLength(text, MAX_NOTE_LENGTH) : t('aiResult.write.required')
+        validate={(value) =>
+          sanitizeText(value)
+            ? validateLength(value, MAX_NOTE_LENGTH)
+            : t('aiResult.write.required')
         }
       />
       <AiStatus />

@@ -1,3 +1,4 @@
+import { classifyAiFailure } from '@tsugimeshi/core';
 import { useAiAvailability } from '../../hooks/useAiAvailability.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
@@ -20,14 +21,19 @@ export function AiButton({
   const { t } = useTranslation();
   const { refusalCode } = useAiAvailability();
   const runWithinLimit = useAiLimitGuard();
-  const { error, isPending } = request;
+  const { feature, error, isPending } = request;
+  const cause = error && classifyAiFailure(feature, error.code);
   // The server may have counted the last use for a reply that was lost; a retry still fetches it.
-  const isUnanswered = Boolean(error) && error.status === undefined;
-  const idleLabel = isUnanswered ? t('common.retry') : label;
+  const isUnanswered = cause === 'connection';
+  const idleLabel = isUnanswered || cause === 'server' ? t('common.retry') : label;
 
   return (
     <>
-      {error && <AiFailureNotice error={error}>{failureActions}</AiFailureNotice>}
+      {error && (
+        <AiFailureNotice feature={feature} code={error.code}>
+          {failureActions}
+        </AiFailureNotice>
+      )}
       <Button
         icon="sparkles"
         label={isPending ? (pendingLabel ?? t('aiResult.reading')) : idleLabel}

@@ -18,8 +18,8 @@ export function PhotoReadButton({ photos, target, onLogged, onPendingChange, ...
   const { openSheet, closeAllSheets } = useOverlay();
   const { logPhotoItems } = useAiActions();
   const { refusalCode } = useAiAvailability({ needsPhotoReader: true });
-  const request = useAiRequest('photo');
   const inputPhotos = photos.slice(0, MAX_PHOTOS_PER_AI_REQUEST);
+  const request = useAiRequest('photo', { photos: inputPhotos });
   const labelKey =
     photos.length > inputPhotos.length ? 'aiResult.photo.readFirst' : 'aiResult.photo.read';
 
@@ -32,7 +32,7 @@ export function PhotoReadButton({ photos, target, onLogged, onPendingChange, ...
 
   async function handleRead() {
     onPendingChange?.(true);
-    const reply = await request.send({}, inputPhotos);
+    const reply = await request.send();
     onPendingChange?.(false);
     if (!reply) return;
     openSheet(AiResultSheet, {

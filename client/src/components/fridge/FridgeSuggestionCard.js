@@ -28,6 +28,7 @@ export function FridgeSuggestionCard({ suggestion, defaultTarget: { date, slot }
       confirmLabel: t('fridge.addToPlan'),
       initialTarget: { date: date < today ? today : date, slot },
       minDate: today,
+      isForPlan: true,
       onConfirm: (target) => addItemsToPlan(target, items),
     });
 

@@ -16,7 +16,7 @@ import { PhotoRemoveButton } from './PhotoRemoveButton.js';
  * The unsaved `photos` that will join the meal at `target`. `onMove` receives the photos whose date
  * and slot the user wants to correct, and `onRemove` one photo. `children` stand below the photos.
  */
-export function PhotoDraftCard({ target, photos, onMove, onRemove, children }) {
+export function PhotoDraftCard({ target, photos, isDisabled, onMove, onRemove, children }) {
   const styles = useStyles();
   const { t, formatTime } = useTranslation();
   const mealLabel = useMealLabel(target);
@@ -31,6 +31,7 @@ export function PhotoDraftCard({ target, photos, onMove, onRemove, children }) {
             variant="tonal"
             isCompact
             label={t('photos.import.change')}
+            isDisabled={isDisabled}
             onPress={() => onMove(photos)}
           />
         }
@@ -40,6 +41,7 @@ export function PhotoDraftCard({ target, photos, onMove, onRemove, children }) {
           <View key={photo.uri}>
             <Touchable
               aria-label={t('photos.import.movePhoto', { number: index + 1 })}
+              isDisabled={isDisabled}
               onPress={() => onMove([photo])}
             >
               <Image
@@ -50,7 +52,7 @@ export function PhotoDraftCard({ target, photos, onMove, onRemove, children }) {
               />
               {photo.capturedAt && <PhotoBadge text={formatTime(photo.capturedAt.time)} />}
             </Touchable>
-            <PhotoRemoveButton onPress={() => onRemove(photo)} />
+            {!isDisabled && <PhotoRemoveButton onPress={() => onRemove(photo)} />}
           </View>
         ))}
       </Grid>

@@ -2,6 +2,7 @@ import { addDays, compareStrings, DAYS_PER_WEEK } from '@tsugimeshi/core';
 import { useState } from 'react';
 import { useAiActions } from '../../hooks/useAiActions.js';
 import { useAiRequest } from '../../hooks/useAiRequest.js';
+import { useMealsOfDays } from '../../hooks/useDayMeals.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -15,8 +16,10 @@ import { ReviewPage } from './ReviewPage.js';
 export function WeeklyReviewCard() {
   const { t, language } = useTranslation();
   const { saveReview } = useAiActions();
-  const request = useAiRequest('review');
   const startDate = addDays(useToday(), 1 - DAYS_PER_WEEK);
+  const { days } = useMealsOfDays(startDate, DAYS_PER_WEEK);
+  const recordCount = days.flatMap(Object.values).flatMap((meal) => meal.logs).length;
+  const request = useAiRequest('review', { fields: { startDate }, recordCount });
   const [index, setIndex] = useState(0);
   // Each counted month holds a review, so this reaches the one before the displayed one.
   const { records } = useRecords('weeklyReview', { monthCount: index + 2 });
@@ -26,7 +29,7 @@ export function WeeklyReviewCard() {
   );
 
   async function handleRequest() {
-    const reply = await request.send({ startDate });
+    const reply = await request.send();
     if (reply && (await saveReview(reply))) setIndex(0);
   }
 
