@@ -43,6 +43,13 @@ export const createMealLogChange = ({ date = DATE, ...fields } = {}) =>
     ...fields,
   });
 
+/** Returns a meal log of about 330 kB: 100 items whose every text is 200 four-byte characters. */
+export function createLargeMealLogChange(fields) {
+  const text = '🍜'.repeat(200);
+  const item = { name: text, kcal: 1, dishId: text, parentDish: { id: text, name: text } };
+  return createMealLogChange({ items: Array(100).fill(item), ...fields });
+}
+
 export const createPlanChange = ({ date = DATE, ...fields } = {}) =>
   createChange('planEntry', `${date}:dinner:user`, {
     date,

@@ -1,6 +1,8 @@
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { insertClients, insertMealLogs } from '../../../tests/support/bulkRows.js';
 import {
   createBodyPhotoChange,
+  createLargeMealLogChange,
   createMealLogChange,
   createPlanChange,
   createProfileChange,
@@ -122,16 +124,18 @@ test('a range holds at most 10,000 records', async () => {
   expect((await readClient('weights')).error.code).toBe('range_too_large');
 });
 
+test('a range holds at most 8 MiB', async () => {
+  // 25 logs of 327 kB are just under the limit.
+  const change = createLargeMealLogChange({ date: '2025-01-01' });
+  await insertMealLogs(backend, dieter, { change, recordCount: 26, recordsPerDay: 1 });
+  expect((await readClient('logs?from=2025-01-02')).logs).toHaveLength(25);
+  expect((await readClient('logs')).error).toEqual({
+    code: 'range_too_large',
+    message: expect.stringContaining('8388608 bytes'),
+  });
+});
+
 test('the list of 500 clients takes as many queries as the list of five', async () => {
-  const insertClients = (count) =>
-    backend.queryRows(
-      `with clients as (
-         insert into users (email, created_at)
-         select gen_random_uuid(), now() from generate_series(1, $2) returning id)
-       insert into links (client_id, pro_id, code, state, created_at, expires_at)
-       select id, $1, id, 'active', now(), now() from clients`,
-      [pro.user.id, count],
-    );
   async function measureClientList() {
     const querySpy = vi.spyOn(backend.dependencies.database.pool, 'query');
     const clientCount = (await listClients()).length;
@@ -140,8 +144,8 @@ test('the list of 500 clients takes as many queries as the list of five', async 
     querySpy.mockRestore();
     return { clientCount, queryCount };
   }
-  await insertClients(4);
+  await insertClients(backend, pro, 4);
   expect(await measureClientList()).toEqual({ clientCount: 5, queryCount: 2 });
-  await insertClients(495);
+  await insertClients(backend, pro, 495);
   expect(await measureClientList()).toEqual({ clientCount: 500, queryCount: 2 });
 });

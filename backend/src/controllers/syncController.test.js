@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
   createExerciseChange,
+  createLargeMealLogChange,
   createMealLogChange,
   createPlanChange,
   createProfileChange,
@@ -144,6 +145,22 @@ test('a push holds 500 changes and a pull page 1,000', async () => {
   expect([page.changes.length, page.hasMore]).toEqual([1000, true]);
   expect(await device.pullChanges(page.cursor)).toMatchObject({
     changes: [lastChange],
+    hasMore: false,
+  });
+});
+
+test('a pull page holds 1 MiB of data, and the next page continues after it', async () => {
+  const device = await createDevice();
+  // Three logs of 327 kB are just under the limit.
+  const changes = [
+    ...Array.from({ length: 4 }, () => createLargeMealLogChange()),
+    createPlanChange(),
+  ];
+  await device.pushChanges(...changes);
+  const firstPage = await device.pullChanges();
+  expect(firstPage).toMatchObject({ changes: changes.slice(0, 3), hasMore: true });
+  expect(await device.pullChanges(firstPage.cursor)).toMatchObject({
+    changes: changes.slice(3),
     hasMore: false,
   });
 });

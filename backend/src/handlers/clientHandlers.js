@@ -1,5 +1,6 @@
 import { addDays } from '@tsugimeshi/core';
 import { ApiError } from '../ApiError.js';
+import { MAX_LIST_BYTES } from '../repositories/recordRepository.js';
 import { getUtcOffsetMinutes } from '../timeZones.js';
 
 const MAX_RECORDS_PER_RANGE = 10_000;
@@ -23,12 +24,12 @@ export async function listClientRecords({ repositories }, type, { proId, clientI
   if (!(await repositories.links.hasClient(proId, clientId))) {
     throw new ApiError('not_found', 'id: no such client');
   }
-  const limit = MAX_RECORDS_PER_RANGE + 1;
-  const records = await repositories.records.listDatedRecords(clientId, type, { from, to, limit });
-  if (records.length === limit) {
+  const range = { from, to, limit: MAX_RECORDS_PER_RANGE };
+  const { records, hasMore } = await repositories.records.readDateRange(clientId, type, range);
+  if (hasMore) {
     throw new ApiError(
       'range_too_large',
-      `from, to: the limit is ${MAX_RECORDS_PER_RANGE} records`,
+      `from, to: the limit is ${MAX_RECORDS_PER_RANGE} records and ${MAX_LIST_BYTES} bytes; request fewer days`,
     );
   }
   return records;

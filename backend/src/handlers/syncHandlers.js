@@ -2,7 +2,6 @@ import {
   compareVersions,
   groupBy,
   listPhotoKeys,
-  MAX_CHANGES_PER_PULL,
   MAX_CHANGES_PER_PUSH,
   validateChange,
 } from '@tsugimeshi/core';
@@ -84,15 +83,13 @@ const toChange = ({ type, id, updatedAt, deviceId, data }) => ({
 /** Returns `{changes, cursor, hasMore, serverTime}`: one page of the changes after `since`. */
 export async function pullChanges({ repositories, clock }, { userId, revision }, since) {
   // Authentication has just read the user's `revision`, so an empty pull needs no further query.
-  const rows =
+  const { rows, hasMore } =
     since < revision
-      ? await repositories.sync.listRowsSince(userId, since, MAX_CHANGES_PER_PULL + 1)
-      : [];
-  const hasMore = rows.length > MAX_CHANGES_PER_PULL;
-  const pageRows = rows.slice(0, MAX_CHANGES_PER_PULL);
-  const lastRevision = pageRows.at(-1)?.revision ?? 0;
+      ? await repositories.sync.readPageSince(userId, since)
+      : { rows: [], hasMore: false };
+  const lastRevision = rows.at(-1)?.revision ?? 0;
   return {
-    changes: pageRows.map(toChange),
+    changes: rows.map(toChange),
     // A change that lost its conflict leaves an unused revision, which the last page skips.
     cursor: hasMore ? lastRevision : Math.max(lastRevision, revision),
     hasMore,

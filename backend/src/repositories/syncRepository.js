@@ -1,11 +1,13 @@
-import { DATED_RECORD_TYPES, listPhotoKeys } from '@tsugimeshi/core';
+import { DATED_RECORD_TYPES, listPhotoKeys, MAX_CHANGES_PER_PULL } from '@tsugimeshi/core';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { users } from '../database/schema/accounts.js';
 import { links } from '../database/schema/links.js';
 import { sockets } from '../database/schema/realtime.js';
 import { records } from '../database/schema/records.js';
 import { IS_ACTIVE_LINK } from './linkConditions.js';
+import { selectRecordPage, toPage } from './selectRecordPage.js';
 
+const MAX_PULL_BYTES = 1024 * 1024;
 const USER_ID = sql.placeholder('userId');
 
 /**
@@ -74,20 +76,20 @@ function preparePush(db) {
 }
 
 const preparePull = (db) =>
-  db
-    .select({
+  selectRecordPage(db, {
+    columns: {
       type: records.type,
       id: records.id,
       updatedAt: records.updatedAt,
       deviceId: records.deviceId,
       data: records.data,
       revision: records.revision,
-    })
-    .from(records)
-    .where(and(eq(records.userId, USER_ID), gt(records.revision, sql.placeholder('since'))))
-    .orderBy(records.revision)
-    .limit(sql.placeholder('limit'))
-    .prepare('pull_changes');
+    },
+    where: and(eq(records.userId, USER_ID), gt(records.revision, sql.placeholder('since'))),
+    orderColumn: 'revision',
+    limit: MAX_CHANGES_PER_PULL,
+    maxBytes: MAX_PULL_BYTES,
+  }).prepare('pull_changes');
 
 function toRow({ type, id, updatedAt, deviceId, data }, index, changes) {
   const photoKeys = listPhotoKeys(data);
@@ -118,7 +120,7 @@ export function createSyncRepository(db) {
       return (await pushStatement.execute({ userId, rows, rowCount, lastRecordAt }))[0];
     },
 
-    /** Returns up to `limit` rows with a revision above `since`, in revision order. */
-    listRowsSince: (userId, since, limit) => pullStatement.execute({ userId, since, limit }),
+    /** Returns `{rows, hasMore}`: one page of the rows after the revision `since`, in order. */
+    readPageSince: async (userId, since) => toPage(await pullStatement.execute({ userId, since })),
   };
 }

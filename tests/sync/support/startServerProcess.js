@@ -16,12 +16,16 @@ export async function startServerProcess({ environment, workingDirectory }) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitPromise = once(child, 'exit');
+  const logLines = createInterface(child.stdout);
   const port = await new Promise((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
+    logLines.on('line', (line) => {
       if (line.includes('server listening')) resolve(JSON.parse(line).port);
     });
     exitPromise.then(() => reject(new Error('The server exited before listening')));
   });
+  // The remaining log is discarded unparsed.
+  logLines.close();
+  child.stdout.resume();
   return {
     url: `http://127.0.0.1:${port}`,
     pid: child.pid,

@@ -1,5 +1,5 @@
-import { isNotNull } from 'drizzle-orm';
-import { date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createSafeIntegerColumn } from '../columns.js';
 import { createUserIdColumn } from './accounts.js';
 
@@ -17,6 +17,10 @@ export const records = pgTable(
     // The photo keys in `data`; null if there is none, which keeps the row out of the GIN index.
     photoKeys: uuid().array(),
     revision: createSafeIntegerColumn().notNull(),
+    // The size of `data` as JSON, by which a query bounds its result without reading the data.
+    dataBytes: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(octet_length(data::text), 0)`),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.type, table.id] }),

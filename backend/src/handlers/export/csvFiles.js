@@ -21,6 +21,8 @@ const CSV_DIALECTS = {
   comma: { delimiter: ';', cast: { number: (value) => String(value).replace('.', ',') } },
 };
 const ITEM_COLUMNS = ['name', 'amount', 'quantity', 'kcal'];
+// The records of a date are sorted in memory; a date with more is written in several batches.
+const MAX_BUFFERED_RECORD_COUNT = 50;
 
 function listItemRows({ items, slot, ...fields }, language) {
   const row = { ...fields, slot: getLabel('slot', slot, language) };
@@ -100,7 +102,8 @@ export async function* generateCsv({ columns, listRows }, records, options) {
   yield stringify([headers], { ...csvOptions, bom: true });
   let dateRecords = [];
   for await (const record of records) {
-    if (dateRecords.length > 0 && dateRecords[0].date !== record.date) {
+    const isNextDate = dateRecords.length > 0 && dateRecords[0].date !== record.date;
+    if (isNextDate || dateRecords.length === MAX_BUFFERED_RECORD_COUNT) {
       yield formatRecords(dateRecords);
       dateRecords = [];
     }

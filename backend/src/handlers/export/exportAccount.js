@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import { listPhotoKeys, RECORD_TYPES } from '@tsugimeshi/core';
+import { RECORD_TYPES } from '@tsugimeshi/core';
 import { ZipArchive } from 'archiver';
 import { getAccount } from '../accountHandlers.js';
 import { getPhotoPath } from '../mediaHandlers.js';
 import { CSV_FILES, generateCsv } from './csvFiles.js';
+
+const MIN_CHUNK_LENGTH = 32 * 1024;
 
 async function* generateJson({ account, links }, iterateRecords) {
   yield `{"account":${JSON.stringify(account)},\n"links":${JSON.stringify(links)},\n"records":{`;
@@ -20,21 +22,27 @@ async function* generateJson({ account, links }, iterateRecords) {
   yield '}}\n';
 }
 
-/**
- * Returns a Map from each photo key that a record names to its file name. A deleted photo, which
- * stays in the media store for 30 days, is not in it.
- */
-async function loadPhotoFileNames(iterateRecords) {
-  const fileNames = new Map();
-  for (const type of ['dish', 'mealLog', 'bodyPhoto']) {
-    for await (const record of iterateRecords(type)) {
-      const prefix = record.date ? `${record.date}_` : '';
-      for (const photoKey of listPhotoKeys(record)) {
-        fileNames.set(photoKey, `${prefix}${photoKey}.jpg`);
-      }
-    }
+/** Joins the strings of `texts` into chunks, since each chunk costs a round trip to zlib's thread. */
+async function* joinIntoChunks(texts) {
+  let chunk = '';
+  for await (const text of texts) {
+    chunk += text;
+    if (chunk.length < MIN_CHUNK_LENGTH) continue;
+    yield chunk;
+    chunk = '';
   }
-  return fileNames;
+  yield chunk;
+}
+
+/**
+ * Returns a Map from the key of each stored photo that a record names to its file name. A deleted
+ * photo, which stays in the media store for 30 days, is not in it.
+ */
+async function loadPhotoFileNames({ records }, userId) {
+  const photos = await records.listPhotoDates(userId);
+  return new Map(
+    photos.map(({ photoKey, date }) => [photoKey, `${date ? `${date}_` : ''}${photoKey}.jpg`]),
+  );
 }
 
 async function writeEntries(archive, { repositories, mediaStore }, options) {
@@ -43,13 +51,15 @@ async function writeEntries(archive, { repositories, mediaStore }, options) {
   const iterateRecords = (type) => repositories.records.iterateRecords(userId, type);
   // Waiting for each entry passes the download's backpressure on to the database and media store.
   const appendEntry = (source, options) => once(archive.append(source, options), 'entry');
-  const appendText = (chunks, name) =>
+  const appendText = (texts, name) =>
     appendEntry(
-      Readable.from(chunks, { objectMode: false }).on('error', (error) => archive.destroy(error)),
+      Readable.from(joinIntoChunks(texts), { objectMode: false }).on('error', (error) =>
+        archive.destroy(error),
+      ),
       { name },
     );
 
-  const photoFileNames = await loadPhotoFileNames(iterateRecords);
+  const photoFileNames = await loadPhotoFileNames(repositories, userId);
   const profile = await repositories.records.findProfile(userId);
   const csvOptions = { language, units: profile?.units, decimalSeparator, photoFileNames };
   for (const file of role === 'dieter' ? CSV_FILES : []) {
