@@ -69,6 +69,7 @@ export function usePlanGenerators(startDate) {
         adjacentDays: [...daysBefore, ...daysAfter],
         getGuideKcal: (date) => guides.get(date),
         slotDishes,
+        mealLogs,
         standardDishes: listDishes(language),
         cuisine: getCuisineForLanguage(language),
         // Two phones with the same diary generate the same week.

@@ -18,6 +18,8 @@ export const MIN_FREQUENT_USE_COUNT = 2;
 /** Use counts cover the logs of this many most recent months that hold any. */
 export const USAGE_MONTH_COUNT = 6;
 
+const EATING_OUT_METHODS = ['rough', 'menu'];
+
 const getMealKey = (items) => getItemKey(findIdentifyingItem(items));
 
 const summarizeUsage = (sortedLogs = []) => ({
@@ -61,6 +63,19 @@ const createFrequentDish = ({ slot, key, items, logs, photoKey }) => ({
   items,
   ...summarizeUsage(logs),
 });
+
+/**
+ * Returns the meals of `mealLogs` that were eaten only once in `slot`, and not out, as dishes, the
+ * latest first. A meal eaten more often is a frequent dish, or one that the user deleted.
+ */
+export function listSingleUseDishes(mealLogs, slot) {
+  const slotLogs = mealLogs
+    .filter((log) => log.slot === slot && log.items.length > 0)
+    .sort((first, second) => compareMealLogs(second, first));
+  return Array.from(groupBy(slotLogs, (log) => getMealKey(log.items)))
+    .filter(([, logs]) => logs.length === 1 && !EATING_OUT_METHODS.includes(logs[0].method))
+    .map(([key, logs]) => createFrequentDish({ slot, key, items: logs[0].items, logs }));
+}
 
 /** Returns the meals, and the sides and drinks within meals, that were logged twice in `slot`. */
 function deriveFrequentDishes(slot, slotLogs) {

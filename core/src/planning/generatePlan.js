@@ -78,7 +78,8 @@ function planOpenDays({ openDays, fixedUses, candidates, slotShares, seed }, noi
  * @param {(date: string) => number} options.getGuideKcal
  * @param {Record<string, object[]>} options.slotDishes The candidates of each slot, best first.
  *   Those that fail `isCardCandidate` are ignored.
- * @param {object[]} [options.standardDishes] Fill in where a slot has too few candidates to rotate.
+ * @param {object[]} [options.mealLogs] Their meals fill in where a slot has too few to rotate.
+ * @param {object[]} [options.standardDishes] Fill in where it still has too few.
  * @param {string} [options.cuisine] The cuisine whose standard dishes come first.
  * @param {(dish: object) => boolean} [options.isAvoided]
  * @param {(meal: object) => boolean} [options.isWritable] See `canWriteGeneratedPlan`. By default,

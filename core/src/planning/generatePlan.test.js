@@ -104,3 +104,17 @@ it('follows slot shares and dish scores', () => {
   const scoreDish = (dish) => Number(dish.kcal === 950);
   expect(listKcal(generateDays(1, kcalBySlot, { scoreDish }))).toEqual([250, 600, 950]);
 });
+
+it('prefers meals eaten once at home to standard dishes', () => {
+  const mealLogs = [500, 510, 520, 530, 650].map((kcal, index) => ({
+    id: `log-${index}`,
+    date: '2027-01-01',
+    slot: 'dinner',
+    eatenAt: index,
+    method: kcal === 650 ? 'rough' : 'pick',
+    items: [{ name: `Dinner ${kcal}`, kcal }],
+  }));
+  const standardDishes = createDishes('dinner', [660, 670], 'standard');
+  const dinners = listKcal(generateDays(7, {}, { mealLogs, standardDishes }));
+  expect(new Set(dinners)).toEqual(new Set([500, 510, 520, 530]));
+});

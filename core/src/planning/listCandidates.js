@@ -1,5 +1,6 @@
 import { getDishKey, isCardCandidate } from '../meals/nextMeal.js';
-import { rotateStandardDishes } from '../meals/standardDishOrder.js';
+import { listSingleUseDishes } from '../meals/slotDishes.js';
+import { getCardWeight, rotateStandardDishes } from '../meals/standardDishOrder.js';
 import { REPEAT_WINDOW_DAYS, ROTATED_SLOTS } from './planCosts.js';
 
 const MAX_FALLBACK_COUNT = 24;
@@ -29,7 +30,15 @@ export function listCandidates(slot, options) {
 
   addCandidates(slotDishes[slot] ?? [], false, Infinity);
   if (candidatesByKey.size < getMinCandidateCount(slot)) {
-    const dishes = rotateStandardDishes(standardDishes, { cuisine, seed: `${seed}:${slot}:` });
+    // After one week, most of a user's meals have been eaten once and are not in `slotDishes` yet.
+    addCandidates(listSingleUseDishes(options.mealLogs ?? [], slot), false, MAX_FALLBACK_COUNT);
+  }
+  if (candidatesByKey.size < getMinCandidateCount(slot)) {
+    const dishes = rotateStandardDishes(standardDishes, {
+      cuisine,
+      seed: `${seed}:${slot}:`,
+      getWeight: (dish) => getCardWeight(dish, slot),
+    });
     addCandidates(dishes, true, candidatesByKey.size + MAX_FALLBACK_COUNT);
   }
   return Array.from(candidatesByKey.values(), (candidate, index) => ({
