@@ -5,7 +5,7 @@ import { useDishSearch } from '../../hooks/useDishSearch.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Icon } from '../common/Icon.js';
-import { RecyclingList } from '../common/RecyclingList.js';
+import { RecyclerList } from '../common/RecyclerList.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { DishRow } from './DishRow.js';
 
@@ -50,7 +50,7 @@ export const DishPickerList = memo(function DishPickerList(props) {
   }
 
   return (
-    <RecyclingList
+    <RecyclerList
       ref={listRef}
       data={[
         ...withHeader(t('picker.ownDishes'), ownDishes),
@@ -59,8 +59,6 @@ export const DishPickerList = memo(function DishPickerList(props) {
       keyExtractor={(entry) => entry.id ?? entry}
       getItemType={(entry) => (isHeader(entry) ? 'header' : 'dish')}
       renderItem={renderEntry}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         <EmptyState icon="search" title={t('picker.noMatch')} message={t('picker.noMatchHint')} />
       }
