@@ -16,4 +16,4 @@ export function DoubleTapGuard({ contentKey }) {
   return settledKey !== contentKey && <View collapsable={false} style={styles.cover} />;
 }
 
-const styles = StyleSheet.create({ cover: { position: 'absolute', inset: 0 } });
+const styles = StyleSheet.create({ cover: { position: 'absolute', inset: 0, userSelect: 'none' } });

@@ -25,13 +25,19 @@ export function Touchable({ role = 'button', onPress, isDisabled, style, ...pres
       role={role}
       disabled={isDisabled}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && pressedStyle, isDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.control,
+        style,
+        pressed && pressedStyle,
+        isDisabled && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  control: { userSelect: 'none' },
   dimmed: { opacity: 0.8 },
   scaled: { transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.5 },

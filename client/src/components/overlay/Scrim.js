@@ -21,5 +21,5 @@ export function Scrim({ isVisible = true, onPress }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  target: { flex: 1 },
+  target: { flex: 1, userSelect: 'none' },
 }));

@@ -82,13 +82,14 @@ export function Sheet({ sheet: { id, Component, props, isClosing }, isTop }) {
         </View>
       </KeyboardAvoidingView>
       {/* Absorbs the second tap of a double tap while the sheet slides away. */}
-      {isClosing && <View style={styles.layer} />}
+      {isClosing && <View collapsable={false} style={[styles.layer, styles.cover]} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  cover: { userSelect: 'none' },
   container: {
     flex: 1,
     width: '100%',
