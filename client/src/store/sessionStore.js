@@ -25,6 +25,17 @@ export function createSessionStore({ services, device, http }) {
   const saveSession = ({ signInId, account }) =>
     storage.setItem(SESSION_KEY, JSON.stringify({ signInId, account }));
 
+  /** Resolves to the saved session, or to null if there is none or it is malformed. */
+  async function readSession() {
+    const json = await storage.getItem(SESSION_KEY);
+    try {
+      const { signInId, account } = JSON.parse(json);
+      return signInId && account.user.id ? { signInId, account } : null;
+    } catch {
+      return null;
+    }
+  }
+
   /** Publishes the session, opening or closing the diary if the role requires it. */
   async function activateSession({ token, signInId, account }) {
     const { diary: openedDiary, userStorage: openedStorage } = store.getState();
@@ -78,12 +89,9 @@ export function createSessionStore({ services, device, http }) {
 
     restoreSession: () =>
       runExclusive(async () => {
-        const [json, token] = await Promise.all([
-          storage.getItem(SESSION_KEY),
-          tokenStore.readToken(),
-        ]);
+        const [session, token] = await Promise.all([readSession(), tokenStore.readToken()]);
         // The Keychain can keep a token across a reinstall, so both halves are required.
-        if (json && token) await activateSession({ ...JSON.parse(json), token });
+        if (session && token) await activateSession({ ...session, token });
         else store.setState({ status: 'signedOut' });
       }),
 
