@@ -7,6 +7,7 @@ import { browserFileStore } from './browserFileStore.js';
 import { createBrowserNotifications } from './browserNotifications.js';
 import { browserPhotoPicker } from './browserPhotoPicker.js';
 import { browserSharing } from './browserSharing.js';
+import { browserStorage } from './browserStorage.js';
 import { browserTokenStore } from './browserTokenStore.js';
 
 /** Returns the counterpart of `createDeviceServices` for a browser. */
@@ -15,6 +16,7 @@ export const createBrowserServices = ({ apiUrl }) => ({
   apiUrl,
   // A browser's `Date` follows a change of time zone without a reload.
   reloadApp: async () => {},
+  storage: browserStorage,
   tokenStore: browserTokenStore,
   notifications: createBrowserNotifications(),
   DateTimePicker: BrowserDateTimePicker,

@@ -1,3 +1,5 @@
+import { createStorageState } from './appStorage.js';
+
 /** The date on the clock of every test page: a Thursday. */
 export const TODAY = '2027-01-07';
 export const TIME_ZONE = 'Asia/Tokyo';
@@ -5,18 +7,19 @@ export const TIME_ZONE = 'Asia/Tokyo';
 /** Returns the instant at which a page's wall clock shows `date` and `time` (HH:mm). */
 export const toInstant = (date, time) => new Date(`${date}T${time}:00+09:00`);
 
-const createStorageState = (origin, { token, user }) => ({
-  cookies: [],
-  origins: [
-    {
-      origin,
-      localStorage: [
-        { name: 'dev/sessionToken', value: token },
-        { name: 'session', value: JSON.stringify({ signInId: 'initial', account: { user } }) },
-      ],
-    },
-  ],
-});
+/** Returns the address of the web build, connected to `backend` and without the dev panel. */
+export const getAppUrl = ({ backend, webServer }) =>
+  `${webServer.url}/?panel=off&apiUrl=${backend.url}`;
+
+/** Creates a browser context the size of a phone, on which `options.account` is signed in. */
+export const createPhoneContext = ({ browser, webServer }, { account, ...contextOptions }) =>
+  browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: TIME_ZONE,
+    storageState: account && createStorageState(webServer.url, account),
+    ...contextOptions,
+  });
 
 /**
  * Opens the app on a new simulated phone: a browser context with its own storage and clock.
@@ -27,25 +30,18 @@ const createStorageState = (origin, { token, user }) => ({
  * @param {string} [options.time] Defaults to `TEST_TIME` in the environment, else 12:00.
  * @param {(page: object) => unknown} [options.preparePage] Awaited before the app loads.
  */
-export async function openAppPage({ browser, backend, webServer }, options = {}) {
+export async function openAppPage(environment, options = {}) {
   const {
-    account,
     date = TODAY,
     time = process.env.TEST_TIME ?? '12:00',
     preparePage,
     ...contextOptions
   } = options;
-  const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
-    timezoneId: TIME_ZONE,
-    storageState: account && createStorageState(webServer.url, account),
-    ...contextOptions,
-  });
+  const context = await createPhoneContext(environment, contextOptions);
   context.setDefaultTimeout(20_000);
   await context.clock.install({ time: toInstant(date, time) });
   const page = await context.newPage();
   await preparePage?.(page);
-  await page.goto(`${webServer.url}/?panel=off&apiUrl=${backend.url}`);
+  await page.goto(getAppUrl(environment));
   return page;
 }

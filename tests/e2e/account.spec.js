@@ -40,7 +40,8 @@ test('a second phone follows the first live, and erases its copy when the accoun
   const secondAccount = await signIn(backend, { email: account.user.email });
   const secondPage = await openApp({ account: secondAccount, time: '12:00' });
   const page = await openApp({ account, time: '12:00' });
-  const readStorage = async (phonePage) => JSON.stringify(await phonePage.context().storageState());
+  const readStorage = async (phonePage) =>
+    JSON.stringify(await phonePage.context().storageState({ indexedDB: true }));
   await expect(getTodayBar(secondPage, 'Breakfast')).toContainText('Vegetable soup');
   await getButton(getCards(page).first(), 'Choose this').click();
   await expect(getButton(secondPage, 'Ate')).toBeVisible();

@@ -1,18 +1,15 @@
+import { writeStoredValue } from '../browser/appStorage.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getTodayBar } from './support/locators.js';
+import { getButton, getTextbox, getTodayBar } from './support/locators.js';
 import { expectRecords, putMealLog, putPlanEntry } from './support/records.js';
 
-/** Runs in the page: uses up the real quota of localStorage, which backs AsyncStorage. */
-function fillStorage() {
-  let value = '';
-  for (let length = 2 ** 23; length >= 1; length /= 2) {
-    try {
-      localStorage.setItem('padding', value + 'x'.repeat(length));
-      value += 'x'.repeat(length);
-    } catch {
-      // Over the quota; half of the length is tried next.
-    }
-  }
+/** Runs in the page: fails each IndexedDB write as a full disk does, until `allowWrites()`. */
+function refuseWrites() {
+  const { put } = IDBObjectStore.prototype;
+  window.allowWrites = () => void (IDBObjectStore.prototype.put = put);
+  IDBObjectStore.prototype.put = () => {
+    throw new DOMException('The storage is full', 'QuotaExceededError');
+  };
 }
 
 test('a full storage is shown, and the same tap works once there is space', async ({
@@ -23,11 +20,11 @@ test('a full storage is shown, and the same tap works once there is space', asyn
   const account = await createDieter({ mutations: [putPlanEntry({ slot: 'lunch', items })] });
   const page = await openApp({ account, time: '12:00' });
   await getButton(page, 'Ate').waitFor();
-  await page.evaluate(fillStorage);
+  await page.evaluate(refuseWrites);
   await getButton(page, 'Ate').click();
   await expect(page.getByText('Free up some storage on your phone')).toBeVisible();
 
-  await page.evaluate(() => localStorage.removeItem('padding'));
+  await page.evaluate(() => window.allowWrites());
   await getButton(page, 'Ate').click();
   await expectRecords(account, 'mealLog').toMatchObject([{ items }]);
 });
@@ -43,11 +40,22 @@ test('the app opens with an unreadable shard and recovers it from the server', a
   await expect(breakfastBar).toContainText('Vegetable soup');
 
   const shardKey = `user/${account.user.id}/shard/mealLog/2027-01`;
-  await page.evaluate((key) => localStorage.setItem(key, '[{"type":'), shardKey);
+  await writeStoredValue(page, shardKey, '[{"type":');
   await page.route(`${backend.url}/**`, (route) => route.abort());
   await page.reload();
   await expect(breakfastBar).not.toContainText('Vegetable soup');
 
   await page.unrouteAll();
   await expect(breakfastBar).toContainText('Vegetable soup');
+});
+
+test('a malformed stored session leads to sign-in', async ({ createDieter, openApp }) => {
+  const page = await openApp({ account: await createDieter() });
+  await getButton(page, 'Add what I ate').waitFor();
+
+  for (const value of ['{"account":', '{"account":{}}', '{"signInId":"a","account":{"user":{}}}']) {
+    await writeStoredValue(page, 'session', value);
+    await page.reload();
+    await expect(getTextbox(page, /^Email/), value).toBeVisible();
+  }
 });
