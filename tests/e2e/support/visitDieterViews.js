@@ -44,18 +44,18 @@ const VIEWS_BY_TAB = {
 
 const listHeadings = (page) => page.getByRole('heading').allTextContents();
 
-async function visitView(page, [opener, ...children], parentPath, onVisit) {
+async function visitView(page, [opener, ...children], parentPath, visitor) {
   const path = `${parentPath} > ${opener}`;
   const getScope = async () => ((await getSheet(page).count()) > 0 ? getSheet(page) : page);
   const getSignature = async () => [await getSheet(page).count(), await listHeadings(page)];
 
   const parentSignature = await getSignature();
   const button = typeof opener === 'function' ? opener(page) : getButton(await getScope(), opener);
-  await button.first().click();
+  await visitor.pressOpener(button.first(), path);
   await expect.poll(getSignature, path).not.toEqual(parentSignature);
   const isSheet = (await getSheet(page).count()) > 0;
-  await onVisit(path);
-  for (const child of children) await visitView(page, child, path, onVisit);
+  await visitor.onVisit(path);
+  for (const child of children) await visitView(page, child, path, visitor);
 
   if (!isSheet) await getButton(page, 'Back').click();
   // A sheet has already closed if its last child was a screen.
@@ -65,13 +65,14 @@ async function visitView(page, [opener, ...children], parentPath, onVisit) {
 /**
  * Opens each of the dieter's screens and sheets and awaits `onVisit(path)` on it. The account needs
  * a weigh-in and a photographed "Vegetable soup" breakfast today, and the avoid term "shrimp".
+ * `pressOpener(locator, path)` presses the control that opens a view.
  */
-export async function visitDieterViews(page, onVisit) {
+export async function visitDieterViews(page, onVisit, pressOpener = (locator) => locator.click()) {
   // The browser's stand-in for device authentication is a confirmation dialog.
   page.on('dialog', (dialog) => dialog.accept());
   for (const [tab, views] of Object.entries(VIEWS_BY_TAB)) {
     await getButton(page.getByRole('navigation'), tab).click();
     await onVisit(tab);
-    for (const view of views) await visitView(page, view, tab, onVisit);
+    for (const view of views) await visitView(page, view, tab, { onVisit, pressOpener });
   }
 }
