@@ -10,6 +10,21 @@ const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
 };
 
+// ICU's day periods vary by version: Korean can get a Latin "PM", and zh-Hant noon "下午12:00".
+const TIME_24_HOUR = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+
+const DATE_STYLE_OVERRIDES = {
+  ko: { time: TIME_24_HOUR },
+  'zh-Hant': { time: TIME_24_HOUR },
+  // T2 to CN, as on Vietnamese calendars: "Thứ 2" wraps in a row of seven days.
+  vi: { weekday: { weekday: 'narrow' } },
+};
+
+const RANGE_SEPARATORS = { ja: '〜', ko: ' ~ ', 'zh-Hant': '～' };
+
+// ICU returns a Vietnamese month in lower case, but `yearMonth` is used as a heading.
+const capitalizeText = (text) => text[0].toUpperCase() + text.slice(1);
+
 /** Returns the number and date formatters of `language`. Each Intl object is built on first use. */
 export function createFormatters(language) {
   let numberFormat;
@@ -17,9 +32,11 @@ export function createFormatters(language) {
   // Diary dates and times are wall-clock values: formatting them as UTC keeps them unshifted.
   const formatUtc = (isoString, style) =>
     (dateFormats[style] ??= new Intl.DateTimeFormat(language, {
-      ...DATE_STYLES[style],
+      ...(DATE_STYLE_OVERRIDES[language]?.[style] ?? DATE_STYLES[style]),
       timeZone: 'UTC',
     })).format(new Date(isoString));
+  const formatDate = (date, style = 'weekdayDate') =>
+    capitalizeText(formatUtc(`${date}T12:00:00Z`, style));
 
   return {
     /** Formats `value` with grouping and at most two decimals. */
@@ -28,7 +45,12 @@ export function createFormatters(language) {
         value,
       ),
     /** Formats a YYYY-MM-DD `date`; `style` is a key of `DATE_STYLES`. */
-    formatDate: (date, style = 'weekdayDate') => formatUtc(`${date}T12:00:00Z`, style),
+    formatDate,
+    /** Formats the YYYY-MM-DD `startDate` and `endDate` as a range, each in `style`. */
+    formatDateRange: (startDate, endDate, style) =>
+      [startDate, endDate]
+        .map((date) => formatDate(date, style))
+        .join(RANGE_SEPARATORS[language] ?? ' – '),
     /** Formats an HH:mm `time`. */
     formatTime: (time) => formatUtc(`2000-01-01T${time}:00Z`, 'time'),
   };

@@ -6,6 +6,9 @@ import { MESSAGES } from './messages/index.js';
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 const MAX_DISTANCE_WITHOUT_YEAR_DAYS = 180;
 
+const getHttpErrorKey = (status) =>
+  status >= 500 ? 'errors.code.server_error' : 'errors.unexpected';
+
 const translators = new Map();
 
 function createI18n(language, formatNumber) {
@@ -46,12 +49,15 @@ function createTranslator(language) {
     formatWeek(startDate, today) {
       const isDistant =
         Math.abs(countDaysBetween(today, startDate)) > MAX_DISTANCE_WITHOUT_YEAR_DAYS;
-      return [startDate, addDays(startDate, DAYS_PER_WEEK - 1)]
-        .map((date) => formatters.formatDate(date, isDistant ? 'medium' : 'monthDay'))
-        .join(' – ');
+      const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+      return formatters.formatDateRange(startDate, endDate, isDistant ? 'medium' : 'monthDay');
     },
-    /** Returns the message for `error.code`, else the message `fallbackKey`. */
-    describeError(error, fallbackKey = 'errors.unexpected') {
+    /**
+     * Returns the message for `error.code`, else a general one for the HTTP `error.status`.
+     * `localErrorKey` is the message for an error raised on the phone.
+     */
+    describeError(error, localErrorKey = 'errors.unexpected') {
+      const fallbackKey = error?.status ? getHttpErrorKey(error.status) : localErrorKey;
       const key = `errors.code.${error?.code}`;
       return t(hasMessage(key) ? key : fallbackKey);
     },
