@@ -21,7 +21,7 @@ test('the shopping list sums by aisle, keeps its checks after a restart and is s
     putPlanEntry({ date: '2027-01-10', slot: 'dinner', items: getDish('rough-curry', 'en').items }),
   ];
   const page = await openApp({ account: await createDieter({ mutations }) });
-  const onionRow = getGroup(page, 'Fruit and vegetables').getByRole('checkbox', {
+  const onionRow = getGroup(page, 'Fruits and vegetables').getByRole('checkbox', {
     name: 'Onion × 1',
   });
   await openFromMenu(page, 'Shopping list');

@@ -102,7 +102,7 @@ test('Restore finds a purchase, a code extends it, and its daily limit says to t
   await getButton(page, 'Enter a premium code').click();
   await getTextbox(page, 'Premium code').fill('ABCD-EFGH');
   await getButton(page, 'Redeem').click();
-  await expect(page.getByText("We don't recognise that code.")).toBeVisible();
+  await expect(page.getByText("We don't recognize that code.")).toBeVisible();
   await getTextbox(page, 'Premium code').fill(' abcd-efgh jklm-ＮＰＱＲ');
   await getButton(page, 'Redeem').click();
   await expect(getSheet(page)).toHaveCount(0);

@@ -6,14 +6,14 @@ const TEMPLATES = {
     footer: 'If you didn’t ask for a code, you can ignore this email.',
   }),
   ja: (code, minutes) => ({
-    subject: `Tsugimeshi ログインコード：${code}`,
-    instruction: 'Tsugimeshi で次のコードを入力してログインしてください。',
-    validity: `このコードは${minutes}分以内に一度だけ使えます。ほかの人には教えないでください。`,
+    subject: `Tsugimeshiのログインコード：${code}`,
+    instruction: 'Tsugimeshiで次のコードを入力してログインしてください。',
+    validity: `このコードは${minutes}分以内に1回だけ使えます。ほかの人には教えないでください。`,
     footer: 'お心当たりがない場合は、このメールを破棄してください。',
   }),
   ko: (code, minutes) => ({
     subject: `Tsugimeshi 로그인 코드: ${code}`,
-    instruction: 'Tsugimeshi에 아래 코드를 입력해 로그인하세요.',
+    instruction: 'Tsugimeshi에 아래 코드를 입력해 로그인해 주세요.',
     validity: `이 코드는 ${minutes}분 안에 한 번만 사용할 수 있어요. 다른 사람에게 알려 주지 마세요.`,
     footer: '코드를 요청한 적이 없다면 이 메일은 무시하셔도 돼요.',
   }),
@@ -25,7 +25,7 @@ const TEMPLATES = {
   }),
   'zh-Hant': (code, minutes) => ({
     subject: `Tsugimeshi 登入驗證碼：${code}`,
-    instruction: '請在 Tsugimeshi 輸入以下驗證碼來登入：',
+    instruction: '請在 Tsugimeshi 輸入以下驗證碼，即可登入：',
     validity: `驗證碼在 ${minutes} 分鐘內有效，只能使用一次，請勿提供給他人。`,
     footer: '如果你沒有索取驗證碼，請忽略這封信。',
   }),

@@ -17,7 +17,7 @@ export function WeekSelector({ startDate, today, isPastDisabled, onChange }) {
       <IconButton
         icon="chevron-back"
         size={22}
-        label={t('ahead.previousWeek')}
+        label={t('common.previousWeek')}
         isDisabled={isPastDisabled && startDate <= today}
         onPress={() => onChange(addDays(startDate, -DAYS_PER_WEEK))}
       />
@@ -32,7 +32,7 @@ export function WeekSelector({ startDate, today, isPastDisabled, onChange }) {
       <IconButton
         icon="chevron-forward"
         size={22}
-        label={t('ahead.nextWeek')}
+        label={t('common.nextWeek')}
         onPress={() => onChange(addDays(startDate, DAYS_PER_WEEK))}
       />
     </Row>

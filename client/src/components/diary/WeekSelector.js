@@ -50,13 +50,13 @@ export function WeekSelector({ value, action, onChange }) {
         <IconButton
           icon="chevron-back"
           size={20}
-          label={t('diary.previousWeek')}
+          label={t('common.previousWeek')}
           onPress={() => onChange(addDays(value, -DAYS_PER_WEEK))}
         />
         <IconButton
           icon="chevron-forward"
           size={20}
-          label={t('diary.nextWeek')}
+          label={t('common.nextWeek')}
           isDisabled={to >= today}
           onPress={() => onChange(addDays(value, DAYS_PER_WEEK))}
         />

@@ -53,7 +53,7 @@ export const DishPickerList = memo(function DishPickerList(props) {
     <RecyclerList
       ref={listRef}
       data={[
-        ...withHeader(t('picker.ownDishes'), ownDishes),
+        ...withHeader(t('navigation.myMenu'), ownDishes),
         ...withHeader(t('picker.standardDishes'), standardDishes),
       ]}
       keyExtractor={(entry) => entry.id ?? entry}

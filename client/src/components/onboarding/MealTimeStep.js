@@ -30,12 +30,12 @@ export function MealTimeStep({ form }) {
         mealTimes={mealTimes}
         onChange={(newMealTimes) => form.setValue('mealTimes', newMealTimes)}
       />
-      <FieldFrame label={t('onboarding.reminders')} hint={t('onboarding.remindersHint')}>
+      <FieldFrame label={t('reminders.heading')} hint={t('onboarding.remindersHint')}>
         <ChipGroup
-          label={t('onboarding.reminders')}
+          label={t('reminders.heading')}
           options={[
             { value: true, label: t('onboarding.remindersOn') },
-            { value: false, label: t('onboarding.remindersOff') },
+            { value: false, label: t('common.notNow') },
           ]}
           value={remindersOn}
           onChange={handleRemindersChange}

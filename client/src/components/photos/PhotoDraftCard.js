@@ -30,7 +30,7 @@ export function PhotoDraftCard({ target, photos, isDisabled, onMove, onRemove, c
           <Button
             variant="tonal"
             isCompact
-            label={t('photos.import.change')}
+            label={t('common.change')}
             isDisabled={isDisabled}
             onPress={() => onMove(photos)}
           />

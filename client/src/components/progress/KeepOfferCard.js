@@ -31,7 +31,7 @@ export function KeepOfferCard() {
       <Button
         variant="plain"
         isCompact
-        label={t('goal.keepDecline')}
+        label={t('common.notNow')}
         onPress={() => saveAnswer(false)}
       />
     </Card>

@@ -15,7 +15,7 @@ export function BodySettingsCard() {
   const { goal, units = 'metric', hideWeight } = useProfile();
   const updateProfile = useUpdateProfile();
   return (
-    <Card title={t('settings.group.weight')}>
+    <Card title={t('progress.weight')}>
       <ListRow
         icon="flag"
         title={t('goal.title')}
