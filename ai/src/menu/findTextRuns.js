@@ -9,6 +9,7 @@ const MIN_GLYPH_PX = 8;
 const MAX_GLYPH_COUNT = 12_000;
 // In glyph sizes.
 const MAX_WORD_GAP = 1.15;
+const MAX_LETTER_GAP = 0.5;
 const MAX_STACK_GAP = 0.25;
 const MAX_STACK_HEIGHT = 1.45;
 const MAX_DOT_SIZE = 0.3;
@@ -57,13 +58,13 @@ function findComponents({ pixels, width }) {
   return boxes;
 }
 
-function mergeNeighbors(boxes, glyphSize) {
+function mergeNeighbors(boxes, glyphSize, maxGapInGlyphs) {
   const runs = [];
   for (const box of boxes.toSorted((first, second) => first.left - second.left)) {
     const run = runs.findLast((other) => {
       const overlap = Math.min(box.bottom, other.bottom) - Math.max(box.top, other.top);
       const minHeight = Math.min(getHeight(box), getHeight(other));
-      const maxGap = MAX_WORD_GAP * Math.max(glyphSize, 0.8 * minHeight);
+      const maxGap = maxGapInGlyphs * Math.max(glyphSize, 0.8 * minHeight);
       // The letters of Korean syllables such as 우동 are stacked, with no stroke that spans them.
       const mergedHeight = getHeight(box) + getHeight(other) - overlap;
       const isStacked =
@@ -75,7 +76,7 @@ function mergeNeighbors(boxes, glyphSize) {
     if (run) extendBox(run, box);
     else runs.push({ ...box });
   }
-  return runs.length < boxes.length ? mergeNeighbors(runs, glyphSize) : runs;
+  return runs.length < boxes.length ? mergeNeighbors(runs, glyphSize, maxGapInGlyphs) : runs;
 }
 
 /** Returns the sum of squared run lengths, which is far greater along the direction of writing. */
@@ -98,12 +99,19 @@ export function findTextRuns(page, { allowsVertical }) {
     // Blur can join the letters of a word into one wide component.
     return size > MAX_DOT_SIZE && (size < MAX_GLYPH_SIZE || (height > 0.6 && height < 2));
   });
-  const findRuns = (boxes) =>
-    mergeNeighbors(boxes, glyphSize).filter((run) => getHeight(run) > 0.45 * glyphSize);
+  const findRuns = (boxes, maxGapInGlyphs) =>
+    mergeNeighbors(boxes, glyphSize, maxGapInGlyphs).filter(
+      (run) => getHeight(run) > 0.45 * glyphSize,
+    );
 
-  const rows = findRuns(glyphs);
-  const columns = allowsVertical ? findRuns(glyphs.map(transposeBox)) : [];
-  return measureElongation(columns) > measureElongation(rows)
-    ? { boxes: columns.map(transposeBox), isVertical: true }
-    : { boxes: rows, isVertical: false };
+  // Lines can be as close as words, so only the gap between letters tells the direction.
+  const transposedGlyphs = glyphs.map(transposeBox);
+  const isVertical =
+    allowsVertical &&
+    measureElongation(findRuns(transposedGlyphs, MAX_LETTER_GAP)) >
+      measureElongation(findRuns(glyphs, MAX_LETTER_GAP));
+  const boxes = isVertical
+    ? findRuns(transposedGlyphs, MAX_WORD_GAP).map(transposeBox)
+    : findRuns(glyphs, MAX_WORD_GAP);
+  return { boxes, isVertical };
 }
