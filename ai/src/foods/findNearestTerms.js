@@ -98,5 +98,7 @@ export function findNearestTerms(query, tokens, candidates, context) {
     headFood.isStaple ||
     PLAIN_BASE_PATTERN.test(headFood.id) ||
     (headFood.kind !== 'dish' && [head, ...otherFoods].every(isFilling));
-  return [...(isBase ? otherFoods.map(({ terms }) => terms[0]) : []), headTerm];
+  // The rye of "rye toast" is the bread itself.
+  const toppings = isBase ? otherFoods.filter(({ terms }) => !/bread$/.test(terms[0].id)) : [];
+  return [...toppings.map(({ terms }) => terms[0]), headTerm];
 }

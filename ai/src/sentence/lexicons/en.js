@@ -103,7 +103,7 @@ export const ENGLISH = {
       toasted buttered pickled raw dried iced spicy crispy creamy salted breaded glazed stuffed bbq sliced
       chopped diced shredded mixed sweet sour green red white black brown dark diet vegan veggie vegetarian
       low-fat nonfat fat-free sugar-free unsweetened skim skimmed decaf whole-wheat whole-grain double
-      creamed blackened marinated candied loaded frosted sugared ground chop patty cutlet spears florets`,
+      creamed blackened marinated candied loaded frosted sugared ground chop patty cutlet leg tartare spears florets`,
     filler: `didn't-finish couldn't-finish i i'm i've i'd we we've me my myself our us you your he she his her him they them their it it's its the
       that this these those there here some any of for as up down out off back away home work office desk
       school today yesterday tonight tomorrow morning afternoon evening night noon midday midnight last
@@ -129,7 +129,8 @@ export const ENGLISH = {
     latte milk cake pie tart muffin cookie pudding ice-cream yogurt pizza pasta spaghetti noodles ramen udon
     risotto burger omelette omelet pancakes waffle dumplings roll bun bread bagel croissant donut chips
     fries steak sushi sashimi tempura porridge oatmeal cereal sauce dressing jam fried-rice bar bowl
-    sausage nuggets wings skewers casserole quesadilla cheese butter oil lasagna quiche scone biscuit dip`,
+    sausage nuggets wings skewers casserole quesadilla cheese butter oil lasagna quiche scone biscuit dip
+    crackers`,
   compoundHeads: {
     sweet: `smoothie shake juice latte cake pie tart muffin cookie scone donut pudding ice-cream yogurt bar
       pancakes waffle oatmeal oats`,
