@@ -8,6 +8,8 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   const textStyles = useTextStyles();
   return (
     <Text
+      // Without it, iOS breaks a Korean line inside a word. Other scripts are unaffected.
+      lineBreakStrategyIOS="hangul-word"
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
