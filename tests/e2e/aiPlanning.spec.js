@@ -41,7 +41,7 @@ test("Fridge suggests three dishes from a photo or a text, and one joins the use
   await getButton(page, 'Remove photo').click();
   await getTextbox(page, 'Ingredients').fill('onion, zorblax');
   await getButton(page, 'Suggest three dishes').click();
-  await expect(page.getByText('Not recognised: Zorblax')).toBeVisible();
+  await expect(page.getByText('Not recognized: Zorblax')).toBeVisible();
   await expect(cards).toHaveCount(3);
   await expect(cards.getByText("You'd also need:").first()).toBeVisible();
   const name = await cards.first().getAttribute('aria-label');

@@ -58,7 +58,7 @@ const LABELS = {
       '沿用上週',
       'Theo tuần trước',
     ],
-    ai: ['AI Plan', 'AI献立', 'AI 식단', 'AI 计划', 'AI 計畫', 'Thực đơn AI'],
+    ai: ['AI Plan', 'AI献立', 'AI 식단', 'AI 配餐', 'AI 配餐', 'Thực đơn AI'],
     treat: ['Treat day', 'ごほうびデー', '힐링 데이', '犒劳日', '犒賞日', 'Ngày tự thưởng'],
   },
   state: {

@@ -20,7 +20,7 @@ export function FridgeResult({ reply, onEdit }) {
     <>
       <Card
         title={t('fridge.ingredients')}
-        trailing={<Button variant="tonal" isCompact label={t('fridge.change')} onPress={onEdit} />}
+        trailing={<Button variant="tonal" isCompact label={t('common.change')} onPress={onEdit} />}
       >
         <AppText>{joinIngredients(true)}</AppText>
         {unknownNames !== '' && (
