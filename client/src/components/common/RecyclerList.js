@@ -9,7 +9,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 import { Freeze } from 'react-freeze';
-import { Platform, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 // New rows arrive at the top, and must not be scrolled out of view.
 const SCROLL_ANCHORING = { disabled: true };
@@ -24,6 +24,15 @@ function Cell({ index, onLayout, ...viewProps }) {
     if (listRef.current?.getLayout(index)) onLayout(event);
   }
   return <View {...viewProps} onLayout={handleLayout} />;
+}
+
+// A scroll event that arrives after the list has collapsed reports offset 0, although the view
+// keeps its offset. FlashList would then render rows that are out of sight.
+function renderScrollView({ onScroll, ...scrollProps }) {
+  function handleScroll(event) {
+    if (event.nativeEvent.layoutMeasurement.height > 0) onScroll(event);
+  }
+  return <ScrollView {...scrollProps} onScroll={handleScroll} />;
 }
 
 // In a browser a covered screen has `display: none`. FlashList would measure its rows as empty,
@@ -56,6 +65,7 @@ export function RecyclerList({ ref, ...listProps }) {
         <FlashList
           ref={listRef}
           CellRendererComponent={Cell}
+          renderScrollComponent={renderScrollView}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           {...listProps}
