@@ -7,6 +7,7 @@ import {
   formatTime,
   fromWallClock,
   getDatedRecordId,
+  getWeekday,
   hashText,
   isCardCandidate,
   isInRange,
@@ -61,13 +62,14 @@ function listHabitualDishes(slot, language, seed) {
  * Returns the mutations of a believable diary for the `dayCount` days before `today`: habitual
  * meals from the cuisine of `language`, weigh-ins that drift down from `startWeightKg`, and
  * exercise. A date's meals depend only on `seed` and the date.
+ * @param {object} [options.dishesBySlot] Replaces the habitual dishes; favourites come first.
+ * @param {object} [options.exercisesByWeekday] Replaces the random exercise by `{type, minutes}`.
  */
 export function generateHistory(options) {
   const { today, dayCount, language = 'en', seed = 'sample', startWeightKg = 64 } = options;
-  const habitualDishes = Object.fromEntries(
-    SLOTS.map((slot) => [slot, listHabitualDishes(slot, language, seed)]),
-  );
-  const exercises = EXERCISE_IDS.map((id) => getExercise(id, language));
+  const habitualDishes =
+    options.dishesBySlot ??
+    Object.fromEntries(SLOTS.map((slot) => [slot, listHabitualDishes(slot, language, seed)]));
   const totalLossKg = Math.min(MAX_WEIGHT_LOSS_KG, dayCount * WEIGHT_LOSS_KG_PER_DAY);
 
   return listDates(addDays(today, -dayCount), dayCount).flatMap((date, dayIndex) => {
@@ -94,16 +96,25 @@ export function generateHistory(options) {
 
     const trendKg = startWeightKg - (totalLossKg * dayIndex) / dayCount;
     const kg = roundTo(trendKg + (getRandom('weight') - 0.5) * 0.7, 1);
-    const { id: type, met } = selectElement('exerciseType', exercises);
-    const minutes = selectElement('exerciseMinutes', [30, 20, 45, 60]);
-    const kcal = calculateExerciseKcal({ met, weightKg: kg, minutes });
+    const randomExercise = getRandom('exercise') < EXERCISE_PROBABILITY && {
+      type: selectElement('exerciseType', EXERCISE_IDS),
+      minutes: selectElement('exerciseMinutes', [30, 20, 45, 60]),
+    };
+    const exercise = options.exercisesByWeekday
+      ? options.exercisesByWeekday[getWeekday(date)]
+      : randomExercise;
+
+    function createExerciseLog({ type, minutes }) {
+      const { met } = getExercise(type, language);
+      const kcal = calculateExerciseKcal({ met, weightKg: kg, minutes });
+      return putRecord('exerciseLog', { id: createId('exercise'), date, type, minutes, met, kcal });
+    }
 
     return [
       ...SLOTS.filter((slot) => getRandom(slot) < SLOT_HABITS[slot].probability).map(createMealLog),
       putRecord('celebration', { id: date, date }),
       getRandom('weighIn') < WEIGH_IN_PROBABILITY && putRecord('weightLog', { id: date, date, kg }),
-      getRandom('exercise') < EXERCISE_PROBABILITY &&
-        putRecord('exerciseLog', { id: createId('exercise'), date, type, minutes, met, kcal }),
+      exercise && createExerciseLog(exercise),
     ].filter(Boolean);
   });
 }

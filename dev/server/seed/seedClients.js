@@ -79,7 +79,7 @@ export async function seedClients({ backend, account, now, timeZone }) {
     const client = await signIn(backend, { email, displayName, timeZone });
     if (diary) {
       const plans = { ...diary.plans, startDate: now.date };
-      await seedDiary({ account: client, now }, { ...diary, plans, seed: email });
+      await seedDiary({ backend, account: client, now }, { ...diary, plans, seed: email });
     }
     await linkClient(account, client, label);
     await client.request('DELETE', '/auth/session');

@@ -12,9 +12,16 @@ const SEED_UPDATED_AT = 1;
  * @param {object} [options.profile] Fields that replace those of the sample profile.
  * @param {string[]} [options.todaySlots] Today's meals that are logged once their time has passed.
  * @param {object} [options.plans] Options of `generatePlans`; `startDate` defaults to tomorrow.
+ * @param {object[]} [options.mutations] Further mutations to push.
  */
-export async function seedDiary({ account, now }, options) {
-  const { profile: profileFields, todaySlots = [], plans, ...otherOptions } = options;
+export async function seedDiary({ backend, account, now }, options) {
+  const {
+    profile: profileFields,
+    todaySlots = [],
+    plans,
+    mutations = [],
+    ...otherOptions
+  } = options;
   const profile = createSampleProfile(now.date, profileFields);
   const historyOptions = { ...otherOptions, startWeightKg: profile.startWeightKg };
   const tomorrow = addDays(now.date, 1);
@@ -29,7 +36,7 @@ export async function seedDiary({ account, now }, options) {
     : [];
   await pushMutations(
     account,
-    [putRecord('profile', profile), ...history, ...planMutations],
+    [putRecord('profile', profile), ...history, ...planMutations, ...mutations],
     SEED_UPDATED_AT,
   );
 
@@ -38,5 +45,7 @@ export async function seedDiary({ account, now }, options) {
     .filter(({ type }) => type === 'mealLog')
     .sort((first, second) => first.data.eatenAt - second.data.eatenAt)
     .at(-1);
-  if (lastLog) await pushMutations(account, [lastLog], lastLog.data.eatenAt);
+  if (!lastLog) return;
+  const updatedAt = Math.min(lastLog.data.eatenAt, backend.dependencies.clock.now());
+  await pushMutations(account, [lastLog], updatedAt);
 }

@@ -2,6 +2,7 @@ import { FREE_AI_USE_LIMIT } from '@tsugimeshi/core';
 import { FAKE_RECEIPTS } from '../../fakeReceipts.js';
 import { spendAiUses } from '../spendAiUses.js';
 import { seedClients } from './seedClients.js';
+import { seedDemoDiary } from './seedDemoDiary.js';
 import { seedDiary } from './seedDiary.js';
 
 /**
@@ -13,12 +14,7 @@ export const TEST_LOGINS = [
     email: 'demo@example.com',
     displayName: 'Mika',
     description: 'Three months of history and a few plans',
-    seed: (context) =>
-      seedDiary(context, {
-        dayCount: 91,
-        todaySlots: ['breakfast'],
-        plans: { planProbability: 0.3, eventNote: 'Dinner with friends' },
-      }),
+    seed: seedDemoDiary,
   },
   { email: 'new@example.com', description: 'A new dieter' },
   {
