@@ -9,10 +9,12 @@ import { browserPhotoPicker } from './browserPhotoPicker.js';
 import { browserSharing } from './browserSharing.js';
 import { browserStorage } from './browserStorage.js';
 import { browserTokenStore } from './browserTokenStore.js';
+import { createBrowserInputServices } from './createBrowserInputServices.js';
 
 /** Returns the counterpart of `createDeviceServices` for a browser. */
 export const createBrowserServices = ({ apiUrl }) => ({
   ...createCommonServices(),
+  ...createBrowserInputServices(),
   apiUrl,
   // A browser's `Date` follows a change of time zone without a reload.
   reloadApp: async () => {},

@@ -1,14 +1,15 @@
-import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from './useRuntime.js';
 
-/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
+/**
+ * While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. Of several
+ * handlers, the one enabled last is called.
+ */
 export function useBackHandler(isEnabled, onBack) {
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  const { subscribeToBackButton } = useServices();
+  const handleBack = useEffectEvent(() => onBack());
+  useEffect(
+    () => (isEnabled ? subscribeToBackButton(() => handleBack()) : undefined),
+    [isEnabled, subscribeToBackButton],
+  );
 }

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost } from '../components/overlay/OverlayHost.js';
 import { useAppPhase } from '../hooks/useAppPhase.js';
 import { useOverlay } from '../hooks/useRuntime.js';
@@ -10,12 +11,14 @@ import { ROUTES_BY_PHASE } from './routes.js';
 const Stack = createNativeStackNavigator();
 // Each screen draws its own top bar.
 const SCREEN_OPTIONS = { headerShown: false };
+const REDUCED_MOTION_SCREEN_OPTIONS = { ...SCREEN_OPTIONS, animation: 'none' };
 const DOCUMENT_TITLE_OPTIONS = { enabled: false };
 
 export function RootNavigator() {
   const phase = useAppPhase();
   const { colors, isDark } = useTheme();
   const { hideSuccessToast } = useOverlay();
+  const screenOptions = useReducedMotion() ? REDUCED_MOTION_SCREEN_OPTIONS : SCREEN_OPTIONS;
   const stackIndexRef = useRef(0);
   const navigationTheme = useMemo(
     () => ({
@@ -39,7 +42,7 @@ export function RootNavigator() {
       onStateChange={handleStateChange}
     >
       <OverlayHost>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={screenOptions}>
           {Object.entries(ROUTES_BY_PHASE[phase]).map(([name, getComponent]) => (
             <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}

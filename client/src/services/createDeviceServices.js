@@ -5,6 +5,7 @@ import { camera } from './device/camera.js';
 import { createCommonServices } from './device/commonServices.js';
 import { deviceLock } from './device/deviceLock.js';
 import { fileStore } from './device/fileStore.js';
+import { inputServices } from './device/inputServices.js';
 import { createNotifications } from './device/notifications.js';
 import { photoPicker } from './device/photoPicker.js';
 import { preparePhoto } from './device/preparePhoto.js';
@@ -14,6 +15,7 @@ import { sharing } from './device/sharing.js';
 /** Returns the services of the production app, which talks to the backend at `apiUrl`. */
 export const createDeviceServices = ({ apiUrl }) => ({
   ...createCommonServices(),
+  ...inputServices,
   apiUrl,
   tokenStore: secureTokenStore,
   notifications: createNotifications(),

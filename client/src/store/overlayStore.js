@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 export function createOverlayStore() {
   const store = createStore(() => ({ sheets: [], isSidePanelOpen: false, toast: null }));
   let lastId = 0;
+  let openerRef = null;
 
   const updateSheets = (isSelected, fields) =>
     store.setState(({ sheets }) => ({
@@ -31,6 +32,12 @@ export function createOverlayStore() {
     closeAllSheets: () => updateSheets(() => true, { isClosing: true }),
     removeSheet: (id) =>
       store.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.id !== id) })),
+
+    /** Records the ref of the control being pressed, to which a dialog that it opens returns focus. */
+    setOpenerRef(ref) {
+      openerRef = ref;
+    },
+    getOpenerRef: () => openerRef,
 
     openSidePanel: () => store.setState({ isSidePanelOpen: true }),
     closeSidePanel: () => store.setState({ isSidePanelOpen: false }),

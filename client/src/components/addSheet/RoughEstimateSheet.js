@@ -5,9 +5,9 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLogAndClose } from '../../hooks/useLogAndClose.js';
 import { useMealLabel } from '../../hooks/useMealLabel.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
 import { Grid } from '../common/Grid.js';
+import { LiveText } from '../common/LiveText.js';
 import { DishTile } from '../dish/DishTile.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 
@@ -44,9 +44,9 @@ export function RoughEstimateSheet({ target, subtitle, onConfirm, onClose }) {
 
   const footer = (
     <>
-      <AppText variant="captionStrong" color="textSecondary" align="center" aria-live="polite">
+      <LiveText variant="captionStrong" color="textSecondary" align="center">
         {estimate ? t('addSheet.roughAmount', { name: estimate.name }) : t('addSheet.roughType')}
-      </AppText>
+      </LiveText>
       <Grid columnCount={AMOUNTS.length}>{AMOUNTS.map(renderAmountButton)}</Grid>
     </>
   );

@@ -2,10 +2,10 @@ import { addDays, DAYS_PER_WEEK } from '@tsugimeshi/core';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { AppText } from '../common/AppText.js';
 import { Chip } from '../common/Chip.js';
 import { Fill } from '../common/Fill.js';
 import { IconButton } from '../common/IconButton.js';
+import { LiveText } from '../common/LiveText.js';
 import { Row } from '../common/Row.js';
 
 /** Pages the seven days from `startDate`, with a way back to `today`. `onChange` gets the new start. */
@@ -22,9 +22,9 @@ export function WeekSelector({ startDate, today, isPastDisabled, onChange }) {
         onPress={() => onChange(addDays(startDate, -DAYS_PER_WEEK))}
       />
       <Fill>
-        <AppText role="heading" aria-level={2} aria-live="polite" variant="section" align="center">
+        <LiveText role="heading" aria-level={2} variant="section" align="center">
           {formatWeek(startDate, today)}
-        </AppText>
+        </LiveText>
       </Fill>
       {startDate !== today && (
         <Chip role="button" label={t('common.today')} onPress={() => onChange(today)} />

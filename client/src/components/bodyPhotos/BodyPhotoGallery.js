@@ -1,6 +1,7 @@
 import { compareStrings } from '@tsugimeshi/core';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -18,6 +19,7 @@ import { BodyPhotoComparison } from './BodyPhotoComparison.js';
 export function BodyPhotoGallery({ bodyPhotos }) {
   const styles = useStyles();
   const { t, formatDate } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const [chosenKeys, setChosenKeys] = useState([]);
   const sortedPhotos = useMemo(
@@ -35,7 +37,7 @@ export function BodyPhotoGallery({ bodyPhotos }) {
 
   function handleChoose({ photoKey }) {
     setChosenKeys([...new Set([photoKey, ...chosenKeys])]);
-    listRef.current.scrollToTop({ animated: true });
+    listRef.current.scrollToTop({ animated: !isMotionReduced });
   }
 
   function renderItem({ item }) {

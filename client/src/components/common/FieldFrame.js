@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { AppText } from './AppText.js';
+import { LiveText } from './LiveText.js';
 
 /** The `label` above a form control, and its `error` or `hint` below. */
 export function FieldFrame({ label, error, hint, children }) {
@@ -11,9 +12,9 @@ export function FieldFrame({ label, error, hint, children }) {
       {Boolean(label) && <AppText variant="captionStrong">{label}</AppText>}
       {children}
       {Boolean(error) && (
-        <AppText role="alert" aria-live="polite" variant="captionStrong" color="orange">
+        <LiveText isAlert variant="captionStrong" color="orange">
           {error}
-        </AppText>
+        </LiveText>
       )}
       {!error && Boolean(hint) && (
         <AppText variant="caption" color="textSecondary">

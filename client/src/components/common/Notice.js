@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useTheme } from '../../hooks/useTheme.js';
-import { AppText } from './AppText.js';
 import { Fill } from './Fill.js';
 import { Icon } from './Icon.js';
+import { LiveText } from './LiveText.js';
 import { Row } from './Row.js';
 
 /** A tinted message that screen readers announce. `children` are its actions. */
@@ -21,9 +21,9 @@ export function Notice(props) {
       <Row>
         <Icon name={icon} size={20} color={accent} />
         <Fill>
-          <AppText role="alert" aria-live="polite" variant="caption" numberOfLines={numberOfLines}>
+          <LiveText isAlert variant="caption" numberOfLines={numberOfLines}>
             {message}
-          </AppText>
+          </LiveText>
         </Fill>
       </Row>
       {children}

@@ -1,18 +1,22 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useOverlay } from '../../hooks/useRuntime.js';
 
 /**
  * The base of every control. It shows the press, and ignores further presses until the promise that
  * `onPress` returned has settled, so a double tap acts once.
  */
 export function Touchable({ role = 'button', onPress, isDisabled, style, ...pressableProps }) {
+  const { setOpenerRef } = useOverlay();
+  const elementRef = useRef(null);
   const isPendingRef = useRef(false);
   const pressedStyle = useReducedMotion() ? styles.dimmed : [styles.dimmed, styles.scaled];
 
   async function handlePress() {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
+    setOpenerRef(elementRef);
     try {
       await onPress();
     } finally {
@@ -22,6 +26,7 @@ export function Touchable({ role = 'button', onPress, isDisabled, style, ...pres
 
   return (
     <Pressable
+      ref={elementRef}
       role={role}
       disabled={isDisabled}
       onPress={handlePress}

@@ -33,7 +33,7 @@ export function BodyFields({ form }) {
         name="birthYear"
         label={t('goal.birthYear')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
+        autoComplete="bday-year"
       />
       <FieldFrame label={t('goal.units')}>
         <ChipGroup

@@ -4,6 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
+import { useDialogFocus } from '../../hooks/useDialogFocus.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useUser } from '../../hooks/useSession.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
@@ -40,6 +41,7 @@ export function SidePanel() {
   const { closeSidePanel } = useOverlay();
   const user = useUser();
   const insets = useSafeAreaInsets();
+  const titleRef = useDialogFocus();
   const isMotionReduced = useReducedMotion();
   useBackHandler(true, closeSidePanel);
 
@@ -69,7 +71,7 @@ export function SidePanel() {
             <IconButton icon="close" label={t('common.close')} onPress={closeSidePanel} />
           </Row>
           <View style={styles.account}>
-            <AppText role="heading" variant="heading" numberOfLines={2}>
+            <AppText ref={titleRef} role="heading" variant="heading" numberOfLines={2}>
               {user.displayName}
             </AppText>
             <AppText variant="caption" color="textSecondary">

@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { createStylesHook } from '../../hooks/useTheme.js';
 
 const FADE_STYLE = {
@@ -12,8 +12,12 @@ const FADE_STYLE = {
 /** Dims what is behind a sheet or panel. Screen readers use the Close button instead. */
 export function Scrim({ isVisible = true, onPress }) {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View aria-hidden style={[styles.scrim, FADE_STYLE, { opacity: isVisible ? 1 : 0 }]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.scrim, !isMotionReduced && FADE_STYLE, { opacity: isVisible ? 1 : 0 }]}
+    >
       <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.target} />
     </Animated.View>
   );

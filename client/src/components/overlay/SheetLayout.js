@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme.js';
+import { useDialogFocus } from '../../hooks/useDialogFocus.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -18,18 +19,21 @@ export function SheetLayout({ title, subtitle, footer, isFullHeight, children })
   const { t } = useTranslation();
   const { maxHeight, requestClose } = useSheet();
   const insets = useSafeAreaInsets();
+  const titleRef = useDialogFocus();
 
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={title}
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={requestClose}
       style={[{ maxHeight, paddingBottom: insets.bottom }, isFullHeight && { height: maxHeight }]}
     >
       <Row style={styles.header}>
         <Fill>
-          <AppText role="heading" variant="heading" numberOfLines={3}>
+          <AppText ref={titleRef} role="heading" variant="heading" numberOfLines={3}>
             {title}
           </AppText>
           {Boolean(subtitle) && (

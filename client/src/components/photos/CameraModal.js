@@ -2,6 +2,7 @@ import { CameraView } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useServices } from '../../hooks/useRuntime.js';
@@ -23,6 +24,7 @@ export function CameraModal({ onTake, onClose }) {
   const { t } = useTranslation();
   const { camera } = useServices();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const cameraRef = useRef(null);
   const [facing, setFacing] = useState('back');
   const [isReady, setIsReady] = useState(false);
@@ -34,7 +36,7 @@ export function CameraModal({ onTake, onClose }) {
   return (
     <Modal
       aria-label={t('photos.camera.title')}
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
