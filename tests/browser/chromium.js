@@ -18,5 +18,14 @@ export function getChromiumLaunchOptions() {
   }
   // No host name resolves, so neither a page nor Chromium's own services can leave loopback.
   const resolverRules = 'MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
-  return { executablePath, args: ['--disable-quic', `--host-resolver-rules=${resolverRules}`] };
+  return {
+    executablePath,
+    args: [
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+      // Hinting rounds glyph widths, so text would wrap at other points than on a phone.
+      '--font-render-hinting=none',
+      `--host-resolver-rules=${resolverRules}`,
+    ],
+  };
 }

@@ -28,12 +28,14 @@ export const createPhoneContext = ({ browser, webServer }, { account, ...context
  * @param {object} [options.account] From `signIn`; without it the app starts signed out.
  * @param {string} [options.date]
  * @param {string} [options.time] Defaults to `TEST_TIME` in the environment, else 12:00.
+ * @param {number} [options.fontScale] The phone's text size; 2 is 200%.
  * @param {(page: object) => unknown} [options.preparePage] Awaited before the app loads.
  */
 export async function openAppPage(environment, options = {}) {
   const {
     date = TODAY,
     time = process.env.TEST_TIME ?? '12:00',
+    fontScale,
     preparePage,
     ...contextOptions
   } = options;
@@ -42,6 +44,6 @@ export async function openAppPage(environment, options = {}) {
   await context.clock.install({ time: toInstant(date, time) });
   const page = await context.newPage();
   await preparePage?.(page);
-  await page.goto(getAppUrl(environment));
+  await page.goto(getAppUrl(environment) + (fontScale ? `&fontScale=${fontScale}` : ''));
   return page;
 }

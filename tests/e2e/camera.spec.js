@@ -1,16 +1,7 @@
-import { getChromiumLaunchOptions } from '../browser/chromium.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getSheet } from './support/locators.js';
 import { expectLoadedPhoto } from './support/photos.js';
 import { expectRecords } from './support/records.js';
-
-const launchOptions = getChromiumLaunchOptions();
-test.use({
-  launchOptions: {
-    ...launchOptions,
-    args: [...launchOptions.args, '--use-fake-device-for-media-stream'],
-  },
-});
 
 async function openDiaryMeal(page) {
   await getButton(page, 'Diary').click();

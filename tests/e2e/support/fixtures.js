@@ -25,7 +25,8 @@ function monitorPage(page, problems) {
   });
 }
 
-const provideServer = (startServer) => [
+/** Returns a worker fixture of the server that `startServer` starts. */
+export const provideServer = (startServer) => [
   // Playwright requires the first parameter to be an object pattern.
   // eslint-disable-next-line no-empty-pattern
   async ({}, provide) => {
