@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { countAiUses, formatOutcome, requestAi } from '../../../tests/support/aiRequests.js';
 import { createMealLogChange, createWeightChange } from '../../../tests/support/changeFixtures.js';
 import { createPhotoForm, uploadPhoto } from '../../../tests/support/imageFixtures.js';
 import { createRequester, signIn, startTestBackend } from '../../../tests/support/index.js';
@@ -74,6 +75,22 @@ test.each(FAULTS)(
     expect(responses).toMatchObject(Array(3).fill(createFailure('media_unavailable')));
     const changes = [createMealLogChange({ photoKeys: [crypto.randomUUID()] })];
     expect((await request('POST', '/sync', { changes })).body.missingPhotoKeys).toHaveLength(1);
+  },
+);
+
+test.each(FAULTS)(
+  'a model server that %s fails only the AI request, which counts no use',
+  async (_, handleConnection) => {
+    const environment = { MODEL_BASE_URL: `http://${await startFaultyServer(handleConnection)}` };
+    const dieter = await signIn(
+      await startInstance({ environment, settings: { aiTimeoutMs: 1000 } }),
+    );
+    const reply = await requestAi(dieter, 'sentence', { text: 'a banana' });
+    expect(formatOutcome(reply)).toBeOneOf(['503 ai_unavailable', '504 ai_timeout']);
+    expect(await countAiUses(dieter)).toBe(0);
+    const changes = [createMealLogChange()];
+    await dieter.request('POST', '/sync', { changes });
+    expect((await dieter.request('GET', '/sync')).body.changes).toEqual(changes);
   },
 );
 
