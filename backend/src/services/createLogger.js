@@ -1,5 +1,8 @@
 import pino from 'pino';
 
+// Buffered, so that a busy server makes one write for many requests.
+const DESTINATION_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
+
 /**
  * Reduces `error` to what cannot hold user data. Messages are dropped because Drizzle's quote the
  * query parameters, PostgreSQL's the row and an SMTP server's the recipient. The engine's own
@@ -24,5 +27,5 @@ function serializeError(error) {
  * Returns a pino logger that writes JSON lines to `destination` (default: standard output).
  * Log a failure as `logger.error({ error }, 'what failed')`.
  */
-export const createLogger = ({ logLevel }, destination = pino.destination({ sync: false })) =>
+export const createLogger = ({ logLevel }, destination = pino.destination(DESTINATION_OPTIONS)) =>
   pino({ level: logLevel, errorKey: 'error', serializers: { error: serializeError } }, destination);

@@ -57,7 +57,10 @@ export function createRealtime({ pool, socketRepository, authenticateToken, cors
 
   function emitEvent(socketIds, eventName, payload) {
     // Socket.IO sends to every socket if the list is empty.
-    if (socketIds.length > 0) io.to(socketIds).emit(eventName, payload);
+    if (socketIds.length === 0) return;
+    // An event for this instance's own sockets needs no NOTIFY.
+    const isLocal = socketIds.every((id) => io.sockets.sockets.has(id));
+    (isLocal ? io.local : io).to(socketIds).emit(eventName, payload);
   }
 
   return {

@@ -29,8 +29,8 @@ afterAll(async () => {
 });
 
 /** Connects with `token` and returns the list that collects `[eventName, payload]`. */
-async function recordEvents({ token }) {
-  const socket = io(socketInstance.url, {
+async function recordEvents({ token, instance = socketInstance }) {
+  const socket = io(instance.url, {
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
@@ -64,6 +64,16 @@ test("a new link and a new meal reach the professional and the client's devices"
   await expect
     .poll(() => dieterEvents.toSorted(), POLL_OPTIONS)
     .toEqual([linkEvent, linkEvent, ['sync:changed', { cursor: 1 }]]);
+});
+
+test('a push reaches a socket on its own instance, alone and with one on another', async () => {
+  const localEvents = await recordEvents({ ...dieter, instance: httpInstance });
+  await pushChanges(dieter, createMealLogChange());
+  const remoteEvents = await recordEvents(dieter);
+  await pushChanges(dieter, createMealLogChange());
+  const [firstEvent, secondEvent] = [1, 2].map((cursor) => ['sync:changed', { cursor }]);
+  await expectEvents(localEvents, [firstEvent, secondEvent]);
+  await expectEvents(remoteEvents, [secondEvent]);
 });
 
 test('a meal photo that arrives after its log is announced to the professional', async () => {
