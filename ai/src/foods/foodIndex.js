@@ -35,23 +35,37 @@ const isChinese = (language) => language.startsWith('zh');
 
 /** Indexes `entries` (`{text, kind, id, language}`) by key and by similarity feature. */
 function indexTerms(entries) {
-  const terms = entries
-    .flatMap(({ text, ...entry }) => {
-      const texts = new Set([text, text.replace(/\s*[(（].*/, ''), text.replace(/[・,]/g, ' ')]);
-      return Array.from(texts, (variant) => ({ ...entry, ...createTerm(variant) }));
-    })
-    .filter(({ key }) => key);
+  const terms = [];
   const termsByFeature = new Map();
-  for (const term of terms) {
-    const features = listFeatures(term);
-    term.featureCount = features.length;
+  // Terms share their atoms and have one shape, which keeps the catalog's index small.
+  const atomsByText = new Map();
+  function getSharedAtom({ text, key, accents, script }) {
+    if (!atomsByText.has(text)) atomsByText.set(text, { text, key, accents, script });
+    return atomsByText.get(text);
+  }
+
+  function addTerm(text, { kind, id, language, cuisine, isAlias, isNearest }) {
+    const spelling = createTerm(text);
+    const { key } = spelling;
+    if (!key) return;
+    const atoms = spelling.atoms.map(getSharedAtom);
+    const features = listFeatures(spelling);
+    const featureCount = features.length;
+    const term = { key, atoms, featureCount, kind, id, language, cuisine, isAlias, isNearest };
+    terms.push(term);
     for (const feature of features) {
-      if (!termsByFeature.has(feature)) termsByFeature.set(feature, []);
-      termsByFeature.get(feature).push(term);
+      if (termsByFeature.has(feature)) termsByFeature.get(feature).push(term);
+      else termsByFeature.set(feature, [term]);
     }
   }
+
+  for (const entry of entries) {
+    const { text } = entry;
+    const variants = new Set([text, text.replace(/\s*[(（].*/, ''), text.replace(/[・,]/g, ' ')]);
+    for (const variant of variants) addTerm(variant, entry);
+  }
   const words = terms.flatMap(({ atoms, language }) =>
-    atoms.filter(({ script }) => script === 'latin').map((atom) => ({ ...atom, language })),
+    atoms.filter(({ script }) => script === 'latin').map(({ key }) => ({ key, language })),
   );
   return {
     termsByKey: groupBy(terms, ({ key }) => key),
