@@ -5,7 +5,7 @@ import { selectRecordPage, toPage } from './selectRecordPage.js';
 
 /** The most JSON that one list of records holds. A single record can have 0.5 MB. */
 export const MAX_LIST_BYTES = 8 * 1024 * 1024;
-const ITERATION_PAGE_SIZE = { limit: 1000, maxBytes: 1024 * 1024 };
+const ITERATION_PAGE_SIZE = { limit: 250, maxBytes: 256 * 1024 };
 
 const toRecord = ({ id, data }) => ({ id, ...data });
 

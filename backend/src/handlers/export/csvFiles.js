@@ -24,16 +24,16 @@ const ITEM_COLUMNS = ['name', 'amount', 'quantity', 'kcal'];
 // The records of a date are sorted in memory; a date with more is written in several batches.
 const MAX_BUFFERED_RECORD_COUNT = 50;
 
-function listItemRows({ items, slot, ...fields }, language) {
-  const row = { ...fields, slot: getLabel('slot', slot, language) };
+function listItemRows({ date, slot, items }, cells, language) {
+  const row = { date, slot: getLabel('slot', slot, language), ...cells };
   // A photo-only meal or an event-only plan has no items and still gets a row.
   if (!items?.length) return [row];
   return localizeItems(items, language).map(({ name, amount, quantity, kcal }) => ({
-    ...row,
     name,
     amount: getLabel('amount', amount ?? 'normal', language),
     quantity: quantity ?? 1,
     kcal,
+    ...row,
   }));
 }
 
@@ -41,7 +41,7 @@ const listMealRows = (logs, { language, photoFileNames }) =>
   logs.sort(compareMealLogs).flatMap((log) => {
     const method = getLabel('method', log.method, language);
     const photos = log.photoKeys.map((photoKey) => photoFileNames.get(photoKey)).join(' ');
-    return listItemRows({ ...log, method, photos }, language);
+    return listItemRows(log, { localTime: log.localTime, method, photos }, language);
   });
 
 // A slot can also hold entries that its visible plan replaced; only data.json lists those.
@@ -51,7 +51,7 @@ const listPlanRows = (plans, { language }) =>
     if (!plan) return [];
     const origin = getLabel('origin', plan.origin, language);
     const state = getLabel('state', plan.state, language);
-    return listItemRows({ ...plan, origin, state }, language);
+    return listItemRows(plan, { eventNote: plan.eventNote, origin, state }, language);
   });
 
 /** The CSV files of an export. `listRows(records, options)` maps the records of one date to rows. */
