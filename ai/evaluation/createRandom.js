@@ -1,10 +1,10 @@
-import { hashText } from '@tsugimeshi/core';
+import { hashToFraction } from '@tsugimeshi/core';
 
-/** Returns random helpers whose results depend only on the string `seed` and the order of calls. */
+/** Returns a random generator whose results depend only on the string `seed` and the order of calls. */
 export function createRandom(seed) {
   let callCount = 0;
   const getNumber = (min = 0, max = 1) =>
-    min + ((max - min) * hashText(`${seed}:${callCount++}`)) / 2 ** 32;
+    min + (max - min) * hashToFraction(`${seed}:${callCount++}`);
   return {
     getNumber,
     pickOne: (values) => values[Math.floor(getNumber(0, values.length))],

@@ -24,7 +24,7 @@ const drawText = (text, x, y, attributes = '') =>
 
 function drawPage({ language, dishNames }, random) {
   const { fonts, titles, headings, footer, formatPrice } = MENU_TEXTS[language];
-  const [paper, ink] = random.pickOne(COLOR_SCHEMES);
+  const [backgroundColor, textColor] = random.pickOne(COLOR_SCHEMES);
   const rowCount = Math.ceil(dishNames.length / 2);
   const columnWidth = Math.round(Math.max(...dishNames.map(estimateWidth)) + PRICE_WIDTH_PX);
   const width = 2 * (columnWidth + MARGIN_PX) + GUTTER_PX;
@@ -40,7 +40,7 @@ function drawPage({ language, dishNames }, random) {
       .map((name, rowIndex) => {
         const y = top + (rowIndex + 1) * ROW_HEIGHT_PX;
         const price = formatPrice(Math.floor(random.getNumber(4, 30)));
-        const leader = `<path d="M${left + estimateWidth(name) + 14} ${y}H${right - estimateWidth(price) - 14}" stroke="${ink}" stroke-width="3" stroke-dasharray="3 8"/>`;
+        const leader = `<path d="M${left + estimateWidth(name) + 14} ${y}H${right - estimateWidth(price) - 14}" stroke="${textColor}" stroke-width="3" stroke-dasharray="3 8"/>`;
         return (
           drawText(name, left, y) +
           (hasLeaders ? leader : '') +
@@ -48,7 +48,7 @@ function drawPage({ language, dishNames }, random) {
         );
       });
     return `${drawText(heading, left, top, 'font-size="36" font-weight="bold"')}
-      <path d="M${left} ${top + 18}H${right}" stroke="${ink}" stroke-width="2"/>${rows.join('')}`;
+      <path d="M${left} ${top + 18}H${right}" stroke="${textColor}" stroke-width="2"/>${rows.join('')}`;
   });
 
   const shadowStart = random.getNumber(0.2, 0.6);
@@ -57,8 +57,8 @@ function drawPage({ language, dishNames }, random) {
       <stop offset="${shadowStart}" stop-opacity="0"/>
       <stop offset="${shadowStart + random.getNumber(0.04, 0.3)}" stop-opacity="${random.getNumber(0.35, 0.6)}"/>
     </linearGradient>
-    <rect width="100%" height="100%" fill="${paper}"/>
-    <g font-family="${random.pickOne(fonts)}" font-size="${FONT_SIZE_PX}" fill="${ink}">
+    <rect width="100%" height="100%" fill="${backgroundColor}"/>
+    <g font-family="${random.pickOne(fonts)}" font-size="${FONT_SIZE_PX}" fill="${textColor}">
       ${drawText(random.pickOne(titles), width / 2, 110, 'font-size="54" text-anchor="middle"')}
       ${columns.join('')}
       ${drawText(footer, width / 2, height - 60, 'font-size="22" text-anchor="middle"')}

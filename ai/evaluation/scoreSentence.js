@@ -1,12 +1,12 @@
 import { getDish, listDishTerms } from '@tsugimeshi/catalog';
-import { convertToServings } from '../src/foods/portions.js';
+import { convertToServings, isMeasureUnit } from '../src/foods/portions.js';
 import { createTerm } from '../src/text/atoms.js';
 
-const AMOUNT_TOLERANCE = 0.03;
-const MEASURE_UNITS = ['g', 'ml'];
+const AMOUNT_TOLERANCE_FRACTION = 0.03;
 
 const toKey = (text) => createTerm(text).key;
-const isClose = (actual, expected) => Math.abs(actual - expected) <= AMOUNT_TOLERANCE * expected;
+const isWithinTolerance = (actual, expected) =>
+  Math.abs(actual - expected) <= AMOUNT_TOLERANCE_FRACTION * expected;
 
 /** The item shows one of `names`, was read from exactly such a name, or is a dish that has one. */
 function isSameFood(item, names) {
@@ -19,14 +19,15 @@ function isSameFood(item, names) {
 
 function hasSameAmount(item, { count = 1, unit = 'serving', size = 'normal' }) {
   const portion = item.portion ?? { count: 1, unit: 'serving' };
-  if (MEASURE_UNITS.includes(unit) || MEASURE_UNITS.includes(portion.unit)) {
-    return portion.unit === unit && isClose(portion.count, count);
+  if (isMeasureUnit(unit) || isMeasureUnit(portion.unit)) {
+    return portion.unit === unit && isWithinTolerance(portion.count, count);
   }
   if (item.amount !== size) return false;
   const dish = getDish(item.dishId, 'en');
   // Pieces and servings differ only for a dish that is served as several pieces.
-  if (portion.unit === unit || !(dish?.pieceCount > 1)) return isClose(portion.count, count);
-  return isClose(item.quantity, convertToServings({ count, unit }, dish));
+  if (portion.unit === unit || !(dish?.pieceCount > 1))
+    return isWithinTolerance(portion.count, count);
+  return isWithinTolerance(item.quantity, convertToServings({ count, unit }, dish));
 }
 
 /** "Bagel with cream cheese" is one catalog dish, and can be labelled as two foods. */

@@ -50,3 +50,11 @@ export const EXERCISE_CATEGORIES = [
 ];
 
 export const FALLBACK_PICTURE_ID = 'covered-dish';
+
+export const CUISINE_BY_LANGUAGE = {
+  ja: 'japanese',
+  ko: 'korean',
+  'zh-Hans': 'chinese',
+  'zh-Hant': 'chinese',
+  vi: 'vietnamese',
+};

@@ -1,15 +1,7 @@
 import { DISH_CATEGORIES, SLOTS } from '@tsugimeshi/core';
-import { CUISINES, DISH_KINDS } from './constants.js';
+import { CUISINE_BY_LANGUAGE, CUISINES, DISH_KINDS } from './constants.js';
 import { memoize } from './memoize.js';
 import { createTable, getLocalizedSection, getSection } from './tables.js';
-
-const CUISINE_BY_LANGUAGE = {
-  ja: 'japanese',
-  ko: 'korean',
-  'zh-Hans': 'chinese',
-  'zh-Hant': 'chinese',
-  vi: 'vietnamese',
-};
 
 const createItem = ({ id, name, kcal, category, isStaple }) => ({
   name,

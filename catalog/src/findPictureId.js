@@ -4,12 +4,12 @@ import { memoize } from './memoize.js';
 import { getCatalogDocuments } from './search/catalogDocuments.js';
 import { isLatinText, listDocumentTerms, normalizeTerm } from './search/documents.js';
 
-const MIN_NAME_COVERAGE = 0.6;
+const MIN_NAME_COVERAGE_FRACTION = 0.6;
 const MIN_HEAD_NOUN_LENGTH = 2;
 const QUALIFIER_PATTERN = /(\S)(\s*[,、，(（]|\s(with|from|at|for|in|on)\s).*/i;
 
 /** Returns whether `term` names the same kind of dish as `name`; both are normalized. */
-function isConvincingMatch(name, term, language) {
+function isSameDishKind(name, term, language) {
   const boundary = isLatinText(term) ? ' ' : '';
   const paddedName = boundary + name + boundary;
   const paddedTerm = boundary + term + boundary;
@@ -19,7 +19,7 @@ function isConvincingMatch(name, term, language) {
     language === 'vi' ? paddedName.startsWith(paddedTerm) : paddedName.endsWith(paddedTerm);
   return (
     (isHeadNoun && term.length >= MIN_HEAD_NOUN_LENGTH) ||
-    term.length / name.length >= MIN_NAME_COVERAGE
+    term.length / name.length >= MIN_NAME_COVERAGE_FRACTION
   );
 }
 
@@ -34,7 +34,7 @@ function findNearestDishId(name) {
   const [longestTerm] = getCatalogTerms()
     .filter(
       ({ text, document }) =>
-        normalizedName.includes(text) && isConvincingMatch(normalizedName, text, document.language),
+        normalizedName.includes(text) && isSameDishKind(normalizedName, text, document.language),
     )
     .sort((first, second) => second.text.length - first.text.length);
   return longestTerm?.document.key;
@@ -45,8 +45,8 @@ const findPictureIdByName = memoize((name) =>
 );
 
 /**
- * Returns the picture of the catalog dish `dishId`, else that of the standard dish which `name`
- * convincingly refers to ("Mum's curry"), else `FALLBACK_PICTURE_ID`.
+ * Returns the picture of the catalog dish `dishId`, else that of the standard dish of the same kind
+ * as `name` ("Mum's curry"), else `FALLBACK_PICTURE_ID`.
  */
 export const findPictureId = ({ dishId, name }) =>
   getDishPictureId(dishId) ?? (name ? findPictureIdByName(name) : undefined) ?? FALLBACK_PICTURE_ID;

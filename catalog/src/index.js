@@ -17,6 +17,7 @@ export {
 export { getExercise, listExercises } from './exercises.js';
 export { findPictureId } from './findPictureId.js';
 export {
+  findSoleIngredientId,
   getDishIngredients,
   getIngredient,
   listIngredientAncestorIds,
@@ -24,4 +25,5 @@ export {
   listIngredientTerms,
 } from './ingredients.js';
 export { describeItems, localizeDish, localizeItems } from './localize.js';
+export { getPurchaseAmount, GRAMS_PER_PIECE } from './purchaseAmounts.js';
 export { prepareSearch, searchDishes, searchOwnDishes } from './search/searchDishes.js';

@@ -40,6 +40,12 @@ export function getDishIngredients(id) {
   }));
 }
 
+/** Returns the id of the only main ingredient of dish `id`, or undefined unless it has exactly one. */
+export function findSoleIngredientId(id) {
+  const ingredients = getDishIngredients(id);
+  return ingredients.length === 1 ? ingredients[0].id : undefined;
+}
+
 /** Returns the ids of the ingredients inside the prepared foods of dish `id`: egg for mayonnaise. */
 export function listContainedIngredientIds(id) {
   const rowIndexes = getSection('dishes.containedIngredients')[dishTable.getRowIndex(id)] ?? [];

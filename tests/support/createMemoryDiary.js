@@ -9,7 +9,7 @@ import {
 } from '@tsugimeshi/core';
 
 /**
- * Returns one device's records in memory, for tests of core's mutation functions. `apply` throws
+ * Returns one device's records in memory, for tests of core's mutation functions. `applyMutations` throws
  * for a mutation that the server would reject, and `mergeFrom` resolves conflicts as sync does.
  */
 export function createMemoryDiary({ date, time = '06:00', deviceId = 'device' }) {
@@ -38,7 +38,7 @@ export function createMemoryDiary({ date, time = '06:00', deviceId = 'device' })
     getMeal: (mealDate, slot) => getDayMeals(mealDate)[slot],
     listDays: (startDate, dayCount = 7) => listDates(startDate, dayCount).map(getDayMeals),
 
-    apply(mutations) {
+    applyMutations(mutations) {
       for (const { isDefault, ...mutation } of mutations) {
         const key = `${mutation.type}/${mutation.id}`;
         if (isDefault && changes.has(key)) continue;

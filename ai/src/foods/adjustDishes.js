@@ -1,6 +1,11 @@
 // An entry is `{mention, match, food}`. These rules apply what a sentence says about a part of a
 // dish to that dish: "karaage set, no rice", "牛丼 ご飯少なめ", "chicken curry with rice".
-import { getDish, getDishIngredients, listIngredientAncestorIds } from '@tsugimeshi/catalog';
+import {
+  findSoleIngredientId,
+  getDish,
+  getDishIngredients,
+  listIngredientAncestorIds,
+} from '@tsugimeshi/catalog';
 import { roundTo } from '@tsugimeshi/core';
 import { getPurchasedKcal } from './ingredientFoods.js';
 import { matchFood } from './matchFood.js';
@@ -16,12 +21,8 @@ const OMISSION_FORMATS = {
 };
 
 /** Returns whether `entry` names the catalog dish or ingredient `id`, or a general word for it. */
-function refersTo({ match, mention, food }, id) {
-  if (
-    food?.category === 'side' &&
-    String(getDishIngredients(food.id).map((part) => part.id)) === id
-  )
-    return true;
+function refersToFood({ match, mention, food }, id) {
+  if (food?.category === 'side' && findSoleIngredientId(food.id) === id) return true;
   const ids = [id, ...listIngredientAncestorIds(id)];
   if ([...match.terms, ...match.readings].some((term) => ids.includes(term.id))) return true;
   // "No soup" and "no bun" name a part by its head noun alone.
@@ -48,7 +49,9 @@ function splitSetMeal({ food, mention }, foodIndex) {
 }
 
 function removeIngredients(entry, partEntry, language) {
-  const ingredients = getDishIngredients(entry.food.id).filter(({ id }) => refersTo(partEntry, id));
+  const ingredients = getDishIngredients(entry.food.id).filter(({ id }) =>
+    refersToFood(partEntry, id),
+  );
   if (ingredients.length === 0) return entry;
   const removedKcal = ingredients.reduce(
     (sum, ingredient) => sum + getPurchasedKcal(ingredient),
@@ -71,7 +74,7 @@ const isSetMeal = ({ food, match }) =>
 const isStapleOf = (entry, { food }) =>
   food?.category === 'meal' &&
   entry.food?.category !== 'meal' &&
-  getDishIngredients(food.id).some(({ id }) => /rice|noodles/.test(id) && refersTo(entry, id));
+  getDishIngredients(food.id).some(({ id }) => /rice|noodles/.test(id) && refersToFood(entry, id));
 
 /** Returns whether `entry` is the fries of a dish that the catalog calls "Steak with fries". */
 function isNamedSideOf(entry, { food, mention }) {
@@ -106,7 +109,7 @@ export function adjustDishes(entries, foodIndex) {
     const { isExcluded } = entry.mention;
     const lastEntry = results.at(-1);
     const partIndex = results.findLastIndex(
-      ({ parentDish, food }) => parentDish && food && refersTo(entry, food.id),
+      ({ parentDish, food }) => parentDish && food && refersToFood(entry, food.id),
     );
     if (lastEntry?.parentDish && partIndex >= 0) {
       const { parentDish } = results[partIndex];

@@ -13,7 +13,7 @@ import {
   roundTo,
   sanitizeText,
 } from '@tsugimeshi/core';
-import { convertToServings } from './portions.js';
+import { convertToServings, isMeasureUnit } from './portions.js';
 
 const ALTERNATIVE_COUNT = 3;
 const DIFFERENCE_PENALTY_KCAL = 100;
@@ -41,8 +41,8 @@ export function createFoodItem(food, mention) {
   const servingCount = convertToServings(mention, food);
   if (food.kcal === null || servingCount === undefined) return undefined;
   const { id = null, name, kcal, category = 'meal', isStaple } = food;
-  // A weight says how much it was, whatever size is named beside it.
-  const isMeasured = mention.unit === 'g' || mention.unit === 'ml';
+  // A weight or volume overrides `mention.size`.
+  const isMeasured = isMeasureUnit(mention.unit);
   const item = resizeItem(
     { name, kcal, dishId: id, category, ...(isStaple && { isStaple }) },
     {
@@ -66,7 +66,8 @@ function* iterateAlternativeFoods({ readings, closeTerms, similarTerms }, food, 
   yield* listDishes(foodIndex.language)
     .filter((dish) => dish.category === category)
     .map((dish) => {
-      const differenceCount = (dish.cuisine !== cuisine) + (getMainGroup(dish) !== group);
+      const differenceCount =
+        Number(dish.cuisine !== cuisine) + Number(getMainGroup(dish) !== group);
       return {
         dish,
         distance: Math.abs(dish.kcal - kcal) + DIFFERENCE_PENALTY_KCAL * differenceCount,
@@ -87,7 +88,8 @@ export function listAlternatives({ match, food, mention }, foodIndex) {
     const item = !seenNames.has(candidate.name) && createFoodItem(candidate, mention);
     if (!item || (food && !item.dishId)) continue;
     seenNames.add(candidate.name);
-    if (alternatives.push(item) === ALTERNATIVE_COUNT) break;
+    alternatives.push(item);
+    if (alternatives.length === ALTERNATIVE_COUNT) break;
   }
   return alternatives;
 }

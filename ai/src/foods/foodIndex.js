@@ -25,7 +25,7 @@ const OTHER_LANGUAGE_COST = 0.15;
 const MIN_FOREIGN_LATIN_LENGTH = 5;
 const MIN_KANA_SPELLING_LENGTH = 3;
 
-// A set that is named by listing its dishes would swallow the amounts written for each of them.
+// A set that is named by listing its dishes would drop the amounts written for each of them.
 const LIST_NAME_PATTERN = / (and|with|và|với) |[와과] |.と.|配/;
 
 const CONTAINER_NAME_PATTERN = /^(bowl|cup|glass|slice) of /i;

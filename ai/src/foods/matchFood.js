@@ -1,4 +1,4 @@
-import { getCuisineForLanguage, getDish, getDishIngredients } from '@tsugimeshi/catalog';
+import { findSoleIngredientId, getCuisineForLanguage, getDish } from '@tsugimeshi/catalog';
 import { refineTokens } from '../sentence/refineTokens.js';
 import { tokenize } from '../sentence/tokenize.js';
 import { joinKeys } from '../text/atoms.js';
@@ -61,7 +61,7 @@ function preferServedFood(term, similarTerms) {
   const isSameFood = ({ id, key }) =>
     key.includes(term.key) &&
     /^(cooked|plain|boiled|steamed)-/.test(id) &&
-    String(getDishIngredients(id).map((ingredient) => ingredient.id)) === term.id;
+    findSoleIngredientId(id) === term.id;
   return similarTerms.find(isSameFood) ?? term;
 }
 

@@ -23,6 +23,9 @@ const STATED_UNITS = {
   animal: 'piece',
 };
 
+/** Returns whether `unit` measures weight or volume, rather than counting servings or pieces. */
+export const isMeasureUnit = (unit) => unit === 'g' || unit === 'ml';
+
 /** Returns the weight of one serving of `food` in grams, or undefined if it is not known. */
 function getServingGrams({ grams, items }) {
   if (grams || !items?.length) return grams;
@@ -44,8 +47,8 @@ function getPieceGrams({ count, unit }, food, label) {
   }
   if (food.category === 'meal') return unit === 'slice' && count > 1 ? MEAL_SLICE_GRAMS : undefined;
   if (count > 3 && label.includes('handful')) return NUT_GRAMS;
-  const isCutUp = food.category === 'side' && count > (unit === 'slice' ? 1 : 3);
-  return isCutUp ? Math.min(BITE_SIZED_PIECE_GRAMS, food.grams / 2) : undefined;
+  const isBiteSized = food.category === 'side' && count > (unit === 'slice' ? 1 : 3);
+  return isBiteSized ? Math.min(BITE_SIZED_PIECE_GRAMS, food.grams / 2) : undefined;
 }
 
 /** Returns the weight of one unit of `mention` where that is not the food's own serving or piece. */
@@ -74,7 +77,7 @@ export function convertToServings(mention, food) {
   const { count, unit } = mention;
   if (count === undefined) return 1;
   const servingGrams = getServingGrams(food);
-  if (unit === 'g' || unit === 'ml') return servingGrams && count / servingGrams;
+  if (isMeasureUnit(unit)) return servingGrams && count / servingGrams;
   const unitGrams = getUnitGrams(mention, food);
   if (unitGrams && servingGrams) return (count * unitGrams) / servingGrams;
   return isCountedInPieces(mention, food) ? count / (food.pieceCount ?? 1) : count;

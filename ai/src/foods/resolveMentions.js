@@ -25,7 +25,8 @@ function findKcalPerGram(name, foodIndex) {
 
 /** Returns the food that a model's `ingredients` add up to, or undefined if one has no figure. */
 function composeFood({ name, ingredients = [] }, foodIndex) {
-  let [kcal, grams] = [0, 0];
+  let kcal = 0;
+  let grams = 0;
   for (const ingredient of ingredients) {
     kcal += ingredient.grams * findKcalPerGram(ingredient.name, foodIndex);
     grams += ingredient.grams;

@@ -1,4 +1,4 @@
-import { getDishIngredients } from '@tsugimeshi/catalog';
+import { findSoleIngredientId } from '@tsugimeshi/catalog';
 import { toItemName } from '../foods/createItems.js';
 import { matchFood } from '../foods/matchFood.js';
 import { tokenize } from '../sentence/tokenize.js';
@@ -7,8 +7,7 @@ import { isHeadWord } from '../sentence/tokens.js';
 /** Returns the ingredient among `terms`, or that of a single food such as "boiled egg". */
 function findIngredientId(terms = []) {
   const ingredientTerm = terms.find(({ kind }) => kind === 'ingredient');
-  const ingredients = getDishIngredients(terms[0]?.id);
-  return ingredientTerm?.id ?? (ingredients.length === 1 ? ingredients[0].id : undefined);
+  return ingredientTerm?.id ?? findSoleIngredientId(terms[0]?.id);
 }
 
 function listIngredientIds(name, foodIndex) {

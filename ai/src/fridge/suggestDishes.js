@@ -52,7 +52,7 @@ const IRREPLACEABLE_ID_PATTERN =
 const FAMILY_ID_SUFFIXES = ['tortilla', 'tomato'];
 const GENERAL_IDS = ['meat', 'fish', 'seafood', 'noodles', 'nuts'];
 
-function canReplace(ownedId, requiredId) {
+function canReplaceIngredient(ownedId, requiredId) {
   if (ownedId === requiredId) return true;
   const isSameKind = (suffix) => ownedId.endsWith(suffix) && requiredId.endsWith(suffix);
   if (FAMILY_ID_SUFFIXES.some(isSameKind)) return true;
@@ -109,15 +109,15 @@ export function suggestDishes({ ingredientIds, language, slot, diary }) {
     if (!availability.has(id))
       availability.set(
         id,
-        ingredientIds.some((ownedId) => canReplace(ownedId, id)),
+        ingredientIds.some((ownedId) => canReplaceIngredient(ownedId, id)),
       );
     return availability.get(id);
   };
-  const suitsSlot = (dish) =>
+  const isForSlot = (dish) =>
     (slot ? [slot] : MAIN_SLOTS).some((other) => dish.slots.includes(other));
 
   const candidates = listDishes(language)
-    .filter((dish) => dish.category !== 'drink' && dish.items.length === 1 && suitsSlot(dish))
+    .filter((dish) => dish.category !== 'drink' && dish.items.length === 1 && isForSlot(dish))
     .filter(({ id }) => !READY_MADE_ID_PATTERN.test(id))
     .flatMap((dish) => {
       const ingredients = getDishIngredients(dish.id);
@@ -126,9 +126,9 @@ export function suggestDishes({ ingredientIds, language, slot, diary }) {
       const missing = ingredients.filter((ingredient) => !isAvailable(ingredient));
       const score =
         scoreCoverage({ dish, used, missing }, ingredientIds) +
-        CUISINE_BONUS * (dish.cuisine === getCuisineForLanguage(language)) +
-        FAMILIAR_DISH_BONUS * eatenIds.has(dish.id) +
-        WHOLE_MEAL_BONUS * (dish.category === 'meal');
+        CUISINE_BONUS * Number(dish.cuisine === getCuisineForLanguage(language)) +
+        FAMILIAR_DISH_BONUS * Number(eatenIds.has(dish.id)) +
+        WHOLE_MEAL_BONUS * Number(dish.category === 'meal');
       return { dish, used, missing, score, usedKey: String(used.map(({ id }) => id).sort()) };
     });
 

@@ -4,8 +4,8 @@ import { countEdits, listFeatures } from '../text/similarity.js';
 
 const MIN_CORRECTABLE_LENGTH = 3;
 
-/** Characters that Tesseract's Japanese model reads as a lookalike. */
-const JAPANESE_LOOKALIKES = [
+/** Characters that Tesseract's Japanese model reads as one of a similar shape. */
+const JAPANESE_CONFUSABLES = [
   [/[井午弁]$/, '丼'],
   [/汗/g, '汁'],
   [/(?<=[ァ-ヶ])[一―—-]/g, 'ー'],
@@ -17,7 +17,7 @@ const JAPANESE_LOOKALIKES = [
 ];
 
 /** Each word of `table` is a culinary character, followed by what Tesseract misreads it as. */
-const parseLookalikes = (table) =>
+const parseConfusables = (table) =>
   table
     .split(/\s+/)
     .map(([character, ...misreadings]) => [
@@ -25,14 +25,14 @@ const parseLookalikes = (table) =>
       character,
     ]);
 
-const LOOKALIKES = {
-  ja: JAPANESE_LOOKALIKES,
+const CONFUSABLES = {
+  ja: JAPANESE_CONFUSABLES,
   'zh-Hans':
-    parseLookalikes(`煎彰茧竟闻划郊 饼镜 蛋绰 饺锋 卤讽 涮测 酱桨痪咨 煮者 葱获 酪栈 饨钝斌 蒸薪
+    parseConfusables(`煎彰茧竟闻划郊 饼镜 蛋绰 饺锋 卤讽 涮测 酱桨痪咨 煮者 葱获 酪栈 饨钝斌 蒸薪
     噌嘲嗣噶 薯鞠 粥络旨癌弗 蚝昨 馍馈 煸煽灿炳 栗蔷 藕藉 蟹竖丢 鳕钙 荔劳 豌吏绽 芹痢羡 喱吗邑 笼宠党 粢窗
     咾哮吡 粽烷 蚵晤 辣疗 焖炯 汤疡 鱿铠 腐诡 爪扑`),
   'zh-Hant':
-    parseLookalikes(`煎評 蔥委 粥弗繼 飩餓飾 煸煽 豆殖戰 佐估 蔬讓 酒沮泗 鹽監 蛤幅 藻漲澡 咾噬哮
+    parseConfusables(`煎評 蔥委 粥弗繼 飩餓飾 煸煽 豆殖戰 佐估 蔬讓 酒沮泗 鹽監 蛤幅 藻漲澡 咾噬哮
     漬潰汗 壽詞 醬臣囂 籠租篆 粽烷 剉判 蘋頻 葡蔽 翅怒 瓜挫 瓣辯辦 蒜詩 燙暘 涮測 蘇穌 茄匣徊暫 鹹賊 飯販 莓每`),
 };
 
@@ -88,8 +88,8 @@ function correctEmbeddedName(text, terms, foodIndex) {
  * character away replaces it only if no food name has that character, so 羊肉面 never becomes 牛肉面.
  */
 export function correctReading(name, foodIndex) {
-  const lookalikes = LOOKALIKES[foodIndex.textLanguage] ?? [];
-  const text = lookalikes.reduce((result, rule) => result.replace(...rule), name);
+  const confusables = CONFUSABLES[foodIndex.textLanguage] ?? [];
+  const text = confusables.reduce((result, rule) => result.replace(...rule), name);
   const { key, atoms } = createTerm(text);
   if (atoms.length < MIN_CORRECTABLE_LENGTH || atoms.every(({ script }) => script === 'latin'))
     return text;
@@ -99,9 +99,9 @@ export function correctReading(name, foodIndex) {
     (term) =>
       term.language === foodIndex.textLanguage && term.atoms.length >= MIN_CORRECTABLE_LENGTH,
   );
-  const strayAtom = atoms.find((atom) => !isFoodCharacter(atom, foodIndex));
+  const unknownAtom = atoms.find((atom) => !isFoodCharacter(atom, foodIndex));
   const candidates = terms.filter(
-    (term) => strayAtom && !term.key.includes(strayAtom.key) && countEdits(key, term.key) === 1,
+    (term) => unknownAtom && !term.key.includes(unknownAtom.key) && countEdits(key, term.key) === 1,
   );
   const isUnambiguous = new Set(candidates.map(({ id }) => id)).size === 1;
   return isUnambiguous

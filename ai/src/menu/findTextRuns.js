@@ -1,19 +1,18 @@
 // Finds each run of text on a page. Reading runs one at a time keeps columns, prices and headings
 // apart, whatever the number of columns and however their rows are offset.
-import { INK_THRESHOLD } from './preparePage.js';
+import { FOREGROUND_GREY_LEVEL } from './preparePage.js';
 
 // The horizontal strokes of a Ming typeface are faint, and 三 has no others. A pixel this dark is
-// print if it touches print.
-const HAIRLINE_THRESHOLD = 205;
+// foreground if it touches a foreground pixel.
+const HAIRLINE_GREY_LEVEL = 205;
 const MIN_GLYPH_PX = 8;
 const MAX_GLYPH_COUNT = 12_000;
-// In glyph sizes.
-const MAX_WORD_GAP = 1.15;
-const MAX_LETTER_GAP = 0.5;
-const MAX_STACK_GAP = 0.25;
-const MAX_STACK_HEIGHT = 1.45;
-const MAX_DOT_SIZE = 0.3;
-const MAX_GLYPH_SIZE = 5;
+const MAX_WORD_GAP_GLYPHS = 1.15;
+const MAX_LETTER_GAP_GLYPHS = 0.5;
+const MAX_STACK_GAP_GLYPHS = 0.25;
+const MAX_STACK_HEIGHT_GLYPHS = 1.45;
+const MAX_DOT_SIZE_GLYPHS = 0.3;
+const MAX_COMPONENT_SIZE_GLYPHS = 5;
 
 const getWidth = ({ left, right }) => right - left;
 const getHeight = ({ top, bottom }) => bottom - top;
@@ -32,13 +31,13 @@ function extendBox(box, other) {
   box.bottom = Math.max(box.bottom, other.bottom);
 }
 
-/** Returns the bounding box of each connected component of print. */
+/** Returns the bounding box of each connected foreground component. */
 function findComponents({ pixels, width }) {
   const isVisited = new Uint8Array(pixels.length);
   const offsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
   const boxes = [];
   for (let startIndex = 0; startIndex < pixels.length; startIndex += 1) {
-    if (isVisited[startIndex] || pixels[startIndex] >= INK_THRESHOLD) continue;
+    if (isVisited[startIndex] || pixels[startIndex] >= FOREGROUND_GREY_LEVEL) continue;
     const box = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
     const stack = [startIndex];
     isVisited[startIndex] = 1;
@@ -47,7 +46,7 @@ function findComponents({ pixels, width }) {
       const [left, top] = [index % width, Math.floor(index / width)];
       extendBox(box, { left, top, right: left + 1, bottom: top + 1 });
       for (const offset of offsets) {
-        if (isVisited[index + offset] === 0 && pixels[index + offset] < HAIRLINE_THRESHOLD) {
+        if (isVisited[index + offset] === 0 && pixels[index + offset] < HAIRLINE_GREY_LEVEL) {
           isVisited[index + offset] = 1;
           stack.push(index + offset);
         }
@@ -69,8 +68,8 @@ function mergeNeighbors(boxes, glyphSize, maxGapInGlyphs) {
       const mergedHeight = getHeight(box) + getHeight(other) - overlap;
       const isStacked =
         box.left < other.right &&
-        overlap > -MAX_STACK_GAP * glyphSize &&
-        mergedHeight < MAX_STACK_HEIGHT * glyphSize;
+        overlap > -MAX_STACK_GAP_GLYPHS * glyphSize &&
+        mergedHeight < MAX_STACK_HEIGHT_GLYPHS * glyphSize;
       return isStacked || (overlap > 0.35 * minHeight && box.left - other.right < maxGap);
     });
     if (run) extendBox(run, box);
@@ -97,7 +96,10 @@ export function findTextRuns(page, { allowsVertical }) {
     const size = getSize(box) / glyphSize;
     const height = getHeight(box) / glyphSize;
     // Blur can join the letters of a word into one wide component.
-    return size > MAX_DOT_SIZE && (size < MAX_GLYPH_SIZE || (height > 0.6 && height < 2));
+    return (
+      size > MAX_DOT_SIZE_GLYPHS &&
+      (size < MAX_COMPONENT_SIZE_GLYPHS || (height > 0.6 && height < 2))
+    );
   });
   const findRuns = (boxes, maxGapInGlyphs) =>
     mergeNeighbors(boxes, glyphSize, maxGapInGlyphs).filter(
@@ -108,10 +110,10 @@ export function findTextRuns(page, { allowsVertical }) {
   const transposedGlyphs = glyphs.map(transposeBox);
   const isVertical =
     allowsVertical &&
-    measureElongation(findRuns(transposedGlyphs, MAX_LETTER_GAP)) >
-      measureElongation(findRuns(glyphs, MAX_LETTER_GAP));
+    measureElongation(findRuns(transposedGlyphs, MAX_LETTER_GAP_GLYPHS)) >
+      measureElongation(findRuns(glyphs, MAX_LETTER_GAP_GLYPHS));
   const boxes = isVertical
-    ? findRuns(transposedGlyphs, MAX_WORD_GAP).map(transposeBox)
-    : findRuns(glyphs, MAX_WORD_GAP);
+    ? findRuns(transposedGlyphs, MAX_WORD_GAP_GLYPHS).map(transposeBox)
+    : findRuns(glyphs, MAX_WORD_GAP_GLYPHS);
   return { boxes, isVertical };
 }

@@ -16,10 +16,10 @@ const TESSERACT_LANGUAGES = {
   vi: 'vie',
 };
 const MAX_RUN_COUNT = 300;
-// Recognition is sensitive to scale, so a doubtful run is read again at the next size.
+// Recognition is sensitive to scale, so a low-confidence run is read again at the next size.
 const LINE_SIZES_PX = [36, 52, 28, 44];
-const CERTAIN_CONFIDENCE = 91;
-const PRICE_CONFIDENCE = 75;
+const SUFFICIENT_CONFIDENCE_PERCENT = 91;
+const SUFFICIENT_PRICE_CONFIDENCE_PERCENT = 75;
 const MARGIN_PX = 16;
 
 const require = createRequire(import.meta.url);
@@ -78,9 +78,13 @@ async function recognizePage({ image, language }) {
       const { data } = await worker.recognize(await cropRun(page, box, lineSize, isVertical));
       readings.push({ text: data.text.trim(), confidence: data.confidence });
       const isPrice = /^.?[\d.,]{2,}.?$/.test(data.text.trim());
-      if (data.confidence >= (isPrice ? PRICE_CONFIDENCE : CERTAIN_CONFIDENCE)) break;
+      if (
+        data.confidence >=
+        (isPrice ? SUFFICIENT_PRICE_CONFIDENCE_PERCENT : SUFFICIENT_CONFIDENCE_PERCENT)
+      )
+        break;
     }
-    // Turned a quarter, a vertical page has the layout of a horizontal one.
+    // Rotated by 90 degrees, a vertical page has the layout of a horizontal one.
     const { left, top, right, bottom } = box;
     runs.push({
       ...(isVertical ? { left: top, right: bottom, top: -right, bottom: -left } : box),

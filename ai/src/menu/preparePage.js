@@ -7,8 +7,8 @@ const BACKGROUND_WINDOW_PX = 13;
 const MAX_SKEW_DEGREES = 20;
 const MAX_SKEW_SAMPLE_COUNT = 30_000;
 
-/** A pixel of a prepared page that is darker than this is print. */
-export const INK_THRESHOLD = 150;
+/** A pixel of a prepared page that is darker than this is foreground. */
+export const FOREGROUND_GREY_LEVEL = 150;
 
 /** Returns a sharp pipeline on the pixels of `page`. */
 export const openPage = ({ pixels, width, height }) =>
@@ -49,17 +49,17 @@ async function removeBackground(page) {
 
 /** Returns the rotation in degrees at which the print falls into the sharpest rows. */
 function estimateSkew({ pixels, width, height }) {
-  const inkIndexes = [];
+  const foregroundIndexes = [];
   for (let index = 0; index < pixels.length; index += 1) {
-    if (pixels[index] < INK_THRESHOLD) inkIndexes.push(index);
+    if (pixels[index] < FOREGROUND_GREY_LEVEL) foregroundIndexes.push(index);
   }
-  const stride = Math.ceil(inkIndexes.length / MAX_SKEW_SAMPLE_COUNT);
+  const stride = Math.ceil(foregroundIndexes.length / MAX_SKEW_SAMPLE_COUNT);
   let best = { degrees: 0, sharpness: 0 };
   for (let degrees = -MAX_SKEW_DEGREES; degrees <= MAX_SKEW_DEGREES; degrees += 0.25) {
     const slope = Math.tan((degrees * Math.PI) / 180);
     const rowCounts = new Float64Array((height + 2 * width) >> 2);
-    for (let sample = 0; sample < inkIndexes.length; sample += stride) {
-      const index = inkIndexes[sample];
+    for (let sample = 0; sample < foregroundIndexes.length; sample += stride) {
+      const index = foregroundIndexes[sample];
       rowCounts[(index / width - (index % width) * slope + width) >> 2] += 1;
     }
     const sharpness = rowCounts.reduce((sum, count) => sum + count ** 2, 0);

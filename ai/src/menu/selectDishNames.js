@@ -3,8 +3,8 @@ import { mapWithYields } from '../mapWithYields.js';
 import { correctReading, measurePlausibility } from './correctReading.js';
 import { isHeading } from './headings.js';
 
-const MIN_CONFIDENCE = 40;
-const MIN_UNPRICED_CONFIDENCE = 70;
+const MIN_CONFIDENCE_PERCENT = 40;
+const MIN_UNPRICED_CONFIDENCE_PERCENT = 70;
 const PLAUSIBILITY_WEIGHT = 80;
 const HEADING_HEIGHT_RATIO = 1.45;
 const DESCRIPTION_HEIGHT_RATIO = 0.8;
@@ -67,10 +67,9 @@ function isFollowedByPrice(line, lines) {
 function sortInReadingOrder(lines, lineHeight) {
   const columns = [];
   for (const line of lines.toSorted((first, second) => first.left - second.left)) {
-    const isNewColumn = !(
-      line.left - columns.at(-1)?.at(-1).left <
-      COLUMN_TOLERANCE_IN_LINES * lineHeight
-    );
+    const previousLine = columns.at(-1)?.at(-1);
+    const isNewColumn =
+      !previousLine || line.left - previousLine.left >= COLUMN_TOLERANCE_IN_LINES * lineHeight;
     if (isNewColumn) columns.push([]);
     columns.at(-1).push(line);
   }
@@ -84,24 +83,25 @@ export async function selectDishNames(runs, foodIndex) {
     .filter(({ isName }) => isName)
     .map((line) => ({ ...line, hasPrice: line.hasPrice || isFollowedByPrice(line, lines) }));
   // Text without one recognizable food is no menu, or was read in the wrong language.
-  if (
-    !candidates.some(
-      ({ match, confidence }) => match.terms.length > 0 && confidence >= MIN_CONFIDENCE,
-    )
-  )
-    return [];
+  const hasKnownFood = candidates.some(
+    ({ match, confidence }) => match.terms.length > 0 && confidence >= MIN_CONFIDENCE_PERCENT,
+  );
+  if (!hasKnownFood) return [];
 
   const pricedLines = candidates.filter(({ hasPrice }) => hasPrice);
   const isPricedMenu = pricedLines.length >= candidates.length / 3;
   const heights = (isPricedMenu ? pricedLines : candidates).map(({ height }) => height);
-  const lineHeight = heights.sort((first, second) => first - second)[heights.length >> 1];
+  const lineHeight = heights.sort((first, second) => first - second)[
+    Math.floor(heights.length / 2)
+  ];
 
   const isDish = ({ name, readings, confidence, hasPrice, height, match }) => {
     if (/\d:\d\d|\d{3}[- ]\d{3,4}|%|www\.|@/.test(readings[0].text) && match.terms.length === 0)
       return false;
     if (hasPrice) return match.isExact || !isHeading(name);
     if (isHeading(name) || height > HEADING_HEIGHT_RATIO * lineHeight) return false;
-    if (!isPricedMenu) return match.terms.length > 0 || confidence >= MIN_UNPRICED_CONFIDENCE;
+    if (!isPricedMenu)
+      return match.terms.length > 0 || confidence >= MIN_UNPRICED_CONFIDENCE_PERCENT;
     const isDescription =
       height < DESCRIPTION_HEIGHT_RATIO * lineHeight || /[,、]|^\p{Ll}/u.test(name);
     return match.isExact && !isDescription;

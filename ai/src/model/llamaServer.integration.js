@@ -45,7 +45,7 @@ test('random choices of dishes still give a complete week', async () => {
   expect(proposals.filter(({ slot }) => slot !== 'snack')).toHaveLength(21);
 });
 
-test('random wording gives way to the built-in review', async () => {
+test('random wording is replaced by the built-in review', async () => {
   const input = { language: 'ja', diary: createDiary(), startDate: '2027-01-04' };
   expect(await reviewWeek(input, model)).toEqual(await reviewWeek(input));
 });

@@ -1,11 +1,10 @@
 import { localizeDish } from '@tsugimeshi/catalog';
 import {
   countDaysBetween,
-  findIdentifyingItem,
   getDishKey,
-  getItemKey,
-  getMealContent,
   groupBy,
+  isRepeatedUse,
+  listDishUses,
   REPEAT_WINDOW_DAYS,
   SLOTS,
   sumKcal,
@@ -15,8 +14,7 @@ import { z } from 'zod';
 // Keeps the prompt within the 4,096 tokens at which Ollama truncates by default.
 const MAX_CHOICES_PER_SLOT = 14;
 const MAX_PROMPT_NAME_LENGTH = 40;
-const MAX_DAY_DEVIATION = 0.1;
-const ROTATED_SLOTS = ['lunch', 'dinner'];
+const MAX_DAY_DEVIATION_FRACTION = 0.1;
 
 const INSTRUCTIONS = `Plan meals. For each of "days", choose one dish number from "dishes" for each of its "slots".
 Follow "preferences", keep the sum of a day's dishes near its "kcal", and do not repeat a lunch or dinner within ${REPEAT_WINDOW_DAYS} days.
@@ -51,20 +49,10 @@ function createRequest(proposalsByDate, choices, preferences) {
   };
 }
 
-const listFixedUses = ({ days, adjacentDays, isWritable }) =>
-  [
-    ...days.flatMap(Object.values).filter((meal) => !isWritable(meal)),
-    ...adjacentDays.flatMap(Object.values),
-  ].flatMap((meal) => {
-    const item = findIdentifyingItem(getMealContent(meal).items);
-    return item ? { date: meal.date, slot: meal.slot, key: getItemKey(item) } : [];
-  });
-
-const isRepeat = (first, second) =>
-  first !== second &&
-  first.key === second.key &&
-  [first, second].every(({ slot }) => ROTATED_SLOTS.includes(slot)) &&
-  Math.abs(countDaysBetween(first.date, second.date)) <= REPEAT_WINDOW_DAYS;
+const listFixedMeals = ({ days, adjacentDays, isWritable }) => [
+  ...days.flatMap(Object.values).filter((meal) => !isWritable(meal)),
+  ...adjacentDays.flatMap(Object.values),
+];
 
 /**
  * Lets `model` choose among the allowed dishes for the slots of the planner's `proposals`. Returns
@@ -86,20 +74,22 @@ export async function chooseWithModel({ model, options, proposals, preferences, 
     signal,
   );
 
-  const fixedUses = listFixedUses(options);
+  const startDate = proposals[0].date;
+  const fixedUses = listDishUses(listFixedMeals(options), startDate);
   const acceptedChoices = [];
   for (const [date, dayProposals] of proposalsByDate) {
+    const dayIndex = countDaysBetween(startDate, date);
     const dayChoices = dayProposals.map(({ slot }) => {
       const dish = choices[slot][answer[date][slot] - 1];
-      return { date, slot, dish, key: getDishKey(dish) };
+      return { date, dayIndex, slot, dish, key: getDishKey(dish) };
     });
     const [chosenKcal, plannedKcal] = [dayChoices, dayProposals].map((entries) =>
       sumKcal(entries.map(({ dish }) => dish)),
     );
     const uses = [...fixedUses, ...acceptedChoices, ...dayChoices];
-    const hasRepeat = dayChoices.some((choice) => uses.some((use) => isRepeat(choice, use)));
+    const hasRepeat = dayChoices.some((choice) => uses.some((use) => isRepeatedUse(choice, use)));
     const isNearGuide =
-      Math.abs(chosenKcal - plannedKcal) <= MAX_DAY_DEVIATION * options.getGuideKcal(date);
+      Math.abs(chosenKcal - plannedKcal) <= MAX_DAY_DEVIATION_FRACTION * options.getGuideKcal(date);
     if (isNearGuide && !hasRepeat) acceptedChoices.push(...dayChoices);
   }
   return acceptedChoices;

@@ -13,7 +13,7 @@ import {
   DAYS_PER_WEEK,
   getDishKey,
   getItemKey,
-  hashText,
+  hashToFraction,
   isCardCandidate,
   listDates,
   REPEAT_WINDOW_DAYS,
@@ -56,7 +56,7 @@ export function createPlanOptions({ diary, language, startDate, preferences, see
       )
       .map((dish) => {
         const key = getDishKey(dish);
-        const noise = (SHORTLIST_NOISE * hashText(`${seed}:${key}`)) / 2 ** 32;
+        const noise = SHORTLIST_NOISE * hashToFraction(`${seed}:${key}`);
         return { dish, key, rank: scoreDish(dish, slot) + noise * (slot === 'snack' ? 0.2 : 1) };
       })
       .sort((first, second) => second.rank - first.rank);

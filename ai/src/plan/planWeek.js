@@ -1,5 +1,5 @@
 import { localizeDish } from '@tsugimeshi/catalog';
-import { compareStrings, createItemsFromDish, generatePlan, SLOTS } from '@tsugimeshi/core';
+import { compareTargets, createItemsFromDish, generatePlan } from '@tsugimeshi/core';
 import { AiError } from '../AiError.js';
 import { chooseWithModel } from './chooseWithModel.js';
 import { createPlanOptions } from './createPlanOptions.js';
@@ -37,24 +37,12 @@ export async function planWeek(input, model) {
   const choices = model
     ? await chooseWithModel({ model, options, proposals: plannerProposals, preferences, signal })
     : [];
-  const proposals = (
-    choices.length > 0 ? [...choices, ...planOtherDays(options, choices)] : plannerProposals
-  )
-    .sort(
-      (first, second) =>
-        compareStrings(first.date, second.date) ||
-        SLOTS.indexOf(first.slot) - SLOTS.indexOf(second.slot),
-    )
-    .map(({ date, slot, dish: plannedDish }) => {
-      const dish = localizeDish(plannedDish, language);
-      return {
-        date,
-        slot,
-        dishId: dish.id,
-        name: dish.name,
-        kcal: dish.kcal,
-        items: createItemsFromDish(dish),
-      };
-    });
+  const plannedMeals =
+    choices.length > 0 ? [...choices, ...planOtherDays(options, choices)] : plannerProposals;
+  const proposals = plannedMeals.sort(compareTargets).map(({ date, slot, dish: plannedDish }) => {
+    const dish = localizeDish(plannedDish, language);
+    const { id: dishId, name, kcal } = dish;
+    return { date, slot, dishId, name, kcal, items: createItemsFromDish(dish) };
+  });
   return { startDate, proposals, extractor: choices.length > 0 ? 'model' : 'builtIn' };
 }

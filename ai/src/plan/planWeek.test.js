@@ -31,7 +31,7 @@ const MEASURES = {
   ],
 };
 
-function expectSoundWeek(proposals) {
+function expectValidWeek(proposals) {
   expect(proposals.filter(({ slot }) => slot !== 'snack')).toHaveLength(21);
   for (const dayProposals of groupBy(proposals, ({ date }) => date).values()) {
     expect(Math.abs(sumKcal(dayProposals) / 1800 - 1)).toBeLessThan(0.15);
@@ -49,13 +49,13 @@ function expectSoundWeek(proposals) {
 }
 
 test.each(PLAN_PREFERENCES)(
-  '%s moves its measure by a tenth or more and keeps the week sound',
+  '%s moves its measure by a tenth or more and keeps the week valid',
   async (preference) => {
     const [measureWeek, direction] = MEASURES[preference];
     const baseline = measureWeek((await createPlan()).proposals);
     const { proposals } = await createPlan({ preferences: [preference] });
     expect(direction * (measureWeek(proposals) - baseline)).toBeGreaterThan(0.1 * baseline);
-    expectSoundWeek(proposals);
+    expectValidWeek(proposals);
   },
 );
 
@@ -65,11 +65,11 @@ test('an avoided food outweighs a preference for it', async () => {
     diary: createDiary({ avoidTerms: ['fish'] }),
   });
   expect(proposals.filter(createAvoidFilter(['fish'], 'ja'))).toEqual([]);
-  expectSoundWeek(proposals);
+  expectValidWeek(proposals);
 });
 
 test('a new user gets a full week', async () => {
-  expectSoundWeek((await createPlan({ diary: createDiary({ mealLogs: [] }) })).proposals);
+  expectValidWeek((await createPlan({ diary: createDiary({ mealLogs: [] }) })).proposals);
 });
 
 /** Returns a model that chooses the first dish of every slot on every day. */
@@ -89,7 +89,7 @@ test("the model's days are kept if they pass the recheck, and replanned otherwis
   const { proposals, extractor } = await createPlan({}, createRepetitiveModel());
   const dinnerNames = proposals.filter(({ slot }) => slot === 'dinner').map(({ name }) => name);
   expect([extractor, dinnerNames[4]]).toEqual(['model', dinnerNames[0]]);
-  expectSoundWeek(proposals);
+  expectValidWeek(proposals);
 });
 
 test("a preference keeps breakfast in the user's cuisine", async () => {

@@ -1,4 +1,4 @@
-import { createItemsFromDish, getDishKey } from '@tsugimeshi/core';
+import { createItemsFromDish, getDishKey, isInCuisine } from '@tsugimeshi/core';
 import { summarizeItems } from '../foods/summarizeItems.js';
 
 /** Maps `value` linearly to a score: -1 at `worst` and 1 at `best`, clamped. */
@@ -49,7 +49,7 @@ export function createDishScorer({ preferences, knownKeys, cuisine }) {
     : USUAL_DISH_SCORE + OWN_CUISINE_SCORE;
 
   return function scoreDish(dish, slot) {
-    const cuisineScore = [cuisine, 'common'].includes(dish.cuisine)
+    const cuisineScore = isInCuisine(dish, cuisine)
       ? OWN_CUISINE_SCORE
       : OTHER_CUISINE_SCORES[slot];
     let score = knownKeys.has(getDishKey(dish)) ? knownDishScore : cuisineScore;

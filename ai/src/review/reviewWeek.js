@@ -58,7 +58,7 @@ Add no fact or number. Never mention a weight figure, calories, a score, a strea
 
 /**
  * Returns `{date, language, text, idea, extractor}` for the seven days from `startDate`. A model's
- * wording that fails `isNeutralWording` gives way to the built-in one.
+ * wording that fails `isNeutralWording` is replaced by the built-in one.
  * @throws {AiError} `ai_no_records`, or the errors of `model`
  */
 export async function reviewWeek(input, model) {

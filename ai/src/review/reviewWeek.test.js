@@ -51,7 +51,7 @@ test.each([
   ['zh-Hans', '你吃得太多了。'],
   ['zh-Hant', '距離目標還差一點。'],
   ['vi', 'Bạn đã ăn vượt mức.'],
-])('%s: the wording "%s" gives way to the built-in one', async (language, text) => {
+])('%s: the wording "%s" is replaced by the built-in one', async (language, text) => {
   const expected = await createReview(language);
   expect(await createReview(language, { text, idea: expected.idea })).toEqual(expected);
 });

@@ -2,16 +2,16 @@
 // elements between two conjunctions or punctuation marks. Each rule takes a position:
 // `{element, before, after, earlierPhrases, grammar, isTrailing}`, where `before` and `after` are
 // the rest of the clause, nearest element first.
+import { isMeasureUnit } from '../foods/portions.js';
 import { joinKeys } from '../text/atoms.js';
 import { FLUID_OUNCE_ML, OUNCE_GRAMS } from './lexicons/en.js';
-import { areJoined, CLAUSE_BOUNDARY_TYPES, getTokenDish } from './tokens.js';
+import { areJoined, CLAUSE_BOUNDARY_TYPES, getTokenDish, SIZE_TYPES } from './tokens.js';
 
 const LEFTOVER_PATTERN = /^(left|残|남|剩|bo)/;
 const MIN_BEER_ML = 200;
-const MAX_NEGATION_DISTANCE = 3;
+const MAX_NEGATION_DISTANCE_TOKENS = 3;
 
 const isPhrase = (element) => element?.type === 'phrase';
-const isMeasure = ({ unit }) => unit === 'g' || unit === 'ml';
 const hasType = (elements, ...types) => elements.some(({ type }) => types.includes(type));
 const listUntilPhrase = (elements) => elements.slice(0, Math.max(0, elements.findIndex(isPhrase)));
 const findTarget = ({ before, after }, isBackward) =>
@@ -32,7 +32,7 @@ function addAmount(phrase, { count, unit, unitGrams, size }) {
   const added = { count: count ?? 1, unit, unitGrams };
   phrase.size = size ?? phrase.size;
   if (!current) phrase.amount = added;
-  else if (isMeasure(current)) current.count *= isMeasure(added) ? 1 : added.count;
+  else if (isMeasureUnit(current.unit)) current.count *= isMeasureUnit(unit) ? 1 : added.count;
   else if (unit === 'ml') phrase.amount = { ...added, count: added.count * current.count };
   else if (count === undefined) phrase.amount = { ...added, count: current.count };
   else if (!unit && (count < 1 || current.count === 1)) current.count *= count;
@@ -41,24 +41,26 @@ function addAmount(phrase, { count, unit, unitGrams, size }) {
 
 /** In "a blueberry pancake" the article counts a piece, and in "a large fries" it does not. */
 function attachArticle({ after }) {
-  const target = after.find(({ type }) => type !== 'small' && type !== 'large');
+  const target = after.find(({ type }) => !SIZE_TYPES.includes(type));
   if (isPhrase(target) && !target.atoms.at(-1).text.endsWith('s') && !target.amount) {
     addAmount(target, { count: 1 });
   }
 }
 
 /** Returns whether an amount between two foods has a counter that suits only the first. */
-function suitsPreviousFood({ element, before: [previous], after: [next] }) {
+function isUnitOfPreviousFood({ element, before: [previous], after: [next] }) {
   if (!isPhrase(previous) || !isPhrase(next) || previous.amount) return false;
   const [previousDish, nextDish] = [previous, next].map(({ tokens }) =>
     getTokenDish(tokens.at(-1)),
   );
-  const isSuited = (dish) => {
+  const acceptsUnit = (dish) => {
     if (['glass', 'bottle', 'ml'].includes(element.unit)) return dish?.category === 'drink';
     return element.unit === 'piece' && dish?.pieceCount > 0;
   };
   return (
-    isSuited(previousDish) && !isSuited(nextDish) && (element.unit !== 'piece' || element.count > 2)
+    acceptsUnit(previousDish) &&
+    !acceptsUnit(nextDish) &&
+    (element.unit !== 'piece' || element.count > 2)
   );
 }
 
@@ -81,7 +83,7 @@ function isAmountBackward(position) {
   ) {
     return isJoinedBackward;
   }
-  return isTrailing || suitsPreviousFood(position);
+  return isTrailing || isUnitOfPreviousFood(position);
 }
 
 function attachAmount(position) {
@@ -106,9 +108,9 @@ function isSizeBackward({ element, before: [previous], after: [next], grammar, i
 
 function attachSize(position) {
   const { element, before, after, earlierPhrases } = position;
-  const isAlone = !hasType([...before, ...after], 'filler');
+  const isStandalone = !hasType([...before, ...after], 'filler');
   const target =
-    findTarget(position, isSizeBackward(position)) ?? (isAlone && earlierPhrases.at(-1));
+    findTarget(position, isSizeBackward(position)) ?? (isStandalone && earlierPhrases.at(-1));
   // An adverb away from the food describes something else: "a little tired, had soup".
   const gap = listUntilPhrase(after.includes(target) ? after : before);
   const isDistant =
@@ -130,7 +132,7 @@ function attachNegation({ element, before, after, grammar }) {
   if (!isForward && element.type === 'negateNext' && !followsTopic) return;
   const scope = isForward ? after : before;
   const gap = listUntilPhrase(scope);
-  if (hasType(gap, 'meal') || gap.length > MAX_NEGATION_DISTANCE) return;
+  if (hasType(gap, 'meal') || gap.length > MAX_NEGATION_DISTANCE_TOKENS) return;
   // Another word is negated: "no time, had toast", 没胃口喝了粥.
   if (gap.some(({ isUnknown }) => isUnknown) || (isForward && hasType(gap.slice(1), 'verb')))
     return;

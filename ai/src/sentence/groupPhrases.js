@@ -34,11 +34,13 @@ function qualifiesHeadWord(dependent, head, isSpaced, grammar) {
 function isCompound(dependent, head, isSpaced, grammar) {
   if (isOwnDish(dependent) || isOwnDish(head) || isStaple(dependent)) return false;
   if (isHeadWord(head, grammar)) return qualifiesHeadWord(dependent, head, isSpaced, grammar);
-  const isTight = !isSpaced && !grammar.isHeadInitial;
+  const isJoinedHeadFinal = !isSpaced && !grammar.isHeadInitial;
   if (isStaple(head))
-    return isTight && isIngredient(dependent) && !isDrink(dependent) && !isPlural(dependent);
+    return (
+      isJoinedHeadFinal && isIngredient(dependent) && !isDrink(dependent) && !isPlural(dependent)
+    );
   if (!isFilling(dependent) || isDrink(head)) return false;
-  return hasHeadWord(head, grammar) || (isTight && !isIngredient(head));
+  return hasHeadWord(head, grammar) || (isJoinedHeadFinal && !isIngredient(head));
 }
 
 function continuesHeadInitialPhrase(phraseTokens, token, next, grammar) {
@@ -92,7 +94,8 @@ function continuesPhrase(phraseTokens, token, next, grammar) {
 function collectPhraseTokens(tokens, startIndex, grammar) {
   const phraseTokens = [tokens[startIndex]];
   for (;;) {
-    const [token, next] = [0, 1].map((offset) => tokens[startIndex + phraseTokens.length + offset]);
+    const index = startIndex + phraseTokens.length;
+    const [token, next] = tokens.slice(index, index + 2);
     // 定食のご飯 is a part of that meal, not a kind of rice.
     const isPart =
       getTokenDish(phraseTokens.at(-1))?.category === 'meal' &&
@@ -115,10 +118,11 @@ export function groupPhrases(tokens, grammar) {
     }
     const phraseTokens = collectPhraseTokens(tokens, index, grammar);
     index += phraseTokens.length;
-    for (let count; (count = countFillingElements(elements, phraseTokens, grammar)) > 0;) {
-      phraseTokens.unshift(
-        ...elements.splice(-count).flatMap((element) => element.tokens ?? element),
-      );
+    let fillingCount = countFillingElements(elements, phraseTokens, grammar);
+    while (fillingCount > 0) {
+      const fillings = elements.splice(-fillingCount);
+      phraseTokens.unshift(...fillings.flatMap((element) => element.tokens ?? element));
+      fillingCount = countFillingElements(elements, phraseTokens, grammar);
     }
     elements.push({
       type: 'phrase',

@@ -1,7 +1,7 @@
 import { matchLexicon } from './matchEntries.js';
+import { SIZE_TYPES } from './tokens.js';
 
 const RANGE_SIGNS = ['-', '~', '〜', '–', 'or', 'to'];
-const SIZE_TYPES = ['small', 'large'];
 // Below the cost of two tokens, and high enough that the dish 三杯鸡 beats "three cups of chicken".
 const NUMBER_WITH_UNIT_COST = 1.3;
 const SINGLE_WORD_COST = 1.06;

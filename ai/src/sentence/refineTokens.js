@@ -1,8 +1,7 @@
 // Corrections that depend on a token's neighbours, which the search in tokenize.js does not see.
 // A filler with `isUnknown` is a word that no lexicon has.
-import { areJoined, isHeadWord, isNounToken, sliceText } from './tokens.js';
+import { areJoined, isHeadWord, isNounToken, SIZE_TYPES, sliceText } from './tokens.js';
 
-const SIZE_TYPES = ['small', 'large'];
 const PARTICLE_TYPES = ['conjunction', 'link', 'verb', 'filler', 'venue'];
 const MIN_HIRAGANA_NAME_LENGTH = 3;
 const JAPANESE_ENDING_PATTERN = /[たてでだいるすくら]/;

@@ -116,7 +116,7 @@ function findCheapestTokens(source) {
     for (const token of listCandidates(source, index)) {
       const state = Number(token.type === 'unknown');
       paths[index].forEach((previous, previousState) => {
-        // Cutting a known word out of an unknown one is suspect; two known words in a row are not.
+        // A split costs most between a known and an unknown token, and nothing between unknown ones.
         const splitWeight = state === previousState ? KNOWN_BOUNDARY_WEIGHT * (1 - state) : 1;
         const splitCost = isKoreanParticle(token, index, atoms)
           ? SPLIT_HANGUL_COST - boundaryCosts[index]

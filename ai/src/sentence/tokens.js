@@ -1,10 +1,11 @@
-import { getDish, getDishIngredients, getIngredient } from '@tsugimeshi/catalog';
+import { findSoleIngredientId, getDish, getIngredient } from '@tsugimeshi/catalog';
 import { joinKeys } from '../text/atoms.js';
 
 const NOUN_TYPES = ['food', 'head', 'modifier', 'unknown'];
 const FILLING_GROUPS = ['meat', 'fish', 'shellfish', 'vegetable', 'mushroom', 'seaweed'];
 const FILLING_ID_PATTERN = /cheese$|^(tofu|tofu-pouch|egg|peanut-butter|potato|mozzarella)$/;
 
+export const SIZE_TYPES = ['small', 'large'];
 export const CLAUSE_BOUNDARY_TYPES = ['separator', 'conjunction', 'subordinator'];
 
 /** Returns whether `token` can be part of a food's name. */
@@ -32,9 +33,8 @@ export const isPlural = ({ atoms }) => /[^su]s$/.test(atoms.at(-1).text);
 /** Returns the ingredient that `token` names, also as a single food such as "feta". */
 function getTokenIngredient(token) {
   const dish = getTokenDish(token);
-  const ingredients = dish?.kind === 'food' ? getDishIngredients(dish.id) : [];
-  const { id } = findIngredientTerm(token) ?? (ingredients.length === 1 ? ingredients[0] : {});
-  return getIngredient(id, 'en');
+  const soleIngredientId = dish?.kind === 'food' ? findSoleIngredientId(dish.id) : undefined;
+  return getIngredient(findIngredientTerm(token)?.id ?? soleIngredientId, 'en');
 }
 
 /** Returns whether `token` is a savoury ingredient that dishes are named after. */

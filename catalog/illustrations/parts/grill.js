@@ -1,6 +1,6 @@
 import { createRectanglePath, createSegmentPath, mapRange, TAU } from '../geometry.js';
 import { getRamp, HIGHLIGHT_COLOR } from '../palette.js';
-import { drawSolid, drawSpeckles, drawStrands } from '../shading.js';
+import { drawBrowning, drawSolid, drawSpeckles, drawStrands } from '../shading.js';
 import { strokePath } from '../svg.js';
 import { drawBlob, drawDisc, drawShape } from './shapes.js';
 
@@ -57,3 +57,6 @@ export function drawSkewer(context, { ramps = ['glaze'], count = 5, isRound = fa
     ),
   ];
 }
+
+/** The browned blisters of a gratin over an ellipse of radii `spread`. */
+export const drawBakedSpots = (context, { count, spread }) => drawBrowning(context, { count, spread, radius: 11, color: '#c26a14', opacity: 0.75 });

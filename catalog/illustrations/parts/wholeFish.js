@@ -5,16 +5,16 @@ import { fillPath, strokePath, translateGroup } from '../svg.js';
 
 /** A grilled whole fish facing left, about 250 by 76 units; `depth` scales its height. */
 export function drawWholeFish(context, { ramp = 'steel', backColor = '#4d6578', depth = 1, browning = 0.55 }) {
-  const y = (value) => formatNumber(value * depth);
-  const backPath = `M-120 2C-96 ${y(-44)} 10 ${y(-52)} 92 -7`;
-  const scorePath = [-34, -2, 30].map((x) => `M${x} ${y(-19)}l-11 ${y(36)}`);
+  const formatY = (value) => formatNumber(value * depth);
+  const backPath = `M-120 2C-96 ${formatY(-44)} 10 ${formatY(-52)} 92 -7`;
+  const scorePath = [-34, -2, 30].map((x) => `M${x} ${formatY(-19)}l-11 ${formatY(36)}`);
   return [
     drawSolid(context, 'M84 -6Q106 -14 126 -32Q122 -10 113 0Q122 10 126 32Q106 14 84 6Z', ramp, {
       fill: backColor,
       details: strokePath('M92 -2l26 -18M92 2l26 18M92 0h18', '#ffffff', 1, 0.4),
     }),
-    drawSolid(context, `M-40 ${y(-30)}l20 -20q26 4 52 26Z`, ramp, { elevation: 0, fill: backColor }),
-    drawSolid(context, `${backPath}V7C10 ${y(52)} -92 ${y(46)} -120 2Z`, ramp, {
+    drawSolid(context, `M-40 ${formatY(-30)}l20 -20q26 4 52 26Z`, ramp, { elevation: 0, fill: backColor }),
+    drawSolid(context, `${backPath}V7C10 ${formatY(52)} -92 ${formatY(46)} -120 2Z`, ramp, {
       elevation: 4,
       bevel: 5,
       details: [
@@ -22,7 +22,7 @@ export function drawWholeFish(context, { ramp = 'steel', backColor = '#4d6578', 
         drawBrowning(context, { count: 14, spread: [84, 20 * depth], radius: 22, color: '#cf8420', opacity: browning }),
         strokePath(scorePath, '#8a4a18', 7, 0.6),
         strokePath(scorePath, '#fff0d0', 3.2),
-        strokePath(`M-78 ${y(-22)}Q-60 0 -78 ${y(24)}M-120 2l14 3M-66 5l18 2l-16 7`, getRamp(ramp)[3], 1.4),
+        strokePath(`M-78 ${formatY(-22)}Q-60 0 -78 ${formatY(24)}M-120 2l14 3M-66 5l18 2l-16 7`, getRamp(ramp)[3], 1.4),
       ],
     }),
     fillPath(createEllipsePath(5.5, 5.5, [-96, -4]), '#fffaf0'),

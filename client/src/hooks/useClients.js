@@ -1,4 +1,4 @@
-import { toClientWallClock } from '@tsugimeshi/core';
+import { toOffsetWallClock } from '@tsugimeshi/core';
 import { useEffect } from 'react';
 import { createClientApi } from '../services/api/clientApi.js';
 import { CLIENTS_QUERY_KEY } from '../store/queryCache.js';
@@ -23,5 +23,5 @@ export function useClients() {
 export function useClientToday(client) {
   const { getNowMs } = useServices();
   // The device store notifies each minute.
-  return useDevice(() => toClientWallClock(client, getNowMs()).date);
+  return useDevice(() => toOffsetWallClock(getNowMs(), client.utcOffsetMinutes).date);
 }

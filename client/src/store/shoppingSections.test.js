@@ -1,4 +1,4 @@
-import { GRAMS_PER_PIECE } from '@tsugimeshi/core';
+import { GRAMS_PER_PIECE } from '@tsugimeshi/catalog';
 import { expect, it } from 'vitest';
 import { groupByAisle } from './shoppingSections.js';
 

@@ -1,4 +1,5 @@
 import { getItemKey } from '../meals/items.js';
+import { isSameTarget } from '../meals/mealTargets.js';
 import { canWriteGeneratedPlan } from '../planning/planMutations.js';
 
 const joinItemKeys = (items = []) => items.map(getItemKey).join('\n');
@@ -14,7 +15,7 @@ export function previewAiPlan({ days, proposals, now, mealTimes }) {
   const pendingProposals = [];
 
   function previewMeal(meal) {
-    const proposal = proposals.find(({ date, slot }) => date === meal.date && slot === meal.slot);
+    const proposal = proposals.find((candidate) => isSameTarget(candidate, meal));
     const isWritable = canWriteGeneratedPlan(meal, { origin: 'ai', now, mealTimes });
     if (!proposal || !isWritable || isAccepted(meal, proposal)) return meal;
     pendingProposals.push(proposal);

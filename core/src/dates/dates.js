@@ -1,8 +1,7 @@
 // A diary date is a YYYY-MM-DD string in wall-clock time. Arithmetic runs in UTC, which has no
 // daylight saving, so no result depends on the time zone of the process.
 import { DATE_RANGE } from '../limits.js';
-
-const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY, MS_PER_MINUTE } from './durations.js';
 
 const formatUtcDate = (epochMs) => new Date(epochMs).toISOString().slice(0, 10);
 const padNumber = (value, length = 2) => String(value).padStart(length, '0');
@@ -47,6 +46,13 @@ export function toWallClock(instant) {
     date: `${month}-${padNumber(local.getDate())}`,
     time: formatTime(local.getHours() * 60 + local.getMinutes()),
   };
+}
+
+/** Returns `{date, time}` of `instant` (a Date, epoch milliseconds or ISO 8601) at `utcOffsetMinutes`. */
+export function toOffsetWallClock(instant, utcOffsetMinutes) {
+  const shiftedMs = new Date(instant).getTime() + utcOffsetMinutes * MS_PER_MINUTE;
+  const [date, time] = new Date(shiftedMs).toISOString().split('T');
+  return { date, time: time.slice(0, 5) };
 }
 
 /** Returns the Date at which the local wall clock shows `date` and `time` (HH:mm). */

@@ -5,6 +5,7 @@ import {
   getWeekday,
   isValidDate,
   listDates,
+  toOffsetWallClock,
   toWallClock,
 } from './dates.js';
 
@@ -31,4 +32,11 @@ it.each([
   ['2027-1-7', false],
 ])('reports the validity of %s as %s', (date, isExpectedValid) => {
   expect(isValidDate(date)).toBe(isExpectedValid);
+});
+
+it('converts an evening in Los Angeles to the next morning at the offset of Tokyo', () => {
+  expect(toOffsetWallClock('2027-01-06T17:30:00-08:00', 540)).toEqual({
+    date: '2027-01-07',
+    time: '10:30',
+  });
 });

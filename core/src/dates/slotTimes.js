@@ -1,7 +1,7 @@
 import { MAIN_SLOTS } from '../constants.js';
 import { parseTime } from './dates.js';
+import { MINUTES_PER_DAY } from './durations.js';
 
-const MINUTES_PER_DAY = 1440;
 const CURRENT_SLOT_LEAD_MINUTES = 90;
 const CURRENT_SLOT_LAG_MINUTES = 180;
 const LAST_NIGHT_END_TIME = '04:00';

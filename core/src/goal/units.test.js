@@ -9,9 +9,10 @@ import {
 
 it('reads back every weight typed in tenths of a pound', () => {
   const pounds = Array.from({ length: 8000 }, (_, index) => (600 + index) / 10);
-  const roundTrip = (weight) => toDisplayWeight(toStoredWeight(weight, 'imperial'), 'imperial');
+  const storeAndDisplayWeight = (weight) =>
+    toDisplayWeight(toStoredWeight(weight, 'imperial'), 'imperial');
   expect(toStoredWeight(150.2, 'imperial')).toBe(68.13);
-  expect(pounds.map(roundTrip)).toEqual(pounds);
+  expect(pounds.map(storeAndDisplayWeight)).toEqual(pounds);
 });
 
 it('rounds a minimum up in pounds and leaves it unchanged in kg', () => {

@@ -1,8 +1,6 @@
 import { compareStrings } from '../collections.js';
 import { foldText, removeAccents } from '../text/foldText.js';
 
-const MS_PER_MINUTE = 60_000;
-
 export const CLIENT_SORT_ORDERS = ['lastRecord', 'name'];
 
 const toSearchText = (text) => removeAccents(foldText(text));
@@ -13,14 +11,12 @@ const toSearchText = (text) => removeAccents(foldText(text));
  */
 export function sortClients(clients, { sortOrder, language }) {
   const collator = new Intl.Collator(language);
+  const compareNames = (first, second) =>
+    collator.compare(first.displayName ?? '', second.displayName ?? '');
   const compareLastRecords = (first, second) =>
-    sortOrder === 'lastRecord' &&
-    compareStrings(second.lastRecordAt ?? '', first.lastRecordAt ?? '');
-  return [...clients].sort(
-    (first, second) =>
-      compareLastRecords(first, second) ||
-      collator.compare(first.displayName ?? '', second.displayName ?? ''),
-  );
+    compareStrings(second.lastRecordAt ?? '', first.lastRecordAt ?? '') ||
+    compareNames(first, second);
+  return [...clients].sort(sortOrder === 'lastRecord' ? compareLastRecords : compareNames);
 }
 
 /**
@@ -33,11 +29,4 @@ export function searchClients(clients, query) {
     const fields = [displayName, label].map((text) => toSearchText(text ?? '').replace(/ /g, ''));
     return words.every((word) => fields.some((field) => field.includes(word)));
   });
-}
-
-/** Returns `{date, time}` on a client's wall clock at `instant` (epoch milliseconds or ISO 8601). */
-export function toClientWallClock({ utcOffsetMinutes }, instant) {
-  const shiftedMs = new Date(instant).getTime() + utcOffsetMinutes * MS_PER_MINUTE;
-  const [date, time] = new Date(shiftedMs).toISOString().split('T');
-  return { date, time: time.slice(0, 5) };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { searchClients, sortClients, toClientWallClock } from './clientList.js';
+import { searchClients, sortClients } from './clientList.js';
 
 const CLIENTS = [
   { displayName: 'Zoe', label: 'Tuesday group', lastRecordAt: '2027-01-05T10:00:00.000Z' },
@@ -24,11 +24,4 @@ test.each([
   [' ', listNames(CLIENTS)],
 ])('the query %j finds %j', (query, expectedNames) => {
   expect(listNames(searchClients(CLIENTS, query))).toEqual(expectedNames);
-});
-
-test("an evening in Los Angeles is the next morning on a Tokyo client's clock", () => {
-  expect(toClientWallClock({ utcOffsetMinutes: 540 }, '2027-01-06T17:30:00-08:00')).toEqual({
-    date: '2027-01-07',
-    time: '10:30',
-  });
 });

@@ -87,3 +87,6 @@ export function createItemsFromDish(dish) {
   if (!isNamedByUser(dish)) return items;
   return items.map((item) => ({ ...item, parentDish: { id, name, category } }));
 }
+
+/** Returns a key that is equal for dishes with the same identifying item. */
+export const getDishKey = (dish) => getItemKey(findIdentifyingItem(createItemsFromDish(dish)));

@@ -5,6 +5,7 @@ import { getCurrentSlot, isSlotPast } from '../dates/slotTimes.js';
 import { deleteRecord, putRecord } from '../records/changes.js';
 import { deriveUuid, getDatedRecordId, getPlanEntryId } from '../records/recordIds.js';
 import { findIdentifyingItem, getItemsCategory } from './items.js';
+import { isSameTarget } from './mealTargets.js';
 
 const DEFAULT_SNACK_TIME = '15:00';
 
@@ -141,11 +142,9 @@ export const unskipMeal = ({ plan }) => [
     : deleteRecord('planEntry', plan.id),
 ];
 
-const isSameSlot = (first, second) => first.date === second.date && first.slot === second.slot;
-
 /** Moves the plan of `meal` to `targetMeal`. A drink or side that is logged in `meal` stays. */
 export function movePlan(meal, targetMeal, context) {
-  if (!meal.plan || isSameSlot(meal, targetMeal)) return [];
+  if (!meal.plan || isSameTarget(meal, targetMeal)) return [];
   const { items = [], eventNote } = meal.plan;
   const fields = { items, eventNote: eventNote || undefined };
   return [...clearPlan(meal), ...planMeal(targetMeal, fields, context)];
@@ -157,7 +156,7 @@ export function movePlan(meal, targetMeal, context) {
  */
 export function moveMeal(meal, targetMeal, context) {
   if (meal.logs.length === 0) return movePlan(meal, targetMeal, context);
-  if (isSameSlot(meal, targetMeal)) return [];
+  if (isSameTarget(meal, targetMeal)) return [];
   const sourceMutations =
     meal.plan?.state === 'eaten'
       ? [...meal.logs.map((log) => deleteRecord('mealLog', log.id)), ...clearPlan(meal)]

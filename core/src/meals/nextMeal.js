@@ -2,7 +2,7 @@ import { partition } from '../collections.js';
 import { MAIN_SLOTS } from '../constants.js';
 import { isSlotPast } from '../dates/slotTimes.js';
 import { sumLoggedKcal } from './dayMeals.js';
-import { createItemsFromDish, findIdentifyingItem, getItemKey } from './items.js';
+import { getDishKey } from './items.js';
 import {
   getCardWeight,
   isInCuisine,
@@ -49,9 +49,6 @@ export function calculateMaxCardKcal({ guideKcal, dayMeals, slot, now, mealTimes
 /** Returns whether `dish` can be a card of `slot`. Sides and drinks stay off the main slots. */
 export const isCardCandidate = (dish, slot) =>
   dish.slots.includes(slot) && (slot === 'snack' || (dish.category ?? 'meal') === 'meal');
-
-/** Returns a key that is equal for dishes with the same identifying item. */
-export const getDishKey = (dish) => getItemKey(findIdentifyingItem(createItemsFromDish(dish)));
 
 /**
  * Selects the Next meal cards of `slot` on `date`.

@@ -1,10 +1,9 @@
-import { hashText } from '../numbers.js';
+import { hashToFraction } from '../hash.js';
 
-const HASH_RANGE = 2 ** 32;
 /** A dish differs from this many dishes before it, while any does. */
-const VARIETY_WINDOW_SIZE = 4;
+const VARIETY_WINDOW_DISH_COUNT = 4;
 const VEGETABLE_GRAMS_PER_WEIGHT_UNIT = 40;
-const MAX_WEIGHT = 4;
+const MAX_CARD_WEIGHT = 4;
 const MAX_LIGHT_SNACK_KCAL = 220;
 
 /** Returns whether `dish` belongs to `cuisine` or, like fruit and yogurt, to every cuisine. */
@@ -19,7 +18,7 @@ export function rotateStandardDishes(dishes, { cuisine, seed, getWeight = () => 
     .map((dish) => ({
       dish,
       group: isInCuisine(dish, cuisine) ? 0 : 1,
-      rank: -Math.log(1 - hashText(seed + dish.id) / HASH_RANGE) / getWeight(dish),
+      rank: -Math.log(1 - hashToFraction(seed + dish.id)) / getWeight(dish),
     }))
     .sort((first, second) => first.group - second.group || first.rank - second.rank)
     .map(({ dish }) => dish);
@@ -30,9 +29,12 @@ export function getCardWeight({ category, cuisine, kcal, nutrients }, slot) {
   if (slot === 'snack') {
     const isLight = category !== 'drink' && kcal <= MAX_LIGHT_SNACK_KCAL;
     // The common foods outnumber any one cuisine's snacks.
-    return (isLight ? MAX_WEIGHT : 1) * (cuisine === 'common' ? 0.5 : 1);
+    return (isLight ? MAX_CARD_WEIGHT : 1) * (cuisine === 'common' ? 0.5 : 1);
   }
-  return Math.min(MAX_WEIGHT, 1 + (nutrients?.vegetableG ?? 0) / VEGETABLE_GRAMS_PER_WEIGHT_UNIT);
+  return Math.min(
+    MAX_CARD_WEIGHT,
+    1 + (nutrients?.vegetableG ?? 0) / VEGETABLE_GRAMS_PER_WEIGHT_UNIT,
+  );
 }
 
 /**
@@ -43,7 +45,9 @@ export function* separateSimilarDishes(dishes) {
   const entries = dishes.map((dish) => ({ dish, words: dish.id.split('-') }));
   const yieldedEntries = [];
   while (entries.length > 0) {
-    const recentWords = yieldedEntries.slice(-VARIETY_WINDOW_SIZE).flatMap(({ words }) => words);
+    const recentWords = yieldedEntries
+      .slice(-VARIETY_WINDOW_DISH_COUNT)
+      .flatMap(({ words }) => words);
     const index = entries.findIndex(
       ({ words }) => !words.some((word) => recentWords.includes(word)),
     );

@@ -1,6 +1,6 @@
 import { compareStrings, groupBy } from '../collections.js';
-import { SLOTS } from '../constants.js';
 import { isValidDate } from '../dates/dates.js';
+import { compareTargets } from '../meals/mealTargets.js';
 
 const EXIF_DATE_TIME_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) ((?:[01]\d|2[0-3]):[0-5]\d)/;
 /** A camera whose clock was never set counts from the Unix epoch. */
@@ -42,8 +42,7 @@ const getCaptureOrder = ({ capturedAt }) => (capturedAt ? capturedAt.date + capt
 export function groupPhotosByMeal(photos) {
   const sortedPhotos = [...photos].sort(
     (first, second) =>
-      compareStrings(first.target.date, second.target.date) ||
-      SLOTS.indexOf(first.target.slot) - SLOTS.indexOf(second.target.slot) ||
+      compareTargets(first.target, second.target) ||
       compareStrings(getCaptureOrder(first), getCaptureOrder(second)),
   );
   const groups = groupBy(sortedPhotos, ({ target }) => `${target.date}:${target.slot}`);

@@ -1,6 +1,6 @@
 // A `dish` argument is an element of `buildSlotDishes`: stored, or derived from the logs.
 import { SLOTS } from '../constants.js';
-import { getDishKey } from '../meals/nextMeal.js';
+import { getDishKey } from '../meals/items.js';
 import { getFrequentDishId, MIN_FREQUENT_USE_COUNT } from '../meals/slotDishes.js';
 import { deleteRecord, putRecord } from '../records/changes.js';
 import { deriveUuid } from '../records/recordIds.js';

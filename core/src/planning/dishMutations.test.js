@@ -27,13 +27,15 @@ const getSlotDishes = () =>
 
 function logLunchTwice(items) {
   for (const date of ['2027-01-05', '2027-01-06']) {
-    diary.apply(logMeal(diary.getMeal(date, 'lunch'), { method: 'pick', items }, diary.context));
+    diary.applyMutations(
+      logMeal(diary.getMeal(date, 'lunch'), { method: 'pick', items }, diary.context),
+    );
   }
 }
 
 it('does not derive a deleted frequent dish again', () => {
   logLunchTwice([curry]);
-  diary.apply(deleteDish(getSlotDishes().lunch[0]));
+  diary.applyMutations(deleteDish(getSlotDishes().lunch[0]));
   logLunchTwice([curry]);
   expect(getSlotDishes().lunch).toEqual([]);
 });
@@ -42,7 +44,7 @@ it('stores an edited frequent dish under its derived id, without usage counters'
   logLunchTwice([curry]);
   const [dish] = getSlotDishes().lunch;
   const mutations = updateDish(dish, { name: 'Friday curry' });
-  diary.apply(mutations);
+  diary.applyMutations(mutations);
   expect(mutations[0].data).not.toHaveProperty('useCount');
   expect(getSlotDishes().lunch).toMatchObject([
     { id: dish.id, name: 'Friday curry', hasCustomName: true, useCount: 2 },
@@ -50,11 +52,11 @@ it('stores an edited frequent dish under its derived id, without usage counters'
 });
 
 it('leaves past logs unchanged when an own dish is edited, moved and deleted', () => {
-  diary.apply(createDish({ ...curry, slots: ['lunch'] }, diary.context));
+  diary.applyMutations(createDish({ ...curry, slots: ['lunch'] }, diary.context));
   logLunchTwice(createItemsFromDish(getSlotDishes().lunch[0]));
-  diary.apply(updateDish(getSlotDishes().lunch[0], { kcal: 500, slots: ['dinner'] }));
+  diary.applyMutations(updateDish(getSlotDishes().lunch[0], { kcal: 500, slots: ['dinner'] }));
   expect(getSlotDishes()).toMatchObject({ lunch: [], dinner: [{ kcal: 500 }] });
-  diary.apply(deleteDish(getSlotDishes().dinner[0]));
+  diary.applyMutations(deleteDish(getSlotDishes().dinner[0]));
   expect(getSlotDishes()).toMatchObject({ lunch: [], dinner: [] });
   expect(diary.listRecords('mealLog')).toMatchObject([{ items: [curry] }, { items: [curry] }]);
 });
@@ -62,7 +64,7 @@ it('leaves past logs unchanged when an own dish is edited, moved and deleted', (
 it('keeps one dish when a standard dish is added to two slots', () => {
   const standardDishes = [{ ...curry, id: 'curry', items: [{ ...curry, dishId: 'curry' }] }];
   for (const slot of ['dinner', 'lunch', 'lunch']) {
-    diary.apply(
+    diary.applyMutations(
       addStandardDishes({ standardDishes, slot, storedDishes: diary.listRecords('dish') }),
     );
   }

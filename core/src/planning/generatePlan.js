@@ -1,12 +1,13 @@
 import { groupBy } from '../collections.js';
 import { MAIN_SLOTS, SLOTS } from '../constants.js';
 import { countDaysBetween } from '../dates/dates.js';
+import { hashToFraction } from '../hash.js';
 import { canEatPlan } from '../meals/dayMeals.js';
-import { createItemsFromDish, findIdentifyingItem, getItemKey } from '../meals/items.js';
-import { hashText, sumKcal } from '../numbers.js';
+import { createItemsFromDish } from '../meals/items.js';
+import { sumKcal } from '../numbers.js';
+import { listDishUses } from './dishUses.js';
 import { findBestCombination } from './findBestCombination.js';
 import { listCandidates } from './listCandidates.js';
-import { getMealContent } from './mealContent.js';
 import { getCandidateCost, getGuideCost, getReuseCost } from './planCosts.js';
 
 /** The fraction of the daily guide that each slot aims at. */
@@ -28,14 +29,6 @@ function estimateFixedKcal(meal, shareKcal) {
   return isOmitted ? 0 : shareKcal;
 }
 
-/** Returns `{key, dayIndex, slot}` for each meal of `meals` that has a dish. */
-const listDishUses = (meals, startDate) =>
-  meals.flatMap((meal) => {
-    const item = findIdentifyingItem(getMealContent(meal).items);
-    const dayIndex = countDaysBetween(startDate, meal.date);
-    return item ? { key: getItemKey(item), dayIndex, slot: meal.slot } : [];
-  });
-
 /** Plans `openDays` in date order. Returns the selected options and their cost without noise. */
 function planOpenDays({ openDays, fixedUses, candidates, slotShares, seed }, noiseAmplitude) {
   const selections = [];
@@ -49,7 +42,7 @@ function planOpenDays({ openDays, fixedUses, candidates, slotShares, seed }, noi
         (sum, use) => sum + getReuseCost(use, { dayIndex, slot }),
         getCandidateCost(candidate, slotShares[slot], guideKcal),
       );
-      const noise = hashText(`${noiseAmplitude}:${seed}:${date}:${slot}:${key}`) / 2 ** 32 - 0.5;
+      const noise = hashToFraction(`${noiseAmplitude}:${seed}:${date}:${slot}:${key}`) - 0.5;
       const searchCost = cost + noise * noiseAmplitude;
       return { date, dayIndex, slot, dish, key, kcal, cost, searchCost };
     };

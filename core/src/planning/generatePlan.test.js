@@ -40,7 +40,7 @@ it('serves none of four dinners twice within three days, whatever their kcal', (
 
 it("does not repeat yesterday's dinner or one that the user planned for tomorrow", () => {
   const createItems = (kcal) => [{ name: 'Dinner', kcal, dishId: `dinner-${kcal}` }];
-  diary.apply([
+  diary.applyMutations([
     ...logMeal(
       diary.getMeal('2027-01-06', 'dinner'),
       { method: 'pick', items: createItems(650) },

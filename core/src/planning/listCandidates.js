@@ -1,7 +1,8 @@
-import { getDishKey, isCardCandidate } from '../meals/nextMeal.js';
+import { getDishKey } from '../meals/items.js';
+import { isCardCandidate } from '../meals/nextMeal.js';
 import { listSingleUseDishes } from '../meals/slotDishes.js';
 import { getCardWeight, rotateStandardDishes } from '../meals/standardDishOrder.js';
-import { REPEAT_WINDOW_DAYS, ROTATED_SLOTS } from './planCosts.js';
+import { REPEAT_WINDOW_DAYS, ROTATED_SLOTS } from './dishUses.js';
 
 const MAX_FALLBACK_COUNT = 24;
 

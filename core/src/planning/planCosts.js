@@ -1,8 +1,5 @@
 // The planner's cost function. A cost of 0.01 weighs as much as missing the guide by 1%.
-
-/** A lunch or dinner is a repeat if the same dish is at most this many days away. */
-export const REPEAT_WINDOW_DAYS = 3;
-export const ROTATED_SLOTS = ['lunch', 'dinner'];
+import { REPEAT_WINDOW_DAYS, ROTATED_SLOTS } from './dishUses.js';
 
 // Three tiers, each of which outweighs everything below it.
 const REPEAT_COST = 1e6;

@@ -27,14 +27,16 @@ beforeEach(() => {
 });
 
 const addPlan = (fields) =>
-  diary.apply([
+  diary.applyMutations([
     putRecord(
       'planEntry',
       createPlanEntry({ date: TODAY, origin: 'user', ...fields }, diary.context),
     ),
   ]);
 const addLog = (date, slot, items) =>
-  diary.apply(logMeal(diary.getMeal(date, slot), { method: 'pick', items }, diary.context));
+  diary.applyMutations(
+    logMeal(diary.getMeal(date, slot), { method: 'pick', items }, diary.context),
+  );
 const listLastWeekProposals = () =>
   repeatLastWeek({
     days: diary.listDays(TODAY),
@@ -45,12 +47,12 @@ const listLastWeekProposals = () =>
 
 it('lets AI Plan replace only generated entries that are not eaten', () => {
   addPlan({ slot: 'breakfast', origin: 'auto', items: [curry] });
-  diary.apply(eatPlan(diary.getMeal(TODAY, 'breakfast'), diary.context));
+  diary.applyMutations(eatPlan(diary.getMeal(TODAY, 'breakfast'), diary.context));
   addPlan({ slot: 'lunch', origin: 'lastWeek', items: [curry] });
   addPlan({ slot: 'dinner', origin: 'treat', items: [curry] });
   addPlan({ slot: 'snack', eventNote: 'Party' });
   const proposals = SLOTS.map((slot) => ({ date: TODAY, slot, items: [udon] }));
-  diary.apply(
+  diary.applyMutations(
     writeGeneratedPlan({ days: diary.listDays(TODAY), proposals, origin: 'ai' }, diary.context),
   );
   expect(SLOTS.map((slot) => diary.getMeal(TODAY, slot).plan.origin)).toEqual([
@@ -84,7 +86,7 @@ it("replaces generated dishes with an event, and keeps the user's own", () => {
   addPlan({ slot: 'lunch', items: [udon] });
   addPlan({ slot: 'dinner', origin: 'auto', items: [curry] });
   for (const slot of ['lunch', 'dinner'])
-    diary.apply(planEvent(diary.getMeal(TODAY, slot), 'Party', diary.context));
+    diary.applyMutations(planEvent(diary.getMeal(TODAY, slot), 'Party', diary.context));
   expect(diary.getMeal(TODAY, 'lunch').plan).toMatchObject({ eventNote: 'Party', items: [udon] });
   expect(diary.getMeal(TODAY, 'dinner').plan).toMatchObject({
     origin: 'user',
@@ -97,7 +99,7 @@ it("copies dishes as the user's own plans and keeps a target's event note", () =
   addPlan({ date: '2027-01-09', slot: 'dinner', eventNote: 'Party' });
   const getTargets = () =>
     ['2027-01-08', '2027-01-09'].map((date) => diary.getMeal(date, 'dinner'));
-  diary.apply(copyToPlans({ items: [curry] }, getTargets(), diary.context));
+  diary.applyMutations(copyToPlans({ items: [curry] }, getTargets(), diary.context));
   expect(getTargets().map(({ plan }) => plan)).toMatchObject([
     { origin: 'user', items: [curry], eventNote: null },
     { origin: 'user', items: [curry], eventNote: 'Party' },

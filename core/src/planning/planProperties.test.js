@@ -55,7 +55,7 @@ function applyEdits(diary, edits) {
     const meal = diary.getMeal(date, slot);
     const items = createItemsFromDish(dish);
     const fields = kind === 'event' ? { eventNote: 'Party' } : { items };
-    diary.apply(
+    diary.applyMutations(
       kind === 'log'
         ? logMeal(meal, { method: 'pick', items }, diary.context)
         : planMeal(meal, fields, diary.context),
@@ -122,11 +122,13 @@ it("keeps the user's entries when a second phone generates plans offline", () =>
 
       const expectedPlans = listVisibleUserPlans(applyEdits(firstPhone, offlineEdits));
       for (const phone of [firstPhone, secondPhone]) {
-        origins.forEach((origin) => phone.apply(generateMutations(phone, origin, scenario)));
+        origins.forEach((origin) =>
+          phone.applyMutations(generateMutations(phone, origin, scenario)),
+        );
       }
       const [{ dish, slot }] = offlineEdits;
       const treatFields = { dishId: dish.id, items: createItemsFromDish(dish), weekday: 6, slot };
-      secondPhone.apply(
+      secondPhone.applyMutations(
         saveTreatDay({ planEntries: [], mealLogs: [] }, treatFields, secondPhone.context),
       );
       firstPhone.mergeFrom(secondPhone);
@@ -156,7 +158,7 @@ it('changes nothing on a second run, with any seed', () => {
     fc.string(),
     (scenario, origin, seed) => {
       const diary = createDiary(scenario);
-      diary.apply(generateMutations(diary, origin, scenario));
+      diary.applyMutations(generateMutations(diary, origin, scenario));
       expect(generateMutations(diary, origin, { ...scenario, seed })).toEqual([]);
     },
   );

@@ -19,7 +19,7 @@ beforeEach(() => {
 });
 
 const planDinner = (date, items) =>
-  diary.apply(planMeal(diary.getMeal(date, 'dinner'), { items }, diary.context));
+  diary.applyMutations(planMeal(diary.getMeal(date, 'dinner'), { items }, diary.context));
 const buildList = (purchases, today = TODAY) =>
   buildShoppingList({
     days: diary.listDays(today),
@@ -32,7 +32,7 @@ const toggleFirstEntry = (purchases = {}) =>
 
 it('sums the open plans by amount and quantity, and names a dish without a recipe', () => {
   planDinner(TODAY, [risotto]);
-  diary.apply(eatPlan(diary.getMeal(TODAY, 'dinner'), diary.context));
+  diary.applyMutations(eatPlan(diary.getMeal(TODAY, 'dinner'), diary.context));
   planDinner('2027-01-08', [
     { ...risotto, amount: 'large', quantity: 2 },
     { name: 'Stew', kcal: 300 },
@@ -48,7 +48,7 @@ it('keeps an entry checked when a day passes or its meal moves', () => {
   planDinner(TODAY, [risotto]);
   planDinner('2027-01-09', [risotto]);
   const purchases = toggleFirstEntry();
-  diary.apply(
+  diary.applyMutations(
     moveMeal(
       diary.getMeal('2027-01-09', 'dinner'),
       diary.getMeal('2027-01-11', 'lunch'),

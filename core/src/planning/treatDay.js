@@ -4,6 +4,7 @@ import { DAYS_PER_WEEK } from '../constants.js';
 import { addDays, getWeekday, toWallClock } from '../dates/dates.js';
 import { isSlotPast } from '../dates/slotTimes.js';
 import { createPlanEntry } from '../meals/mealMutations.js';
+import { isSameTarget } from '../meals/mealTargets.js';
 import { deleteRecord, putDefaultRecord, putRecord } from '../records/changes.js';
 import { deriveUuid, getPlanEntryId } from '../records/recordIds.js';
 
@@ -20,8 +21,6 @@ export function listTreatTargets({ weekday, slot = DEFAULT_TREAT_SLOT }, now, me
     .filter((target) => !isSlotPast(target, now, mealTimes))
     .slice(0, TREAT_WEEK_COUNT);
 }
-
-const isSameTarget = (first, second) => first.date === second.date && first.slot === second.slot;
 
 const getOccurrenceId = ({ date, slot }, seriesId) =>
   getPlanEntryId({ date, slot, origin: 'treat', seriesId });

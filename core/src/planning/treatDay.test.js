@@ -25,8 +25,9 @@ const getState = (diary) => ({
   mealLogs: diary.listRecords('mealLog'),
 });
 const applyTreatDay = (diary, fields) =>
-  diary.apply(saveTreatDay(getState(diary), fields, diary.context));
-const applyExtension = (diary) => diary.apply(extendTreatDay(getState(diary), diary.context));
+  diary.applyMutations(saveTreatDay(getState(diary), fields, diary.context));
+const applyExtension = (diary) =>
+  diary.applyMutations(extendTreatDay(getState(diary), diary.context));
 const listDinners = (diary, dayCount = 77) =>
   diary
     .listDays(TODAY, dayCount)
@@ -63,7 +64,7 @@ it("starts next week once today's slot has closed", () => {
 });
 
 it('does not reopen a slot that is already logged', () => {
-  diary.apply(
+  diary.applyMutations(
     logMeal(diary.getMeal(TODAY, 'dinner'), { method: 'pick', items: CAKE.items }, diary.context),
   );
   applyTreatDay(diary, { weekday: 1 });
@@ -72,7 +73,7 @@ it('does not reopen a slot that is already logged', () => {
 
 it('extends by a week, and leaves an occurrence cleared on another phone cleared', () => {
   const secondPhone = openSecondPhone('2027-03-08');
-  diary.apply(clearPlan(diary.getMeal('2027-03-14', 'dinner')));
+  diary.applyMutations(clearPlan(diary.getMeal('2027-03-14', 'dinner')));
   applyExtension(secondPhone);
   secondPhone.mergeFrom(diary);
   applyExtension(secondPhone);
@@ -81,8 +82,8 @@ it('extends by a week, and leaves an occurrence cleared on another phone cleared
 });
 
 it('replaces only untouched occurrences when the dish changes', () => {
-  diary.apply(clearPlan(diary.getMeal('2027-03-07', 'dinner')));
-  diary.apply(
+  diary.applyMutations(clearPlan(diary.getMeal('2027-03-07', 'dinner')));
+  diary.applyMutations(
     planMeal(
       diary.getMeal('2027-03-14', 'dinner'),
       { items: [{ name: 'Soup', kcal: 200 }] },
@@ -105,6 +106,6 @@ it('deletes what an offline phone added to a series that has since changed', () 
 
 it('keeps past occurrences when it is turned off', () => {
   const secondPhone = openSecondPhone('2027-03-08');
-  secondPhone.apply(deleteTreatDay(getState(secondPhone), secondPhone.context));
+  secondPhone.applyMutations(deleteTreatDay(getState(secondPhone), secondPhone.context));
   expect(listDinners(secondPhone)).toEqual(['03-07 Pizza']);
 });

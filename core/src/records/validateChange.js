@@ -1,12 +1,13 @@
 import { z } from 'zod/v3';
 import { isValidDate } from '../dates/dates.js';
+import { MS_PER_HOUR } from '../dates/durations.js';
 import { calculateAge } from '../goal/dailyGuide.js';
 import { calculateMinimumWeight } from '../goal/targetWeight.js';
 import { AGE_YEARS_RANGE, MAX_CLOCK_SKEW_MS } from '../limits.js';
 import { DATED_RECORD_TYPES, isValidRecordId, RECORD_TYPES } from './recordIds.js';
 import { RECORD_SCHEMAS } from './schemas.js';
 
-const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
+const MAX_UTC_OFFSET_MS = 14 * MS_PER_HOUR;
 
 const envelopeSchema = z.object({
   type: z.string(),

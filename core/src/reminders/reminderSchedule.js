@@ -1,13 +1,13 @@
 import { compareStrings } from '../collections.js';
 import { MAIN_SLOTS } from '../constants.js';
 import { addDays, formatTime, listDates, parseTime } from '../dates/dates.js';
+import { MINUTES_PER_DAY } from '../dates/durations.js';
 import { buildDayMeals } from '../meals/dayMeals.js';
 
 /** Four reminders a day for 14 days stay within the 64 pending notifications that iOS keeps. */
 export const REMINDER_DAY_COUNT = 14;
 export const MEAL_NOTICE_LEAD_MINUTES = 30;
 
-const MINUTES_PER_DAY = 1440;
 const LOGGING_REMINDER_LAG_MINUTES = 120;
 const EARLIEST_LOGGING_REMINDER_MINUTES = parseTime('20:00');
 

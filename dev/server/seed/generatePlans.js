@@ -4,7 +4,7 @@ import {
   DAYS_PER_WEEK,
   fromWallClock,
   getWeekday,
-  hashText,
+  hashToFraction,
   putRecord,
 } from '@tsugimeshi/core';
 import { generateHistory } from './generateHistory.js';
@@ -25,7 +25,7 @@ export function generatePlans({ startDate, planProbability, eventNote, ...histor
   }).filter(({ type }) => type === 'mealLog');
 
   return mealLogs.flatMap(({ id, data: { date, slot, items } }) => {
-    const random = hashText(id) / 2 ** 32;
+    const random = hashToFraction(id);
     const isEvent = eventNote && slot === 'dinner' && getWeekday(date) === FRIDAY;
     if (!isEvent && random >= planProbability) return [];
     const origin = isEvent || random < USER_ORIGIN_PROBABILITY ? 'user' : 'auto';

@@ -1,4 +1,4 @@
-import { toClientWallClock } from '@tsugimeshi/core';
+import { toOffsetWallClock } from '@tsugimeshi/core';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
@@ -14,7 +14,7 @@ export function ClientHeader({ client }) {
   const { openSheet } = useOverlay();
   const name = client.displayName ?? t('links.unnamed');
   const linkDateText = t('links.since', {
-    date: formatDate(toClientWallClock(client, client.linkedAt).date, 'medium'),
+    date: formatDate(toOffsetWallClock(client.linkedAt, client.utcOffsetMinutes).date, 'medium'),
   });
 
   return (

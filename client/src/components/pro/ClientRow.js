@@ -1,4 +1,4 @@
-import { toClientWallClock } from '@tsugimeshi/core';
+import { toOffsetWallClock } from '@tsugimeshi/core';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useClientToday } from '../../hooks/useClients.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
@@ -17,7 +17,7 @@ export function ClientRow({ client, isSelected, onPress }) {
 
   function describeLastRecord() {
     if (!client.lastRecordAt) return t('pro.noRecord');
-    const { date, time } = toClientWallClock(client, client.lastRecordAt);
+    const { date, time } = toOffsetWallClock(client.lastRecordAt, client.utcOffsetMinutes);
     return t('pro.lastRecord', { day: formatDay(date, today), time: formatTime(time) });
   }
 

@@ -1,4 +1,4 @@
-import { getPurchaseAmount } from '@tsugimeshi/core';
+import { getPurchaseAmount } from '@tsugimeshi/catalog';
 import { OTHER_AISLE } from '../../store/shoppingSections.js';
 
 /** Formats `amount` of `entry`: servings for a dish without a recipe, otherwise pieces, g or kg. */

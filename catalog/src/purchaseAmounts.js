@@ -1,4 +1,4 @@
-import { roundTo } from '../numbers.js';
+import { roundTo } from '@tsugimeshi/core';
 
 const GRAMS_PER_KG = 1000;
 /** A need of up to this share of a piece beyond the whole ones does not add a piece. */
@@ -9,7 +9,7 @@ const ROUNDING_STEPS = [
   { maxGrams: Infinity, stepGrams: 100 },
 ];
 
-/** The model-labelled edible grams of one medium piece, by the catalog's ingredient id. */
+/** The model-labelled edible grams of one medium piece, by ingredient id. */
 export const GRAMS_PER_PIECE = {
   apple: 230,
   avocado: 140,
