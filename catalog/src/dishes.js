@@ -45,6 +45,9 @@ function decodeDish(row, name, language) {
 
 export const dishTable = createTable('dishes', decodeDish);
 
+/** Returns whether the catalog has a dish, single food or rough estimate `id`. */
+export const isCatalogDishId = (id) => dishTable.getRowIndex(id) !== undefined;
+
 /**
  * Returns the standard dish, single food or rough estimate `id` in `language`, or undefined.
  * The result is cached and must not be mutated. `items` is the snapshot that a log stores.

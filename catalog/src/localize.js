@@ -1,5 +1,5 @@
 import { isNamedByUser, joinItemNames } from '@tsugimeshi/core';
-import { getDish } from './dishes.js';
+import { getDish, isCatalogDishId } from './dishes.js';
 
 function localizeItem(item, language) {
   const dish = item.hasCustomName ? undefined : getDish(item.dishId, language);
@@ -34,8 +34,8 @@ export function listDisplayedNames(dish, language) {
   return [...new Set([givenName, name, ...itemNames].filter(Boolean))];
 }
 
-/** Returns the distinct ids in `dish` and its items that can refer to a catalog dish. */
+/** Returns the distinct ids of the catalog dishes that `dish` and its items refer to. */
 export function listReferencedDishIds({ id, items }) {
   const itemIds = (items ?? []).flatMap((item) => [item.dishId, item.parentDish?.id]);
-  return [...new Set([id, ...itemIds].filter(Boolean))];
+  return [...new Set([id, ...itemIds].filter(isCatalogDishId))];
 }

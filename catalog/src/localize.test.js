@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { describeItems, getDish, localizeDish, localizeItems } from './index.js';
+import { listReferencedDishIds } from './localize.js';
 
 const getItems = (id) => getDish(id, 'en').items;
 
@@ -25,4 +26,9 @@ it('renames a frequent dish but not one that the user named', () => {
     name: 'Rice',
     items: [{ name: 'ご飯' }],
   });
+});
+
+it("leaves a user's own ids out of the referenced dishes, which key process-wide caches", () => {
+  const items = [{ dishId: 'rice', parentDish: { id: 'karaage-set' } }, { dishId: 'own-2' }, {}];
+  expect(listReferencedDishIds({ id: 'own-1', items })).toEqual(['rice', 'karaage-set']);
 });
