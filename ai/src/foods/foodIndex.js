@@ -13,7 +13,7 @@ import { createTerm } from '../text/atoms.js';
 import { listKanaSpellings } from '../text/kanaSpellings.js';
 import { listFeatures } from '../text/similarity.js';
 import { getIngredientFood, listAllIngredientTerms } from './ingredientFoods.js';
-import { listNearestNameTerms } from './nearestNames/listNearestNameTerms.js';
+import { listNearestNameTerms } from './listNearestNameTerms.js';
 
 const KIND_COSTS = { own: -0.1, dish: 0, rough: 0.02, ingredient: 0.03 };
 const ALIAS_COST = 0.01;
