@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { compileCatalog } from './compileCatalog.js';
 import { loadEntries, parseSourceFile } from './loadSources.js';
 import { parseTableValue } from './nutrients.js';
@@ -42,7 +42,7 @@ function compileFixture(searchText = '', replacement = '', kind = 'dish') {
 }
 
 describe('compileCatalog', () => {
-  it('derives the figures of a dish from its recipe', () => {
+  test('derives the figures of a dish from its recipe', () => {
     expect(compileFixture().dishes[0]).toMatchObject({
       kcal: 417, // 312 + 16.5 + 88.6
       grams: 240,
@@ -55,18 +55,18 @@ describe('compileCatalog', () => {
     });
   });
 
-  it('lists named ingredients by their weight as bought', () => {
+  test('lists named ingredients by their weight as bought', () => {
     expect(compileFixture().dishes[0].ingredients).toEqual([
       { id: 'rice', grams: 100 },
       { id: 'onion', grams: 50 },
     ]);
   });
 
-  it('weights a blend by its components', () => {
+  test('weights a blend by its components', () => {
     expect(compileFixture('onion: 50, oil: 10', 'onion-oil: 40').dishes[0].kcal).toBe(411); // 312 + 88.6 + 9.9
   });
 
-  it('scales the components of a set meal', () => {
+  test('scales the components of a set meal', () => {
     expect(compileFixture().dishes[1]).toMatchObject({
       kcal: 626,
       grams: 360,
@@ -74,7 +74,7 @@ describe('compileCatalog', () => {
     });
   });
 
-  it('merges included dishes into the recipe', () => {
+  test('merges included dishes into the recipe', () => {
     const { dishes } = compileFixture(
       'setMeal: {pilaf: 1.5}',
       'includes: {pilaf: 1}\n  recipe: {rice: 100}',
@@ -82,11 +82,11 @@ describe('compileCatalog', () => {
     expect(dishes[1]).toMatchObject({ kcal: 573, grams: 340, components: undefined });
   });
 
-  it('accepts a single food with no slots', () => {
+  test('accepts a single food with no slots', () => {
     expect(compileFixture('[lunch]', '[]', 'food').dishes[0].slots).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['ingredients.yaml: onion: unknown food number 06999', '06153', '06999'],
     ['dishes.yaml: pilaf: names: missing or extra name', ', Cơm pilaf]', ']'],
     ['missing ko name', ' 필래프,', ' Pilaf,'],
@@ -113,7 +113,7 @@ describe('compileCatalog', () => {
     expect(() => compileFixture(searchText, replacement)).toThrow(expectedMessage);
   });
 
-  it('fails on an id that two files define', () => {
+  test('fails on an id that two files define', () => {
     const ingredients = ['first.yaml', 'second.yaml'].flatMap((file) =>
       parseSourceFile(file, INGREDIENTS),
     );
@@ -124,11 +124,11 @@ describe('compileCatalog', () => {
 });
 
 describe('parseTableValue', () => {
-  it('reads estimates, traces and unmeasured values', () => {
+  test('reads estimates, traces and unmeasured values', () => {
     expect(['12.5', '(1.2)', 'Tr', '(Tr)', '-'].map(parseTableValue)).toEqual([12.5, 1.2, 0, 0, 0]);
   });
 
-  it('rejects an empty cell', () => {
+  test('rejects an empty cell', () => {
     expect(() => parseTableValue('')).toThrow('Invalid food table value');
   });
 });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { compileCatalog } from './compileCatalog.js';
 import { encodeCatalog } from './encodeCatalog.js';
 import { loadSources } from './loadSources.js';
@@ -9,12 +9,12 @@ import { GENERATED_DIRECTORY } from './paths.js';
 const MAX_BUNDLED_BYTES = 600_000;
 const files = encodeCatalog(compileCatalog(loadSources()));
 
-it.each(Object.keys(files))('generated/%s matches the sources', (fileName) => {
+test.each(Object.keys(files))('generated/%s matches the sources', (fileName) => {
   const isCurrent = readFileSync(join(GENERATED_DIRECTORY, fileName), 'utf8') === files[fileName];
   expect(isCurrent, 'run "npm run catalog:build"').toBe(true);
 });
 
-it('keeps the bundled data under 600 kB', () => {
+test('keeps the bundled data under 600 kB', () => {
   // Hermes stores an ASCII string in one byte a character, and any other as UTF-16.
   const countBytes = (text) => text.length * (/\P{ASCII}/u.test(text) ? 2 : 1);
   const sections = Object.values(JSON.parse(files['catalog.json']));

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { listRenderedPictureIds } from '../compiler/loadSources.js';
 import { PICTURE_DIRECTORY } from '../compiler/paths.js';
 import { FALLBACK_PICTURE_ID } from '../src/constants.js';
@@ -16,23 +16,23 @@ describe('committed pictures', () => {
   const scenes = loadScenes();
   const pictureIds = listRenderedPictureIds();
 
-  it('are exactly those of the scenes, with the fallback', () => {
+  test('are exactly those of the scenes, with the fallback', () => {
     expect(pictureIds).toEqual([...scenes.keys()].sort());
     expect(pictureIds).toContain(FALLBACK_PICTURE_ID);
   });
 
-  it('were rendered from the current drawings', () => {
+  test('were rendered from the current drawings', () => {
     const staleIds = pictureIds.filter((id) => !isRenderedFrom(readPicture(id), composeScene(id, scenes)));
     expect(staleIds, 'run "npm run catalog:pictures"').toEqual([]);
   });
 
-  it('total at most 10 MB', () => {
+  test('total at most 10 MB', () => {
     expect(pictureIds.reduce((total, id) => total + readPicture(id).length, 0)).toBeLessThanOrEqual(10_000_000);
   });
 });
 
 describe('composeScene', () => {
-  it.each([
+  test.each([
     ['Unknown part "missing"', { layers: [['missing']] }],
     ['Unknown ramp "missing"', { layers: [['cube', { ramp: 'missing' }]] }],
     ['Unknown template "missing"', { template: ['missing'] }],
@@ -45,12 +45,12 @@ describe('composeScene', () => {
 });
 
 describe('part modules', () => {
-  it('cannot export the same part twice', () => {
+  test('cannot export the same part twice', () => {
     const modules = ['first.js', 'second.js'].map((file) => ({ file, exports: { drawPea: () => [] } }));
     expect(() => collectFunctions(modules, 'draw')).toThrow('Duplicate export drawPea in first.js and second.js');
   });
 
-  it('cannot redefine a ramp', () => {
+  test('cannot redefine a ramp', () => {
     expect(() => registerRamps({ tomato: [] }, 'first.js')).toThrow('Duplicate ramp "tomato" in first.js');
   });
 });

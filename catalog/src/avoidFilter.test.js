@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createAvoidFilter, getDish } from './index.js';
 
-it.each([
+test.each([
   ['えび', 'ja', 'shrimp-fry', true],
   ['えび', 'ja', 'shrimp-tempura', true],
   ['えび', 'en', 'shrimp-fry', true],
@@ -38,7 +38,7 @@ it.each([
   expect(createAvoidFilter([term], language)(getDish(id, language))).toBe(expected);
 });
 
-it('matches the name of an own dish by substring, keeping voicing marks', () => {
+test('matches the name of an own dish by substring, keeping voicing marks', () => {
   const isAvoided = createAvoidFilter(['shrimp', 'パン'], 'en');
   expect(['Shrimpy fry', 'あんぱん', 'ハンバーグ'].map((name) => isAvoided({ name }))).toEqual([
     true,
@@ -47,7 +47,7 @@ it('matches the name of an own dish by substring, keeping voicing marks', () => 
   ]);
 });
 
-it('checks the items of an own dish', () => {
+test('checks the items of an own dish', () => {
   const isAvoided = createAvoidFilter(['shrimp'], 'ja');
   const createDish = (items) => ({ name: 'Friday', source: 'user', items });
   expect(isAvoided(createDish(getDish('nigiri-sushi', 'ja').items))).toBe(true);

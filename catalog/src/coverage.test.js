@@ -1,18 +1,18 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { listDishes } from './index.js';
 
 const entries = listDishes('en');
 const dishes = entries.filter(({ kind }) => kind === 'dish');
 
-it('has at least 500 dishes', () => {
+test('has at least 500 dishes', () => {
   expect(dishes.length).toBeGreaterThanOrEqual(500);
 });
 
-it('has at least 300 single foods and drinks', () => {
+test('has at least 300 single foods and drinks', () => {
   expect(entries.filter(({ kind }) => kind === 'food').length).toBeGreaterThanOrEqual(300);
 });
 
-it('uses at least 250 different pictures', () => {
+test('uses at least 250 different pictures', () => {
   expect(new Set(entries.map(({ pictureId }) => pictureId)).size).toBeGreaterThanOrEqual(250);
 });
 
@@ -25,11 +25,11 @@ describe.each([
 ])('the %s cuisine', (cuisine, minDishCount) => {
   const cuisineDishes = dishes.filter((dish) => dish.cuisine === cuisine);
 
-  it(`has at least ${minDishCount} dishes`, () => {
+  test(`has at least ${minDishCount} dishes`, () => {
     expect(cuisineDishes.length).toBeGreaterThanOrEqual(minDishCount);
   });
 
-  it.each([
+  test.each([
     [12, 'breakfast'],
     [20, 'lunch'],
     [20, 'dinner'],

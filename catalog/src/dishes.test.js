@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { itemSchema, LANGUAGES, sumKcal } from '@tsugimeshi/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import sections from '../generated/catalog.json' with { type: 'json' };
 import {
   getCuisineForLanguage,
@@ -18,7 +18,7 @@ import {
 } from './index.js';
 
 describe('dishes', () => {
-  it('gives 150 g of rice the figures of MEXT row 01088', () => {
+  test('gives 150 g of rice the figures of MEXT row 01088', () => {
     expect(getDish('rice', 'ja')).toMatchObject({
       name: 'ご飯',
       kcal: 234,
@@ -40,26 +40,26 @@ describe('dishes', () => {
     ]);
   });
 
-  it('gives a set meal one item for each component', () => {
+  test('gives a set meal one item for each component', () => {
     const parentDish = { id: 'grilled-salmon-set', name: 'Grilled salmon set' };
     expect(getDish(parentDish.id, 'en').items).toMatchObject(
       ['grilled-salmon', 'rice', 'miso-soup'].map((dishId) => ({ dishId, parentDish })),
     );
   });
 
-  it.each(LANGUAGES)('has valid items that sum to the kcal of each dish in %s', (language) => {
+  test.each(LANGUAGES)('has valid items that sum to the kcal of each dish in %s', (language) => {
     for (const { items, kcal } of [...listDishes(language), ...listRoughEstimates(language)]) {
       expect(itemSchema.array().parse(items)).toEqual(items);
       expect(sumKcal(items)).toBe(kcal);
     }
   });
 
-  it('returns the same objects on each call', () => {
+  test('returns the same objects on each call', () => {
     expect(listDishes('ko')).toBe(listDishes('ko'));
     expect(listDishes('ko')).toContain(getDish('rice', 'ko'));
   });
 
-  it.each(['unknown', 'constructor', null, undefined])('has nothing for the id %s', (id) => {
+  test.each(['unknown', 'constructor', null, undefined])('has nothing for the id %s', (id) => {
     expect([
       getDish(id, 'en'),
       getServingLabel(id, 'en'),
@@ -68,7 +68,7 @@ describe('dishes', () => {
     ]).toEqual([undefined, undefined, [], []]);
   });
 
-  it('words a serving with the counter of each language', () => {
+  test('words a serving with the counter of each language', () => {
     expect(LANGUAGES.map((language) => getServingLabel('gyoza', language))).toEqual([
       '6 pieces',
       '6個',
@@ -81,14 +81,14 @@ describe('dishes', () => {
     expect(getDish('gyoza', 'en').pieceCount).toBe(6);
   });
 
-  it('keeps the rough estimates apart, with Ramen first', () => {
+  test('keeps the rough estimates apart, with Ramen first', () => {
     expect(listRoughEstimates('en').length).toBeGreaterThanOrEqual(28);
     expect(listRoughEstimates('en')[0]).toMatchObject({ id: 'rough-ramen', name: 'Ramen' });
     expect(listRoughEstimates('en').filter(({ items }) => items.length !== 1)).toEqual([]);
     expect(listDishes('en').filter(({ id }) => id.startsWith('rough-'))).toEqual([]);
   });
 
-  it('maps each language to its cuisine', () => {
+  test('maps each language to its cuisine', () => {
     expect(LANGUAGES.map(getCuisineForLanguage)).toEqual([
       'western',
       'japanese',
@@ -99,7 +99,7 @@ describe('dishes', () => {
     ]);
   });
 
-  it('parses only the base data and one language for the first paint', () => {
+  test('parses only the base data and one language for the first paint', () => {
     const script = `
       const catalog = await import('@tsugimeshi/catalog');
       const { parse } = JSON;
@@ -121,7 +121,7 @@ describe('dishes', () => {
 });
 
 describe('ingredients', () => {
-  it('links a cut to its general foods', () => {
+  test('links a cut to its general foods', () => {
     expect(getIngredient('pork-belly', 'ko')).toEqual({
       id: 'pork-belly',
       name: '삼겹살',
@@ -132,11 +132,11 @@ describe('ingredients', () => {
     expect(listIngredientAncestorIds('pork-belly')).toEqual(['pork', 'meat']);
   });
 
-  it('leaves oil and salt out of the main ingredients', () => {
+  test('leaves oil and salt out of the main ingredients', () => {
     expect(getDishIngredients('fried-egg')).toEqual([{ id: 'egg', grams: 50 }]);
   });
 
-  it('lists aliases with their language', () => {
+  test('lists aliases with their language', () => {
     expect(listIngredientTerms('shrimp')).toContainEqual({
       text: '海老',
       language: 'ja',
@@ -146,7 +146,7 @@ describe('ingredients', () => {
 });
 
 describe('exercises', () => {
-  it('offers at least 48 types with the values of the Compendium', () => {
+  test('offers at least 48 types with the values of the Compendium', () => {
     expect(listExercises('vi').length).toBeGreaterThanOrEqual(48);
     expect(getExercise('jogging', 'en')).toEqual({
       id: 'jogging',

@@ -1,11 +1,11 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { findPictureId } from './index.js';
 
-it('prefers the picture of the catalog dish', () => {
+test('prefers the picture of the catalog dish', () => {
   expect(findPictureId({ dishId: 'rough-ramen', name: 'Curry' })).toBe('shoyu-ramen');
 });
 
-it.each([
+test.each([
   ["Mum's curry", 'curry-rice'],
   ['Curry from the canteen', 'curry-rice'],
   ['母のカレー（甘口）', 'curry-rice'],

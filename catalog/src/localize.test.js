@@ -1,17 +1,17 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { describeItems, getDish, localizeDish, localizeItems } from './index.js';
 import { listReferencedDishIds } from './localize.js';
 
 const getItems = (id) => getDish(id, 'en').items;
 
-it('translates set meals and rough estimates', () => {
+test('translates set meals and rough estimates', () => {
   expect(localizeItems(getItems('karaage-set'), 'ja')).toEqual(getDish('karaage-set', 'ja').items);
   expect(describeItems([...getItems('karaage-set'), ...getItems('rough-ramen')], 'ja')).toBe(
     '唐揚げ定食、ラーメン',
   );
 });
 
-it('keeps typed names and the names of own dishes', () => {
+test('keeps typed names and the names of own dishes', () => {
   const items = [
     { name: 'Half rice', kcal: 100, dishId: 'rice', hasCustomName: true },
     { name: 'Stew', kcal: 300, dishId: 'own', parentDish: { id: 'own', name: 'Sunday lunch' } },
@@ -19,7 +19,7 @@ it('keeps typed names and the names of own dishes', () => {
   expect(localizeItems(items, 'ja')).toEqual(items);
 });
 
-it('renames a frequent dish but not one that the user named', () => {
+test('renames a frequent dish but not one that the user named', () => {
   const dish = { name: 'Rice', items: getItems('rice') };
   expect(localizeDish({ ...dish, source: 'frequent' }, 'ja').name).toBe('ご飯');
   expect(localizeDish({ ...dish, source: 'user' }, 'ja')).toMatchObject({
@@ -28,7 +28,7 @@ it('renames a frequent dish but not one that the user named', () => {
   });
 });
 
-it("leaves a user's own ids out of the referenced dishes, which key process-wide caches", () => {
+test("leaves a user's own ids out of the referenced dishes, which key process-wide caches", () => {
   const items = [{ dishId: 'rice', parentDish: { id: 'karaage-set' } }, { dishId: 'own-2' }, {}];
   expect(listReferencedDishIds({ id: 'own-1', items })).toEqual(['rice', 'karaage-set']);
 });

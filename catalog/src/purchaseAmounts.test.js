@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getPurchaseAmount } from './purchaseAmounts.js';
 
-it.each([
+test.each([
   [159, 'onion', 1, 'pieces'],
   [5, 'onion', 1, 'pieces'],
   [153, 'egg', 3, 'pieces'],

@@ -1,10 +1,12 @@
+import { MS_PER_DAY } from '@tsugimeshi/core';
 import { FAKE_RECEIPTS } from '../fakeReceipts.js';
 
-const DAY_MS = 86_400_000;
-
 const ENTITLEMENT_FACTORIES = new Map([
-  [FAKE_RECEIPTS.premium, (nowMs) => ({ premium: true, expiresAt: new Date(nowMs + 30 * DAY_MS) })],
-  [FAKE_RECEIPTS.expired, (nowMs) => ({ premium: true, expiresAt: new Date(nowMs - DAY_MS) })],
+  [
+    FAKE_RECEIPTS.premium,
+    (nowMs) => ({ premium: true, expiresAt: new Date(nowMs + 30 * MS_PER_DAY) }),
+  ],
+  [FAKE_RECEIPTS.expired, (nowMs) => ({ premium: true, expiresAt: new Date(nowMs - MS_PER_DAY) })],
   [FAKE_RECEIPTS.free, () => ({ premium: false, expiresAt: null })],
 ]);
 

@@ -1,9 +1,10 @@
 import './support/mockPhotoModules.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { createCacheFile, mockImageDecoding } from './support/photoFixtures.js';
+import { pressText } from './support/pressElement.js';
 import { createTestServices, renderApp, storeDieter, USER } from './support/renderApp.js';
 
 jest.mock('socket.io-client', () => ({
@@ -14,9 +15,6 @@ const consoleError = jest.spyOn(console, 'error');
 
 const BANANA = { name: 'Banana', kcal: 93, amount: 'normal', quantity: 1, dishId: 'banana' };
 const createUsage = (used) => ({ used, limit: 10, period: 'total' });
-
-const pressElement = (element) => act(async () => fireEvent.press(element));
-const pressText = async (text) => pressElement(await screen.findByText(text));
 
 /** Renders the production app on a server that answers only `replies`, keyed by method and path. */
 async function renderWithReplies(replies) {

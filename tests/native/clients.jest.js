@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressElement } from './support/pressElement.js';
 import { createTestServices, renderApp, USER } from './support/renderApp.js';
 
 jest.useFakeTimers();
@@ -15,7 +16,7 @@ async function renderAsPro() {
 test("a professional's client list and code form open offline", async () => {
   await renderAsPro();
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
-  await act(async () => fireEvent.press(screen.getByText('Add a client')));
+  await pressElement(screen.getByText('Add a client'));
   expect(await screen.findByLabelText('Code from your client')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Link' })).toBeDisabled();
   expect(consoleError).not.toHaveBeenCalled();

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DateTimeField } from '@tsugimeshi/client/src/components/common/DateTimeField.js';
 import { NativeModules, Platform } from 'react-native';
+import { pressElement } from './support/pressElement.js';
 import { renderWithProviders } from './support/renderApp.js';
 
 jest.useFakeTimers();
@@ -33,7 +34,7 @@ async function openIosPicker(field, mode) {
     options: { value, minimumDate, maximumDate },
     async pickInstant(instant) {
       fireEvent(nativeView, 'change', { nativeEvent: toNativeResult(instant) });
-      await act(async () => fireEvent.press(doneButton));
+      await pressElement(doneButton);
     },
   };
 }

@@ -1,5 +1,5 @@
 import './support/mockPhotoModules.js';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Photo } from '@tsugimeshi/client/src/components/photos/Photo.js';
 import { DiaryContext, SessionContext } from '@tsugimeshi/client/src/hooks/useSession.js';
 import { Paths } from 'expo-file-system';
@@ -7,6 +7,7 @@ import { Image } from 'expo-image';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { createCacheFile, mockImageDecoding } from './support/photoFixtures.js';
+import { pressElement, pressText } from './support/pressElement.js';
 import {
   createTestServices,
   renderApp,
@@ -17,9 +18,6 @@ import {
 
 jest.useFakeTimers();
 const consoleError = jest.spyOn(console, 'error');
-
-const pressElement = (element) => act(async () => fireEvent.press(element));
-const pressText = async (text) => pressElement(await screen.findByText(text));
 
 test('a library photo is saved after a refusal, opens in the viewer and leaves no cached copy', async () => {
   const services = createTestServices();

@@ -1,5 +1,5 @@
 // `database` is anything with `queryRows(statement, values)`, such as a test backend.
-import { pushChanges } from './accountActions.js';
+import { pushChanges } from '../../dev/server/pushChanges.js';
 
 /**
  * Gives `account`, which has no records yet, `recordCount` copies of the meal log `change`:

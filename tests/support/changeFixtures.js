@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 const DATE = '2025-01-07';
 
-const createChange = (type, id, data) => ({
+/** Returns a change that stores `data` as the record `id` of `type`. */
+export const createChange = (type, id, data) => ({
   type,
   id,
   updatedAt: Date.UTC(2025, 0, 7, 12),

@@ -5,6 +5,7 @@ import {
   DEFAULT_MEAL_TIMES,
   fromWallClock,
   listDates,
+  toRecord,
   validateChange,
 } from '@tsugimeshi/core';
 
@@ -23,7 +24,7 @@ export function createMemoryDiary({ date, time = '06:00', deviceId = 'device' })
   const listRecords = (type) =>
     [...changes.values()]
       .filter((change) => change.type === type && !change.isDeleted)
-      .map(({ id, data }) => ({ ...data, id }));
+      .map(toRecord);
   const getDayMeals = (mealDate) =>
     buildDayMeals({
       date: mealDate,

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { runMaintenance } from '@tsugimeshi/backend/handlers/maintenance.js';
+import { MS_PER_DAY } from '@tsugimeshi/core';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createMealLogChange, createTombstone } from './changeFixtures.js';
 import { createImage, createPhotoForm, uploadPhoto } from './imageFixtures.js';
 import { createFakeClock, pushChanges, signIn, startTestBackend } from './index.js';
-
-const DAY_MS = 86_400_000;
 
 /**
  * Defines the tests that every media store must pass. `getEnvironment()` returns the variables
@@ -67,7 +66,7 @@ export function defineMediaTests({ getEnvironment, listFiles }) {
     await Promise.all([1, 2, 3].map(() => uploadPhoto(owner, { photoKey, purpose: 'body' })));
     const bytes = await createImage({ width: 100, height: 100 }).jpeg().toBuffer();
     expect(await uploadPhoto(owner, { photoKey, purpose: 'meal', bytes })).toBe(photoKey);
-    await runMaintenanceAfter(DAY_MS);
+    await runMaintenanceAfter(MS_PER_DAY);
     expect((await readMetadata(photoKey)).width).toBe(640);
     expect(
       await backend.queryRows('select purpose from photos where photo_key = $1', [photoKey]),
@@ -100,15 +99,15 @@ export function defineMediaTests({ getEnvironment, listFiles }) {
     const listStatuses = () =>
       Promise.all(photoKeys.map(async (key) => (await fetchPhoto(key)).status));
     await pushChanges(owner, keptLog, deletedLog);
-    await runMaintenanceAfter(20 * DAY_MS);
+    await runMaintenanceAfter(20 * MS_PER_DAY);
     await pushChanges(owner, createTombstone(deletedLog));
     await runMaintenanceAfter(0);
 
-    await runMaintenanceAfter(10 * DAY_MS - 1);
+    await runMaintenanceAfter(10 * MS_PER_DAY - 1);
     expect(await listStatuses()).toEqual([200, 200, 200]);
     await runMaintenanceAfter(1);
     expect(await listStatuses()).toEqual([200, 200, 404]);
-    await runMaintenanceAfter(20 * DAY_MS);
+    await runMaintenanceAfter(20 * MS_PER_DAY);
     expect(await listStatuses()).toEqual([200, 404, 404]);
     expect(await countFiles()).toBe(2);
   });

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-/** Returns `length` distinct loopback ports that are free now. */
-export async function findFreePorts(length) {
-  const servers = Array.from({ length }, () => createServer().listen(0, '127.0.0.1'));
+/** Returns `portCount` distinct loopback ports that are free now. */
+export async function findFreePorts(portCount) {
+  const servers = Array.from({ length: portCount }, () => createServer().listen(0, '127.0.0.1'));
   await Promise.all(servers.map((server) => once(server, 'listening')));
   const ports = servers.map((server) => server.address().port);
   await Promise.all(servers.map((server) => once(server.close(), 'close')));

@@ -1,13 +1,11 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { vi } from 'vitest';
 import { findFreePorts } from './findFreePorts.js';
+import { writeRandomModel } from './writeRandomModel.js';
 
-const GENERATOR_PATH = fileURLToPath(new URL('./generateRandomModel.js', import.meta.url));
 const STARTUP_TIMEOUT_MS = 120_000;
 
 /**
@@ -17,7 +15,7 @@ const STARTUP_TIMEOUT_MS = 120_000;
  */
 export async function startLlamaServer() {
   const directory = await mkdtemp(join(tmpdir(), 'tsugimeshi-model-'));
-  await promisify(execFile)(process.execPath, [GENERATOR_PATH, directory]);
+  await writeRandomModel(directory);
   const [port] = await findFreePorts(1);
   const flags = `-m random-model.gguf --mmproj random-mmproj.gguf --offline --host 127.0.0.1 --port ${port} -c 8192 --parallel 1 --threads 1 --seed 1`;
   const child = spawn('llama-server', flags.split(' '), { cwd: directory, stdio: 'ignore' });

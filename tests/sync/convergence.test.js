@@ -1,21 +1,24 @@
-import { deleteRecord, deriveUuid } from '@tsugimeshi/core';
+import {
+  deleteRecord,
+  deriveUuid,
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  toRecord,
+} from '@tsugimeshi/core';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { signIn } from '../support/index.js';
 import {
-  DAY_MS,
   dropReply,
   dropRequest,
   fetchChanges,
   forwardRequest,
-  HOUR_MS,
   ignoreInjectedFault,
-  MINUTE_MS,
   openDevice,
   putWeight,
   sortById,
   test,
-  toRecord,
 } from './support/index.js';
 
 const SEED = Number(process.env.SYNC_SEED ?? 1);
@@ -25,8 +28,22 @@ const RUN_TIMEOUT_MS = 5000;
 // Few records in two shards, so that most writes conflict.
 const RECORD_IDS = ['2026-12-31', '2027-01-01', '2027-01-02'];
 // The server accepts a stamp 4 minutes ahead and refuses one 6 minutes ahead.
-const CLOCK_SKEWS_MS = [0, -DAY_MS, -MINUTE_MS, 4 * MINUTE_MS, 6 * MINUTE_MS, HOUR_MS];
-const CLOCK_CHANGES_MS = [0, -HOUR_MS, 4 * MINUTE_MS, 4 * MINUTE_MS, HOUR_MS, HOUR_MS];
+const CLOCK_SKEWS_MS = [
+  0,
+  -MS_PER_DAY,
+  -MS_PER_MINUTE,
+  4 * MS_PER_MINUTE,
+  6 * MS_PER_MINUTE,
+  MS_PER_HOUR,
+];
+const CLOCK_CHANGES_MS = [
+  0,
+  -MS_PER_HOUR,
+  4 * MS_PER_MINUTE,
+  4 * MS_PER_MINUTE,
+  MS_PER_HOUR,
+  MS_PER_HOUR,
+];
 const INTERCEPTORS = { forwardRequest, dropRequest, dropReply };
 
 const editArbitrary = fc.uniqueArray(
@@ -45,7 +62,7 @@ function createStepArbitrary(action, weight, fields) {
   const arbitrary = fc.record({
     action: fc.constant(action),
     deviceIndex: fc.nat(2),
-    delayMs: fc.constantFrom(2000, 3000, 5000, 10_000, MINUTE_MS),
+    delayMs: fc.constantFrom(2000, 3000, 5000, 10_000, MS_PER_MINUTE),
     writeCountBeforeKill: fc.oneof({ weight: 3, arbitrary: fc.constant(Infinity) }, fc.nat(4)),
     ...fields,
   });

@@ -1,9 +1,8 @@
-import { deleteRecord, listDates } from '@tsugimeshi/core';
+import { deleteRecord, listDates, MS_PER_DAY } from '@tsugimeshi/core';
 import { expect } from 'vitest';
 import {
   countFaults,
   DATE,
-  DAY_MS,
   dropReply,
   fetchRecords,
   forwardRequest,
@@ -55,7 +54,7 @@ test('1,000 changes and 100 photos of thirty offline days arrive once while a th
       mutations.push(await createMutation(device, mutations, date));
       await device.commit(mutations.at(-1));
     }
-    clock.advanceTime(DAY_MS);
+    clock.advanceTime(MS_PER_DAY);
     await device.restart();
   }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eatPlan } from '@tsugimeshi/core';
+import { eatPlan, MS_PER_HOUR, toRecord } from '@tsugimeshi/core';
 import { describe, expect } from 'vitest';
 import { loadMeal } from '../../client/src/store/mealQueries.js';
 import { createPlanChange, createProfileChange } from '../support/changeFixtures.js';
@@ -8,7 +8,6 @@ import {
   countFaults,
   DATE,
   fetchRecords,
-  HOUR_MS,
   ignoreInjectedFault,
   NO_FAULTS,
   NOW_MS,
@@ -16,7 +15,6 @@ import {
   putWeight,
   test,
   toMutation,
-  toRecord,
 } from './support/index.js';
 
 const loadDinner = (device) => loadMeal(device.replica, { date: DATE, slot: 'dinner' });
@@ -97,7 +95,7 @@ describe('storage is full', () => {
   test('an edit after a restamp replaces the stored future stamp on restart', async ({
     device,
   }) => {
-    device.clockSkewMs = HOUR_MS;
+    device.clockSkewMs = MS_PER_HOUR;
     await device.commit(putWeight(60));
     await device.waitForSave();
     device.storage.isFull = (key) => key.includes('/shard/');

@@ -1,10 +1,10 @@
 import { getDishIngredients } from '@tsugimeshi/catalog';
 import { expect, test } from 'vitest';
-import { createDiary } from '../../../tests/support/createDiary.js';
+import { createAiDiary } from '../../../tests/support/createAiDiary.js';
 import { createAiService } from '../index.js';
 
 const suggestDishes = (language, text) =>
-  createAiService().suggestFromFridge({ language, text, diary: createDiary() });
+  createAiService().suggestFromFridge({ language, text, diary: createAiDiary() });
 const listIds = (entries) => entries.map(({ id }) => id);
 
 test.each([

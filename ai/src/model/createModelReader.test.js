@@ -1,6 +1,6 @@
 import { getDish } from '@tsugimeshi/catalog';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createDiary } from '../../../tests/support/createDiary.js';
+import { createAiDiary } from '../../../tests/support/createAiDiary.js';
 import {
   createModelItem,
   startFakeModelServer,
@@ -17,7 +17,7 @@ afterAll(() => server.close());
 function readAnswer(methodName, items, text) {
   server.createAnswer = () => ({ content: { items } });
   const input = text ? { text } : { images: [Buffer.from('jpeg')] };
-  return ai[methodName]({ language: 'en', diary: createDiary(), ...input });
+  return ai[methodName]({ language: 'en', diary: createAiDiary(), ...input });
 }
 
 test("a known dish gets the catalog's figure, whatever ingredients the model lists", async () => {

@@ -1,6 +1,6 @@
 // The model is untrained, so these tests cover the requests and their schemas, not accuracy.
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createDiary } from '../../../tests/support/createDiary.js';
+import { createAiDiary } from '../../../tests/support/createAiDiary.js';
 import { createImage } from '../../../tests/support/imageFixtures.js';
 import { startLlamaServer } from '../../../tests/support/startLlamaServer.js';
 import { planWeek } from '../plan/planWeek.js';
@@ -40,12 +40,12 @@ test.each(['readSentence', 'readMealPhotos', 'readMenuPhotos', 'readFridgePhotos
 );
 
 test('random choices of dishes still give a complete week', async () => {
-  const input = { language: 'ja', diary: createDiary(), preferences: ['moreFish'], seed: 'a' };
+  const input = { language: 'ja', diary: createAiDiary(), preferences: ['moreFish'], seed: 'a' };
   const { proposals } = await planWeek(input, model);
   expect(proposals.filter(({ slot }) => slot !== 'snack')).toHaveLength(21);
 });
 
 test('random wording is replaced by the built-in review', async () => {
-  const input = { language: 'ja', diary: createDiary(), startDate: '2027-01-04' };
+  const input = { language: 'ja', diary: createAiDiary(), startDate: '2027-01-04' };
   expect(await reviewWeek(input, model)).toEqual(await reviewWeek(input));
 });

@@ -1,12 +1,12 @@
 import { createAvoidFilter, getDish } from '@tsugimeshi/catalog';
 import { countDaysBetween, groupBy, RECORD_SCHEMAS, sumKcal } from '@tsugimeshi/core';
 import { expect, test } from 'vitest';
-import { createDiary } from '../../../tests/support/createDiary.js';
+import { createAiDiary } from '../../../tests/support/createAiDiary.js';
 import { summarizeItems } from '../foods/summarizeItems.js';
 import { planWeek } from './planWeek.js';
 import { PLAN_PREFERENCES } from './preferences.js';
 
-const diary = createDiary();
+const diary = createAiDiary();
 const eatenIds = new Set(diary.mealLogs.map(({ items }) => items[0].dishId));
 const createPlan = (fields, model) =>
   planWeek({ language: 'ja', diary, seed: 'a', ...fields }, model);
@@ -62,14 +62,14 @@ test.each(PLAN_PREFERENCES)(
 test('an avoided food outweighs a preference for it', async () => {
   const { proposals } = await createPlan({
     preferences: ['moreFish'],
-    diary: createDiary({ avoidTerms: ['fish'] }),
+    diary: createAiDiary({ avoidTerms: ['fish'] }),
   });
   expect(proposals.filter(createAvoidFilter(['fish'], 'ja'))).toEqual([]);
   expectValidWeek(proposals);
 });
 
 test('a new user gets a full week', async () => {
-  expectValidWeek((await createPlan({ diary: createDiary({ mealLogs: [] }) })).proposals);
+  expectValidWeek((await createPlan({ diary: createAiDiary({ mealLogs: [] }) })).proposals);
 });
 
 /** Returns a model that chooses the first dish of every slot on every day. */

@@ -1,11 +1,11 @@
 import { LANGUAGES, RECORD_SCHEMAS } from '@tsugimeshi/core';
 import { expect, test } from 'vitest';
-import { createDiary } from '../../../tests/support/createDiary.js';
+import { createAiDiary } from '../../../tests/support/createAiDiary.js';
 import { isNeutralWording } from './isNeutralWording.js';
 import { REVIEW_MESSAGES } from './reviewMessages.js';
 import { reviewWeek } from './reviewWeek.js';
 
-const diary = createDiary({
+const diary = createAiDiary({
   exerciseLogs: [{ date: '2027-01-05', minutes: 45 }],
   getWeightChangeKg: () => 1.37,
 });

@@ -1,10 +1,10 @@
 import { LANGUAGES } from '@tsugimeshi/core';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getDish, listDishes, searchDishes, searchOwnDishes } from '../index.js';
 
 describe('searchDishes', () => {
-  it.each([
+  test.each([
     ['beef-pho', ['pho', 'PHỞ', 'PHỞ'.normalize('NFD'), 'bo pho', 'phở bo']],
     ['shoyu-ramen', ['らーめん', 'ﾗｰﾒﾝ', 'ＲＡＭＥＮ', 'shoyu ramne']],
     ['kimchi-stew', ['김치찌', '김치찍', '김치 찌개', '김치찌게', 'stew kimchi']],
@@ -16,7 +16,7 @@ describe('searchDishes', () => {
       expect(searchDishes(query, 'en')[0], query).toBe(getDish(expectedId, 'en'));
   });
 
-  it.each([
+  test.each([
     ['cereal', 'en', 'cereal-with-milk'],
     ['焼肉', 'ja', 'yakiniku'],
     ['핫도그', 'ko', 'korean-corn-dog'],
@@ -28,26 +28,26 @@ describe('searchDishes', () => {
     expect(searchDishes(query, language)[0].id).toBe(expectedId);
   });
 
-  it.each(LANGUAGES)('ranks every dish first for its own name in %s', (language) => {
+  test.each(LANGUAGES)('ranks every dish first for its own name in %s', (language) => {
     const outrankedDishes = listDishes(language).filter(
       (dish) => searchDishes(dish.name, language, { limit: 1 })[0] !== dish,
     );
     expect(outrankedDishes.map(({ name }) => name)).toEqual([]);
   });
 
-  it('applies the limit and leaves out rough estimates', () => {
+  test('applies the limit and leaves out rough estimates', () => {
     expect(searchDishes('s', 'en', { limit: 3 })).toHaveLength(3);
     expect(searchDishes('ramen', 'en')).not.toContain(getDish('rough-ramen', 'en'));
   });
 
-  it.each(['', '  ', '(', '.*', '\u0001', 'x'.repeat(10_000)])(
+  test.each(['', '  ', '(', '.*', '\u0001', 'x'.repeat(10_000)])(
     'finds nothing for unusable query %#',
     (query) => {
       expect(searchDishes(query, 'en')).toEqual([]);
     },
   );
 
-  it('accepts any text', () => {
+  test('accepts any text', () => {
     fc.assert(
       fc.property(
         fc.oneof(fc.string(), fc.string({ unit: 'binary' })),
@@ -59,7 +59,7 @@ describe('searchDishes', () => {
 });
 
 describe('searchOwnDishes', () => {
-  it.each([
+  test.each([
     ['cá', ['Cà phê', 'Cá kho'], ['Cá kho']],
     ['cá', ['Cà phê'], []],
     ['ca', ['Cà phê', 'Cá kho'], ['Cà phê', 'Cá kho']],
@@ -89,7 +89,7 @@ describe('searchOwnDishes', () => {
     expect(searchOwnDishes(dishes, query, 'en').map(({ name }) => name)).toEqual(expectedNames);
   });
 
-  it('finds a dish by the catalog aliases of its items, after those that match by name', () => {
+  test('finds a dish by the catalog aliases of its items, after those that match by name', () => {
     const dishes = [
       { name: 'Friday', source: 'user', items: getDish('karaage', 'en').items },
       { name: 'からあげ弁当', source: 'user' },
@@ -98,6 +98,6 @@ describe('searchOwnDishes', () => {
   });
 });
 
-it('assumes no typo among own dishes for a word that the catalog has', () => {
+test('assumes no typo among own dishes for a word that the catalog has', () => {
   expect(searchOwnDishes([{ name: 'Ice cream' }], 'rice', 'en')).toEqual([]);
 });

@@ -1,15 +1,18 @@
-import { deleteRecord, putDefaultRecord } from '@tsugimeshi/core';
+import {
+  deleteRecord,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  putDefaultRecord,
+  toRecord,
+} from '@tsugimeshi/core';
 import { describe, expect } from 'vitest';
 import {
   DATE,
   fetchRecords,
   forwardRequest,
-  HOUR_MS,
-  MINUTE_MS,
   putNamedLog,
   putWeight,
   test,
-  toRecord,
 } from '../../../tests/sync/support/index.js';
 
 const putDefaultWeight = (kg) => putDefaultRecord('weightLog', toRecord(putWeight(kg)));
@@ -35,12 +38,12 @@ describe('commit', () => {
 
   test('a stamp exceeds the previous one when the clock moves back', async ({ clock, device }) => {
     await device.commit(putWeight(60));
-    device.clockSkewMs = -HOUR_MS;
+    device.clockSkewMs = -MS_PER_HOUR;
     const [{ change }] = await device.commit(putWeight(61));
     expect(change.updatedAt).toBe(clock.now() + 1);
   });
 
-  test.for([-HOUR_MS, HOUR_MS])(
+  test.for([-MS_PER_HOUR, MS_PER_HOUR])(
     'a sync corrects a clock skew of %i ms',
     async (clockSkewMs, { clock, device }) => {
       device.clockSkewMs = clockSkewMs;
@@ -53,7 +56,7 @@ describe('commit', () => {
 
   test('a reply read after a suspension leaves the clock correct', async ({ clock, device }) => {
     await device.syncThrough((request) =>
-      forwardRequest(request).finally(() => clock.advanceTime(HOUR_MS)),
+      forwardRequest(request).finally(() => clock.advanceTime(MS_PER_HOUR)),
     );
     const [{ change }] = await device.commit(putWeight(60));
     expect(change.updatedAt).toBe(clock.now());
@@ -77,7 +80,7 @@ describe('Undo', () => {
   });
 
   test('reverts a change that was restamped', async ({ account, device }) => {
-    device.clockSkewMs = HOUR_MS;
+    device.clockSkewMs = MS_PER_HOUR;
     const receipt = await device.commit(putWeight(60));
     await device.sync();
     await device.replica.revert(receipt);
@@ -111,7 +114,7 @@ describe('a default record', () => {
   }) => {
     await otherDevice.commit(putWeight(61));
     await otherDevice.sync();
-    clock.advanceTime(MINUTE_MS);
+    clock.advanceTime(MS_PER_MINUTE);
     expect(await device.commit(putDefaultWeight(60))).toMatchObject([{ change: { updatedAt: 1 } }]);
     await device.sync();
     expect(await device.loadRecords('weightLog')).toMatchObject([{ kg: 61 }]);

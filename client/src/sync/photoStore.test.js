@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { putBodyPhoto, putRecord } from '@tsugimeshi/core';
+import { MS_PER_DAY, putBodyPhoto, putRecord } from '@tsugimeshi/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createMemoryFileStore } from '../../../tests/support/createMemoryFileStore.js';
+import { createMemoryStorage } from '../../../tests/support/createMemoryStorage.js';
 import { createImage } from '../../../tests/support/imageFixtures.js';
 import { signIn, startTestBackend } from '../../../tests/support/index.js';
 import { ApiError, createHttpClient } from '../services/api/httpClient.js';
@@ -12,7 +13,6 @@ import { openPhotoStore } from './photoStore.js';
 import { openReplica } from './replica.js';
 import { createUserStorage } from './userStorage.js';
 
-const DAY_MS = 86_400_000;
 const DATE = '2027-01-05';
 
 let backend;
@@ -28,13 +28,7 @@ async function createPhone() {
   const account = await signIn(backend);
   const http = createHttpClient({ apiUrl: backend.url, getToken: () => account.token });
   const fileStore = createMemoryFileStore();
-  const values = new Map();
-  const storage = {
-    getAllKeys: async () => [...values.keys()],
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => values.set(key, value),
-    removeItem: async (key) => values.delete(key),
-  };
+  const storage = createMemoryStorage();
   const options = {
     userStorage: createUserStorage(storage, account.user.id),
     createUuid: randomUUID,
@@ -42,7 +36,6 @@ async function createPhone() {
   const { uploadPhoto } = createMediaApi(http, fileStore);
 
   return {
-    values,
     storage,
     fileStore,
     userStorage: options.userStorage,
@@ -178,7 +171,8 @@ test('a photo that a push reports missing is uploaded again with its purpose', a
 test('an unreadable queue is rebuilt from the files', async () => {
   const phone = await createPhone();
   const photoKey = await (await phone.open()).savePhoto({ purpose: 'dish' });
-  phone.values.forEach((value, key) => phone.values.set(key, value.slice(0, 10)));
+  const { values } = phone.storage;
+  values.forEach((value, key) => values.set(key, value.slice(0, 10)));
   expect((await phone.open()).listUploads()).toEqual([{ photoKey, purpose: 'dish' }]);
 });
 
@@ -226,7 +220,7 @@ describe('deleteUnreferencedPhotos', () => {
     ]);
 
     async function listKeysAfterCleanup(dayIndex) {
-      const getNowMs = () => dayIndex * DAY_MS;
+      const getNowMs = () => dayIndex * MS_PER_DAY;
       await deleteUnreferencedPhotos({
         ...(await phone.open()),
         userStorage: phone.userStorage,

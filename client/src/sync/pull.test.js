@@ -1,4 +1,4 @@
-import { addDays, deleteRecord } from '@tsugimeshi/core';
+import { addDays, deleteRecord, MS_PER_MINUTE } from '@tsugimeshi/core';
 import { expect } from 'vitest';
 import { pushMutations } from '../../../dev/server/seed/pushMutations.js';
 import { createProfileChange } from '../../../tests/support/changeFixtures.js';
@@ -8,7 +8,6 @@ import {
   dropRequest,
   fetchChanges,
   fetchRecords,
-  MINUTE_MS,
   openDevice,
   putWeight,
   test,
@@ -20,7 +19,7 @@ test('the later edit wins whichever phone syncs first, and so does a delete', as
   otherDevice,
 }) => {
   await device.commit(putWeight(60));
-  clock.advanceTime(MINUTE_MS);
+  clock.advanceTime(MS_PER_MINUTE);
   await otherDevice.commit(putWeight(61));
   await otherDevice.sync();
   await device.sync();
@@ -40,7 +39,7 @@ test('a weight saved while a pull is in flight survives', async ({
 }) => {
   await otherDevice.commit(putWeight(60));
   await otherDevice.sync();
-  clock.advanceTime(MINUTE_MS);
+  clock.advanceTime(MS_PER_MINUTE);
   await device.syncThrough(async ({ name, send }) => {
     if (name === 'pushChanges') return dropRequest();
     const page = await send();

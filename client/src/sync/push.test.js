@@ -1,16 +1,13 @@
-import { MAX_JSON_BODY_BYTES } from '@tsugimeshi/core';
+import { MAX_JSON_BODY_BYTES, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@tsugimeshi/core';
 import { describe, expect } from 'vitest';
 import { createProfileChange } from '../../../tests/support/changeFixtures.js';
 import { signIn } from '../../../tests/support/index.js';
 import {
   countFaults,
-  DAY_MS,
   dropReply,
   dropRequest,
   fetchChanges,
   fetchRecords,
-  HOUR_MS,
-  MINUTE_MS,
   NO_FAULTS,
   putNamedLog,
   putWeight,
@@ -76,10 +73,10 @@ describe('the queue', () => {
 describe('restamping', () => {
   test('gives a change the corrected time of its action', async ({ account, clock, device }) => {
     const updatedAt = clock.now();
-    device.clockSkewMs = DAY_MS;
+    device.clockSkewMs = MS_PER_DAY;
     await device.commit(putWeight(60));
     await device.commit(putWeight(61));
-    clock.advanceTime(HOUR_MS);
+    clock.advanceTime(MS_PER_HOUR);
     await device.sync();
     expect(await fetchChanges(account)).toMatchObject([{ updatedAt, data: { kg: 61 } }]);
     expect(device.getState()).toMatchObject({ pendingCount: 0, rejectedChanges: [] });
@@ -90,21 +87,21 @@ describe('restamping', () => {
     device,
     otherDevice,
   }) => {
-    device.clockSkewMs = DAY_MS;
+    device.clockSkewMs = MS_PER_DAY;
     await device.commit(putWeight(60));
-    clock.advanceTime(HOUR_MS);
+    clock.advanceTime(MS_PER_HOUR);
     await otherDevice.commit(putWeight(61));
     await otherDevice.sync();
-    clock.advanceTime(HOUR_MS);
+    clock.advanceTime(MS_PER_HOUR);
     await device.sync();
     expect(await device.loadRecords('weightLog')).toMatchObject([{ kg: 61 }]);
   });
 
   test('outranks an earlier edit whose reply was lost', async ({ account, device }) => {
-    device.clockSkewMs = 4 * MINUTE_MS;
+    device.clockSkewMs = 4 * MS_PER_MINUTE;
     await device.commit(putWeight(60));
     await device.syncThrough(dropReply);
-    device.clockSkewMs = HOUR_MS;
+    device.clockSkewMs = MS_PER_HOUR;
     await device.commit(putWeight(61));
     await device.sync();
     expect(await fetchRecords(account, 'weightLog')).toMatchObject([{ kg: 61 }]);
@@ -114,12 +111,12 @@ describe('restamping', () => {
     device,
     otherDevice,
   }) => {
-    otherDevice.clockSkewMs = 4 * MINUTE_MS;
+    otherDevice.clockSkewMs = 4 * MS_PER_MINUTE;
     await otherDevice.commit(putWeight(70));
     await otherDevice.sync();
     await device.syncThrough(async ({ name, send }) => {
       if (name === 'pushChanges') return dropRequest();
-      device.clockSkewMs = HOUR_MS;
+      device.clockSkewMs = MS_PER_HOUR;
       await device.commit(putWeight(60));
       return send();
     });
@@ -139,7 +136,7 @@ describe('a rejected change', () => {
   async function syncRejectedProfile(device) {
     await device.commit(putProfile(1990));
     await device.sync();
-    device.clockSkewMs = 3650 * DAY_MS;
+    device.clockSkewMs = 3650 * MS_PER_DAY;
     await device.commit(putProfile(2015));
     device.clockSkewMs = 0;
     await device.commit(putWeight(60));

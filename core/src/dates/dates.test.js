@@ -1,4 +1,4 @@
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import {
   addDays,
   fromWallClock,
@@ -11,7 +11,7 @@ import {
 
 afterEach(() => vi.unstubAllEnvs());
 
-it.each(['America/Los_Angeles', 'America/New_York', 'Pacific/Auckland'])(
+test.each(['America/Los_Angeles', 'America/New_York', 'Pacific/Auckland'])(
   'keeps dates unshifted in %s, across daylight saving',
   (timeZone) => {
     vi.stubEnv('TZ', timeZone);
@@ -24,7 +24,7 @@ it.each(['America/Los_Angeles', 'America/New_York', 'Pacific/Auckland'])(
   },
 );
 
-it.each([
+test.each([
   ['2028-02-29', true],
   ['2027-02-29', false],
   ['2027-13-01', false],
@@ -34,7 +34,7 @@ it.each([
   expect(isValidDate(date)).toBe(isExpectedValid);
 });
 
-it('converts an evening in Los Angeles to the next morning at the offset of Tokyo', () => {
+test('converts an evening in Los Angeles to the next morning at the offset of Tokyo', () => {
   expect(toOffsetWallClock('2027-01-06T17:30:00-08:00', 540)).toEqual({
     date: '2027-01-07',
     time: '10:30',

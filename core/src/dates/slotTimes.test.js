@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { DEFAULT_MEAL_TIMES } from '../constants.js';
 import { getCurrentSlot, isLastNightOffered } from './slotTimes.js';
 
-it.each([
+test.each([
   ['05:29', 'snack'],
   ['05:30', 'breakfast'],
   ['10:00', 'breakfast'],
@@ -15,12 +15,12 @@ it.each([
   expect(getCurrentSlot(time, DEFAULT_MEAL_TIMES)).toBe(expectedSlot);
 });
 
-it('assigns a meal to the nearer of two overlapping slots', () => {
+test('assigns a meal to the nearer of two overlapping slots', () => {
   const mealTimes = { ...DEFAULT_MEAL_TIMES, breakfast: '10:00' };
   expect(getCurrentSlot('10:50', mealTimes)).toBe('breakfast');
   expect(getCurrentSlot('11:10', mealTimes)).toBe('lunch');
 });
 
-it('offers last night until 04:00', () => {
+test('offers last night until 04:00', () => {
   expect(['03:59', '04:00'].map(isLastNightOffered)).toEqual([true, false]);
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   calculateDailyGuide,
   calculateExerciseKcal,
@@ -19,7 +19,7 @@ const createProfile = (sex, birthYear, heightCm, activity, targetWeightKg, targe
 });
 
 describe('calculateDailyGuide', () => {
-  it.each([
+  test.each([
     ['the TDEE for keep', 62, ['female', 1996, 162, 'high'], 2238],
     ['an ordinary deficit', 76, ['male', 1989, 172, 'low', 70, '2027-06-24'], 1870],
     ['the midpoint constant', 68, ['other', 1990, 165, 'mid', 64, '2027-05-07'], 1916],
@@ -33,7 +33,7 @@ describe('calculateDailyGuide', () => {
     expect(calculateDailyGuide({ profile, weightKg, exerciseKcal: 0, date })).toBe(expectedKcal);
   });
 
-  it('adds exercise on top of the floor, and its terms sum to the guide', () => {
+  test('adds exercise on top of the floor, and its terms sum to the guide', () => {
     const profile = createProfile('female', 2006, 156, 'low', 50, '2027-03-11');
     const exerciseKcal = calculateExerciseKcal({ met: 3.5, weightKg: 54.5, minutes: 30 });
     expect(calculateGuideBreakdown({ profile, weightKg: 54.5, exerciseKcal, date })).toEqual({
@@ -54,7 +54,7 @@ describe('getWeightOnDate', () => {
     { date: '2027-01-02', kg: 69 },
   ];
 
-  it.each([
+  test.each([
     ['2027-01-01', 70],
     ['2027-01-07', 68],
     ['2027-01-08', 68],

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   buildGoalMutations,
   convertGoalValues,
@@ -19,17 +19,20 @@ const VALUES = {
 const parseValues = (values) => parseGoalValues({ ...VALUES, ...values }, { today });
 
 describe('at onboarding', () => {
-  it.each(['62,5', '62.5', '６２．５', ' 62.5 kg'])('reads the weight %j as 62.5 kg', (weight) => {
-    expect(parseValues({ weight }).fields).toMatchObject({ weightKg: 62.5, startWeightKg: 62.5 });
-  });
+  test.each(['62,5', '62.5', '６２．５', ' 62.5 kg'])(
+    'reads the weight %j as 62.5 kg',
+    (weight) => {
+      expect(parseValues({ weight }).fields).toMatchObject({ weightKg: 62.5, startWeightKg: 62.5 });
+    },
+  );
 
-  it.each(['0', '625', '', 'abc', '150 lb'])('refuses the weight %j with the range', (weight) => {
+  test.each(['0', '625', '', 'abc', '150 lb'])('refuses the weight %j with the range', (weight) => {
     expect(parseValues({ weight }).errors).toEqual({
       weight: { code: 'weightRange', min: 25, max: 400, unit: 'kg' },
     });
   });
 
-  it.each([
+  test.each([
     ['2009', undefined],
     ['2010', 'underAge'],
     ['92', 'birthYearFormat'],
@@ -38,7 +41,7 @@ describe('at onboarding', () => {
     expect(parseValues({ birthYear }).errors.birthYear?.code).toBe(expectedCode);
   });
 
-  it('refuses a target below BMI 18.5 and accepts the minimum that it names', () => {
+  test('refuses a target below BMI 18.5 and accepts the minimum that it names', () => {
     expect(parseValues({ targetWeight: '45' }).errors).toEqual({
       targetWeight: { code: 'belowMinimum', min: 47.4, unit: 'kg' },
     });
@@ -51,19 +54,19 @@ describe('at onboarding', () => {
     expect(parseValues({ ...values, targetWeight: '92' }).errors).toEqual({});
   });
 
-  it('requires a target below the current weight, for "lose" only', () => {
+  test('requires a target below the current weight, for "lose" only', () => {
     expect(parseValues({ targetWeight: '62.5' }).errors.targetWeight.code).toBe('targetNotLower');
     const { errors, fields } = parseValues({ targetWeight: '62.5', goal: 'keep' });
     expect(errors).toEqual({});
     expect(fields).toMatchObject({ targetWeightKg: null, targetDate: null });
   });
 
-  it('defaults the target date to 90 days, or to a pace of 0.5 kg a week if later', () => {
+  test('defaults the target date to 90 days, or to a pace of 0.5 kg a week if later', () => {
     expect(parseValues({}).fields.targetDate).toBe('2027-04-07');
     expect(parseValues({ targetWeight: '52.5' }).fields.targetDate).toBe('2027-05-27');
   });
 
-  it.each([
+  test.each([
     ['5', '3', 160],
     ['6', '', 182.9],
     ['5.6', '', undefined],
@@ -73,7 +76,7 @@ describe('at onboarding', () => {
     expect(parseValues({ units: 'imperial', height, inches }).fields.heightCm).toBe(expectedCm);
   });
 
-  it('converts units back and forth without drift', () => {
+  test('converts units back and forth without drift', () => {
     const imperialValues = convertGoalValues({ ...VALUES, height: '170' }, 'imperial');
     expect(imperialValues).toMatchObject({ height: '5', inches: '6.9', weight: '137.8' });
     expect(parseValues(imperialValues).fields).toMatchObject({ heightCm: 170, weightKg: 62.5 });
@@ -91,7 +94,7 @@ describe('with a saved profile', () => {
     return buildGoalMutations({ profile, fields, previousWeightKg: weightKg, today });
   }
 
-  it('leaves hidden weights blank in either unit system and saves them unchanged', () => {
+  test('leaves hidden weights blank in either unit system and saves them unchanged', () => {
     const values = convertGoalValues(createGoalValues(saved), 'imperial');
     expect(values).toMatchObject({ weight: '', startWeight: '', targetWeight: '' });
     expect(buildMutations(values)).toMatchObject([
@@ -99,19 +102,19 @@ describe('with a saved profile', () => {
     ]);
   });
 
-  it('stores a changed weight as the weigh-in of today and keeps the start weight', () => {
+  test('stores a changed weight as the weigh-in of today and keeps the start weight', () => {
     expect(buildMutations({ weight: '61' })).toMatchObject([
       { type: 'profile', data: { startWeightKg: 62.5 } },
       { type: 'weightLog', id: today, data: { kg: 61 } },
     ]);
   });
 
-  it('checks a hidden target against a new height', () => {
+  test('checks a hidden target against a new height', () => {
     const values = { ...createGoalValues(saved), height: '200' };
     expect(parseGoalValues(values, { today, saved }).errors.targetWeight.min).toBe(74);
   });
 
-  it('accepts a saved target that has been reached', () => {
+  test('accepts a saved target that has been reached', () => {
     const values = { ...createGoalValues(saved), weight: '57' };
     expect(parseGoalValues(values, { today, saved }).errors).toEqual({});
   });

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   answerKeepOffer,
   calculateMinimumWeight,
@@ -6,7 +6,7 @@ import {
   suggestTargetDate,
 } from './targetWeight.js';
 
-it.each([
+test.each([
   [150, 41.7],
   [157, 45.7],
   [160, 47.4],
@@ -16,13 +16,13 @@ it.each([
   expect(calculateMinimumWeight(heightCm)).toBe(expectedKg);
 });
 
-it('accepts exactly 0.5 kg a week and suggests that date for a faster pace', () => {
+test('accepts exactly 0.5 kg a week and suggests that date for a faster pace', () => {
   const goal = { weightKg: 64.4, targetWeightKg: 59.4, today: '2027-01-07' };
   expect(suggestTargetDate({ ...goal, targetDate: '2027-03-18' })).toBeNull();
   expect(suggestTargetDate({ ...goal, targetDate: '2027-03-17' })).toBe('2027-03-18');
 });
 
-it('offers "keep" once for each target that is reached', () => {
+test('offers "keep" once for each target that is reached', () => {
   const profile = { goal: 'lose', targetWeightKg: 57, targetDate: '2027-06-01' };
   expect(isKeepOfferDue(profile, 57.1)).toBe(false);
   expect(isKeepOfferDue(profile, 57)).toBe(true);

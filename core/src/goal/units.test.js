@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   toCentimeters,
   toDisplayMinimumWeight,
@@ -7,7 +7,7 @@ import {
   toStoredWeight,
 } from './units.js';
 
-it('reads back every weight typed in tenths of a pound', () => {
+test('reads back every weight typed in tenths of a pound', () => {
   const pounds = Array.from({ length: 8000 }, (_, index) => (600 + index) / 10);
   const storeAndDisplayWeight = (weight) =>
     toDisplayWeight(toStoredWeight(weight, 'imperial'), 'imperial');
@@ -15,12 +15,12 @@ it('reads back every weight typed in tenths of a pound', () => {
   expect(pounds.map(storeAndDisplayWeight)).toEqual(pounds);
 });
 
-it('rounds a minimum up in pounds and leaves it unchanged in kg', () => {
+test('rounds a minimum up in pounds and leaves it unchanged in kg', () => {
   expect(toDisplayMinimumWeight(41.7, 'imperial')).toBe(92);
   expect(toDisplayMinimumWeight(47.4, 'metric')).toBe(47.4);
 });
 
-it('converts between feet and inches and cm', () => {
+test('converts between feet and inches and cm', () => {
   expect(toCentimeters({ feet: 6, inches: 0 })).toBe(182.9);
   expect(toFeetAndInches(182.9)).toEqual({ feet: 6, inches: 0 });
   expect(toFeetAndInches(160)).toEqual({ feet: 5, inches: 3 });

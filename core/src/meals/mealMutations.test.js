@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { DEFAULT_MEAL_TIMES } from '../constants.js';
 import { fromWallClock } from '../dates/dates.js';
 import { putRecord } from '../records/changes.js';
@@ -49,7 +49,7 @@ const getMeal = (slot = 'lunch', date = DATE) =>
     planEntries: [...records.planEntry.values()],
   })[slot];
 
-it('logs a plan under the same id on two phones', () => {
+test('logs a plan under the same id on two phones', () => {
   applyMutations(planMeal(getMeal(), { items: curry }, context));
   applyMutations([...eatPlan(getMeal(), context), ...eatPlan(getMeal(), context)]);
   expect(getMeal()).toMatchObject({
@@ -59,7 +59,7 @@ it('logs a plan under the same id on two phones', () => {
   });
 });
 
-it('logs a second planned snack separately', () => {
+test('logs a second planned snack separately', () => {
   for (const items of [curry, udon]) {
     applyMutations(planMeal(getMeal('snack'), { items }, context));
     applyMutations(eatPlan(getMeal('snack'), context));
@@ -67,7 +67,7 @@ it('logs a second planned snack separately', () => {
   expect(getMeal('snack').logs).toHaveLength(2);
 });
 
-it.each([
+test.each([
   ['meal', 'skipped'],
   ['side', 'planned'],
   ['drink', 'planned'],
@@ -78,14 +78,14 @@ it.each([
   expect(getMeal().plan.state).toBe(expectedState);
 });
 
-it('shows a slot as eaten when another phone planned it without knowing of the log', () => {
+test('shows a slot as eaten when another phone planned it without knowing of the log', () => {
   const planMutations = planMeal(getMeal(), { items: curry }, context);
   applyMutations(logMeal(getMeal(), { method: 'pick', items: udon }, context));
   applyMutations(planMutations);
   expect(getMeal().status).toBe('eaten');
 });
 
-it('keeps an event open after drinks, until any food is logged', () => {
+test('keeps an event open after drinks, until any food is logged', () => {
   applyMutations(planMeal(getMeal(), { eventNote: 'Party' }, context));
   const statuses = ['drink', 'drink', 'side'].map((category) => {
     const items = [{ name: category, kcal: 100, category }];
@@ -95,21 +95,21 @@ it('keeps an event open after drinks, until any food is logged', () => {
   expect(statuses).toEqual(['planned', 'planned', 'eaten']);
 });
 
-it('reopens the plan when its log is deleted', () => {
+test('reopens the plan when its log is deleted', () => {
   applyMutations(planMeal(getMeal(), { items: curry }, context));
   applyMutations(eatPlan(getMeal(), context));
   applyMutations(deleteMealLogs(getMeal()));
   expect(getMeal()).toMatchObject({ status: 'planned', logs: [] });
 });
 
-it("adds a photo to the slot's existing log", () => {
+test("adds a photo to the slot's existing log", () => {
   const photoKeys = [randomUUID()];
   applyMutations(logMeal(getMeal(), { method: 'pick', items: udon }, context));
   applyMutations(addMealPhotos(getMeal(), photoKeys, context));
   expect(getMeal().logs).toMatchObject([{ items: udon, photoKeys }]);
 });
 
-it("shows the user's plan, else the treat, else the newest generated one, and clears all", () => {
+test("shows the user's plan, else the treat, else the newest generated one, and clears all", () => {
   const visibleOrigins = ['lastWeek', 'auto', 'treat', 'ai', 'user'].map((origin, index) => {
     const fields = { date: DATE, slot: 'lunch', origin, items: udon };
     applyMutations([putRecord('planEntry', createPlanEntry(fields, { ...context, nowMs: index }))]);
@@ -120,7 +120,7 @@ it("shows the user's plan, else the treat, else the newest generated one, and cl
   expect(getMeal().status).toBe('empty');
 });
 
-it('restores the planned dishes when a skip is reverted', () => {
+test('restores the planned dishes when a skip is reverted', () => {
   applyMutations(planMeal(getMeal(), { items: curry }, context));
   applyMutations(skipMeal(getMeal(), context));
   expect(getMeal().status).toBe('skipped');
@@ -128,7 +128,7 @@ it('restores the planned dishes when a skip is reverted', () => {
   expect(getMeal()).toMatchObject({ status: 'planned', plan: { items: curry } });
 });
 
-it("moves a log to another month, at the target slot's meal time", () => {
+test("moves a log to another month, at the target slot's meal time", () => {
   applyMutations(logMeal(getMeal(), { method: 'rough', items: udon }, context));
   applyMutations(moveMeal(getMeal(), getMeal('dinner', '2026-12-31'), context));
   expect(getMeal().status).toBe('empty');
@@ -137,7 +137,7 @@ it("moves a log to another month, at the target slot's meal time", () => {
   ]);
 });
 
-it('moves a plan without the drink that is logged beside it', () => {
+test('moves a plan without the drink that is logged beside it', () => {
   const coffee = [{ name: 'Coffee', kcal: 7, category: 'drink' }];
   applyMutations(planMeal(getMeal(), { items: curry }, context));
   applyMutations(logMeal(getMeal(), { method: 'pick', items: coffee }, context));

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { DEFAULT_MEAL_TIMES as mealTimes } from '../constants.js';
 import { buildDayMeals } from './dayMeals.js';
 import { calculateMaxCardKcal, getNextSlot, selectCards } from './nextMeal.js';
@@ -18,7 +18,7 @@ const createDay = (loggedKcalBySlot = {}, skippedSlots = []) =>
   });
 
 describe('getNextSlot', () => {
-  it.each([
+  test.each([
     ['00:30', 'breakfast', createDay()],
     ['09:29', 'breakfast', createDay()],
     ['09:30', 'lunch', createDay()],
@@ -32,7 +32,7 @@ describe('getNextSlot', () => {
 });
 
 describe('calculateMaxCardKcal', () => {
-  it.each([
+  test.each([
     [1550, 'breakfast', 620, createDay()],
     [1870, 'dinner', 1284, createDay({ lunch: 800 })],
     [1550, 'breakfast', 930, createDay({}, ['lunch'])],
@@ -71,14 +71,14 @@ describe('selectCards', () => {
   };
   const listPrefixes = (options) => selectIds(options).cardIds.map((id) => id.split('-')[0]);
 
-  it('fills up to ten from the preferred cuisine when fewer than five own dishes fit', () => {
+  test('fills up to ten from the preferred cuisine when fewer than five own dishes fit', () => {
     expect(listPrefixes({ ownDishes: createDishes('own', 4) })).toEqual([
       ...Array(4).fill('own'),
       ...Array(6).fill('western'),
     ]);
   });
 
-  it.each([
+  test.each([
     [5, 5],
     [12, 10],
   ])('shows only own dishes when %d fit', (ownCount, expectedCount) => {
@@ -86,7 +86,7 @@ describe('selectCards', () => {
     expect(listPrefixes({ ownDishes })).toEqual(Array(expectedCount).fill('own'));
   });
 
-  it('leaves out dishes above the limit, sides and avoided dishes', () => {
+  test('leaves out dishes above the limit, sides and avoided dishes', () => {
     const ownDishes = [
       ...createDishes('limit', 1, { kcal: 620 }),
       ...createDishes('heavy', 1, { kcal: 621 }),
@@ -97,18 +97,18 @@ describe('selectCards', () => {
     expect(listPrefixes({ ownDishes, isAvoided })).toEqual(['limit', ...Array(9).fill('korean')]);
   });
 
-  it('varies the standard dishes from day to day, but not within a day', () => {
+  test('varies the standard dishes from day to day, but not within a day', () => {
     expect(selectIds()).toEqual(selectIds());
     expect(selectIds({ date: '2027-01-08' })).not.toEqual(selectIds());
   });
 
-  it("offers the preferred cuisine's lightest dishes when fewer than three cards fit", () => {
+  test("offers the preferred cuisine's lightest dishes when fewer than three cards fit", () => {
     const { cardIds, lighterIds } = selectIds({ maxKcal: -200 });
     expect(cardIds).toEqual([]);
     expect(lighterIds.slice(0, 2)).toEqual(['western-0', 'western-1']);
   });
 
-  it('keeps variants of one dish apart', () => {
+  test('keeps variants of one dish apart', () => {
     const kinds = ['ramen', 'pizza', 'salad', 'curry', 'soup'];
     const dishes = kinds.flatMap((kind) =>
       createDishes(kind, 8, { cuisine: 'western' }).map((dish) => ({
@@ -120,7 +120,7 @@ describe('selectCards', () => {
     expect(new Set(prefixes.slice(0, 5))).toEqual(new Set(kinds));
   });
 
-  it('offers foods of every cuisine, such as fruit, before those of another cuisine', () => {
+  test('offers foods of every cuisine, such as fruit, before those of another cuisine', () => {
     const dishes = [...standardDishes, ...createDishes('fruit', 10, { cuisine: 'common' })];
     expect(listPrefixes({ cuisine: 'japanese', listStandardDishes: () => dishes })).toEqual(
       Array(10).fill('fruit'),

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { buildSlotDishes } from './slotDishes.js';
 
 const rice = { name: 'Rice', kcal: 234, category: 'side', isStaple: true };
@@ -17,7 +17,7 @@ const createLogs = (...itemLists) =>
 const listDinners = (mealLogs, storedDishes = []) =>
   buildSlotDishes({ mealLogs, storedDishes }).dinner;
 
-it('derives one dish from a meal logged twice, with its latest items and photo', () => {
+test('derives one dish from a meal logged twice, with its latest items and photo', () => {
   const mealLogs = createLogs([salmon], [curry], [rice, salmon]);
   expect(buildSlotDishes({ mealLogs, storedDishes: [] })).toMatchObject({
     lunch: [],
@@ -25,30 +25,30 @@ it('derives one dish from a meal logged twice, with its latest items and photo',
   });
 });
 
-it('keeps a side of different meals as a side', () => {
+test('keeps a side of different meals as a side', () => {
   expect(listDinners(createLogs([rice, salmon], [rice, curry]))).toMatchObject([
     { name: 'Rice', category: 'side' },
   ]);
 });
 
-it('ranks meals above a side that is eaten more often', () => {
+test('ranks meals above a side that is eaten more often', () => {
   const mealLogs = createLogs([rice, salmon], [rice, salmon], [rice, curry]);
   expect(listDinners(mealLogs).map((dish) => dish.name)).toEqual(['Rice, Salmon', 'Rice']);
 });
 
-it('ranks by use count, then by last use', () => {
+test('ranks by use count, then by last use', () => {
   const soup = { name: 'Soup', kcal: 300 };
   const mealLogs = createLogs([soup], [soup], [soup], [salmon], [curry], [salmon], [curry]);
   expect(listDinners(mealLogs).map((dish) => dish.name)).toEqual(['Soup', 'Curry', 'Salmon']);
 });
 
-it('does not derive a deleted frequent dish again', () => {
+test('does not derive a deleted frequent dish again', () => {
   const [dish] = listDinners(createLogs([curry], [curry]));
   const mealLogs = createLogs([curry], [curry], [{ name: 'ＣＵＲＲＹ', kcal: 650 }]);
   expect(listDinners(mealLogs, [{ ...dish, isHidden: true }])).toEqual([]);
 });
 
-it('counts logs towards the stored dish instead of deriving a duplicate', () => {
+test('counts logs towards the stored dish instead of deriving a duplicate', () => {
   const storedDish = { id: 'own', name: 'Stew', kcal: 500, slots: ['dinner'], source: 'user' };
   const items = [{ name: 'Stew', kcal: 500, dishId: 'own' }];
   expect(listDinners(createLogs(items, items), [storedDish])).toMatchObject([

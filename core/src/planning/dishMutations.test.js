@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createMemoryDiary } from '../../../tests/support/createMemoryDiary.js';
 import {
   addStandardDishes,
@@ -33,14 +33,14 @@ function logLunchTwice(items) {
   }
 }
 
-it('does not derive a deleted frequent dish again', () => {
+test('does not derive a deleted frequent dish again', () => {
   logLunchTwice([curry]);
   diary.applyMutations(deleteDish(getSlotDishes().lunch[0]));
   logLunchTwice([curry]);
   expect(getSlotDishes().lunch).toEqual([]);
 });
 
-it('stores an edited frequent dish under its derived id, without usage counters', () => {
+test('stores an edited frequent dish under its derived id, without usage counters', () => {
   logLunchTwice([curry]);
   const [dish] = getSlotDishes().lunch;
   const mutations = updateDish(dish, { name: 'Friday curry' });
@@ -51,7 +51,7 @@ it('stores an edited frequent dish under its derived id, without usage counters'
   ]);
 });
 
-it('leaves past logs unchanged when an own dish is edited, moved and deleted', () => {
+test('leaves past logs unchanged when an own dish is edited, moved and deleted', () => {
   diary.applyMutations(createDish({ ...curry, slots: ['lunch'] }, diary.context));
   logLunchTwice(createItemsFromDish(getSlotDishes().lunch[0]));
   diary.applyMutations(updateDish(getSlotDishes().lunch[0], { kcal: 500, slots: ['dinner'] }));
@@ -61,7 +61,7 @@ it('leaves past logs unchanged when an own dish is edited, moved and deleted', (
   expect(diary.listRecords('mealLog')).toMatchObject([{ items: [curry] }, { items: [curry] }]);
 });
 
-it('keeps one dish when a standard dish is added to two slots', () => {
+test('keeps one dish when a standard dish is added to two slots', () => {
   const standardDishes = [{ ...curry, id: 'curry', items: [{ ...curry, dishId: 'curry' }] }];
   for (const slot of ['dinner', 'lunch', 'lunch']) {
     diary.applyMutations(
@@ -73,7 +73,7 @@ it('keeps one dish when a standard dish is added to two slots', () => {
   ]);
 });
 
-it('splits typed avoid terms at commas and gives one term one id', () => {
+test('splits typed avoid terms at commas and gives one term one id', () => {
   expect(splitAvoidTerms(' shrimp, blue cheese、えび，, ')).toEqual([
     'shrimp',
     'blue cheese',

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createMemoryDiary } from '../../../tests/support/createMemoryDiary.js';
 import { logMeal, planMeal } from '../meals/mealMutations.js';
 import { generatePlan } from './generatePlan.js';
@@ -31,14 +31,14 @@ const generateDays = (dayCount, kcalBySlot, options) =>
     ...options,
   });
 
-it('serves none of four dinners twice within three days, whatever their kcal', () => {
+test('serves none of four dinners twice within three days, whatever their kcal', () => {
   const dinners = listKcal(generateDays(7, { dinner: [200, 650, 660, 1500] }));
   expect(dinners).toHaveLength(7);
   for (let index = 0; index < 4; index += 1)
     expect(new Set(dinners.slice(index, index + 4)).size).toBe(4);
 });
 
-it("does not repeat yesterday's dinner or one that the user planned for tomorrow", () => {
+test("does not repeat yesterday's dinner or one that the user planned for tomorrow", () => {
   const createItems = (kcal) => [{ name: 'Dinner', kcal, dishId: `dinner-${kcal}` }];
   diary.applyMutations([
     ...logMeal(
@@ -52,7 +52,7 @@ it("does not repeat yesterday's dinner or one that the user planned for tomorrow
   expect(listKcal(generateDays(2, { dinner: [650, 660, 900] }, { adjacentDays }))).toEqual([900]);
 });
 
-it('does not serve one dish for lunch and dinner of the same day', () => {
+test('does not serve one dish for lunch and dinner of the same day', () => {
   const dishes = createDishes('lunch', [680, 300]).map((dish) => ({
     ...dish,
     slots: ['lunch', 'dinner'],
@@ -61,7 +61,7 @@ it('does not serve one dish for lunch and dinner of the same day', () => {
   expect(listKcal(proposals).sort()).toEqual([300, 680]);
 });
 
-it('chooses the combination nearest the guide, with a snack only if that is nearer', () => {
+test('chooses the combination nearest the guide, with a snack only if that is nearer', () => {
   const kcalBySlot = {
     breakfast: [150, 400],
     lunch: [600, 1100],
@@ -74,14 +74,14 @@ it('chooses the combination nearest the guide, with a snack only if that is near
   ]);
 });
 
-it('does not move the kcal of unlogged past meals to dinner', () => {
+test('does not move the kcal of unlogged past meals to dinner', () => {
   const isWritable = ({ slot }) => slot === 'dinner';
   expect(listKcal(generateDays(1, { lunch: [600], dinner: [1800, 700] }, { isWritable }))).toEqual([
     700,
   ]);
 });
 
-it('uses standard dishes only where own dishes would repeat', () => {
+test('uses standard dishes only where own dishes would repeat', () => {
   const standardDishes = createDishes('dinner', [640, 650, 660, 670], 'standard');
   const countOwnDishes = (dinner) =>
     generateDays(4, { dinner }, { standardDishes }).filter(({ dish }) =>
@@ -91,12 +91,12 @@ it('uses standard dishes only where own dishes would repeat', () => {
   expect(countOwnDishes([400, 410, 420, 430])).toBe(4);
 });
 
-it('keeps sides and drinks out of the main slots', () => {
+test('keeps sides and drinks out of the main slots', () => {
   const dinner = createDishes('dinner', [650]).map((dish) => ({ ...dish, category: 'side' }));
   expect(generateDays(1, {}, { slotDishes: { dinner } })).toEqual([]);
 });
 
-it('follows slot shares and dish scores', () => {
+test('follows slot shares and dish scores', () => {
   const kcalBySlot = { breakfast: [450, 250], lunch: [600], dinner: [750, 950] };
   expect(listKcal(generateDays(1, kcalBySlot))).toEqual([450, 600, 750]);
   const slotShares = { breakfast: 0.12, dinner: 0.5 };
@@ -105,7 +105,7 @@ it('follows slot shares and dish scores', () => {
   expect(listKcal(generateDays(1, kcalBySlot, { scoreDish }))).toEqual([250, 600, 950]);
 });
 
-it('prefers meals eaten once at home to standard dishes', () => {
+test('prefers meals eaten once at home to standard dishes', () => {
   const mealLogs = [500, 510, 520, 530, 650].map((kcal, index) => ({
     id: `log-${index}`,
     date: '2027-01-01',

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createMemoryDiary } from '../../../tests/support/createMemoryDiary.js';
 import {
   copyToPlans,
@@ -45,7 +45,7 @@ const listLastWeekProposals = () =>
     isAvoided: (dish) => dish.name === shrimp.name,
   });
 
-it('lets AI Plan replace only generated entries that are not eaten', () => {
+test('lets AI Plan replace only generated entries that are not eaten', () => {
   addPlan({ slot: 'breakfast', origin: 'auto', items: [curry] });
   diary.applyMutations(eatPlan(diary.getMeal(TODAY, 'breakfast'), diary.context));
   addPlan({ slot: 'lunch', origin: 'lastWeek', items: [curry] });
@@ -63,7 +63,7 @@ it('lets AI Plan replace only generated entries that are not eaten', () => {
   ]);
 });
 
-it('repeats what was eaten last week, else what was planned, without events', () => {
+test('repeats what was eaten last week, else what was planned, without events', () => {
   addPlan({ date: LAST_WEEK, slot: 'breakfast', items: [udon] });
   addPlan({ date: LAST_WEEK, slot: 'lunch', items: [udon] });
   addLog(LAST_WEEK, 'lunch', [curry]);
@@ -76,13 +76,13 @@ it('repeats what was eaten last week, else what was planned, without events', ()
   expect(countLoggedDays(diary.listRecords('mealLog'))).toBe(1);
 });
 
-it('drops an avoided extra from a repeated meal, and the whole meal for an avoided main dish', () => {
+test('drops an avoided extra from a repeated meal, and the whole meal for an avoided main dish', () => {
   addLog(LAST_WEEK, 'lunch', [curry, shrimp]);
   addLog(LAST_WEEK, 'dinner', [shrimp, rice]);
   expect(listLastWeekProposals()).toEqual([{ date: TODAY, slot: 'lunch', items: [curry] }]);
 });
 
-it("replaces generated dishes with an event, and keeps the user's own", () => {
+test("replaces generated dishes with an event, and keeps the user's own", () => {
   addPlan({ slot: 'lunch', items: [udon] });
   addPlan({ slot: 'dinner', origin: 'auto', items: [curry] });
   for (const slot of ['lunch', 'dinner'])
@@ -95,7 +95,7 @@ it("replaces generated dishes with an event, and keeps the user's own", () => {
   });
 });
 
-it("copies dishes as the user's own plans and keeps a target's event note", () => {
+test("copies dishes as the user's own plans and keeps a target's event note", () => {
   addPlan({ date: '2027-01-09', slot: 'dinner', eventNote: 'Party' });
   const getTargets = () =>
     ['2027-01-08', '2027-01-09'].map((date) => diary.getMeal(date, 'dinner'));
@@ -106,7 +106,7 @@ it("copies dishes as the user's own plans and keeps a target's event note", () =
   ]);
 });
 
-it('shows only what was eaten for a past date', () => {
+test('shows only what was eaten for a past date', () => {
   addPlan({ date: LAST_WEEK, slot: 'lunch', items: [udon] });
   addPlan({ date: LAST_WEEK, slot: 'dinner', items: [udon] });
   addLog(LAST_WEEK, 'dinner', [rice]);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createMemoryDiary } from '../../../tests/support/createMemoryDiary.js';
 import {
   addDays,
@@ -89,7 +89,7 @@ const listVisibleUserPlans = (diary) =>
     .flatMap(Object.values)
     .flatMap(({ plan }) => (plan?.origin === 'user' ? plan : []));
 
-it('writes only to slots that are empty and not past', () => {
+test('writes only to slots that are empty and not past', () => {
   let mutationCount = 0;
   const property = fc.property(scenarioArbitrary, originArbitrary, (scenario, origin) => {
     const diary = createDiary(scenario);
@@ -105,7 +105,7 @@ it('writes only to slots that are empty and not past', () => {
   expect(mutationCount).toBeGreaterThan(0);
 });
 
-it("keeps the user's entries when a second phone generates plans offline", () => {
+test("keeps the user's entries when a second phone generates plans offline", () => {
   const property = fc.property(
     scenarioArbitrary,
     createEditsArbitrary(['plan', 'event'], 0),
@@ -141,7 +141,7 @@ it("keeps the user's entries when a second phone generates plans offline", () =>
   fc.assert(property, RUN_OPTIONS);
 });
 
-it('never plans an avoided dish', () => {
+test('never plans an avoided dish', () => {
   const property = fc.property(scenarioArbitrary, originArbitrary, (scenario, origin) => {
     const items = generateMutations(createDiary(scenario), origin, scenario).flatMap(
       ({ data }) => data.items,
@@ -151,7 +151,7 @@ it('never plans an avoided dish', () => {
   fc.assert(property, RUN_OPTIONS);
 });
 
-it('changes nothing on a second run, with any seed', () => {
+test('changes nothing on a second run, with any seed', () => {
   const property = fc.property(
     scenarioArbitrary,
     fc.constantFrom('auto', 'lastWeek'),
@@ -165,7 +165,7 @@ it('changes nothing on a second run, with any seed', () => {
   fc.assert(property, RUN_OPTIONS);
 });
 
-it('repeats no lunch or dinner within three days if its slot has four dishes', () => {
+test('repeats no lunch or dinner within three days if its slot has four dishes', () => {
   const dishesArbitrary = fc.subarray(DISHES.slice(4, 12), { minLength: 4 });
   const days = createMemoryDiary({ date: TODAY }).listDays(TODAY);
   const property = fc.property(

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createMemoryDiary } from '../../../tests/support/createMemoryDiary.js';
 import {
   buildShoppingList,
@@ -30,7 +30,7 @@ const buildList = (purchases, today = TODAY) =>
 const toggleFirstEntry = (purchases = {}) =>
   togglePurchase(purchases, buildList(purchases)[0], { dates: listDates(TODAY, 7), today: TODAY });
 
-it('sums the open plans by amount and quantity, and names a dish without a recipe', () => {
+test('sums the open plans by amount and quantity, and names a dish without a recipe', () => {
   planDinner(TODAY, [risotto]);
   diary.applyMutations(eatPlan(diary.getMeal(TODAY, 'dinner'), diary.context));
   planDinner('2027-01-08', [
@@ -44,7 +44,7 @@ it('sums the open plans by amount and quantity, and names a dish without a recip
   ]);
 });
 
-it('keeps an entry checked when a day passes or its meal moves', () => {
+test('keeps an entry checked when a day passes or its meal moves', () => {
   planDinner(TODAY, [risotto]);
   planDinner('2027-01-09', [risotto]);
   const purchases = toggleFirstEntry();
@@ -59,7 +59,7 @@ it('keeps an entry checked when a day passes or its meal moves', () => {
   expect(toggleFirstEntry(purchases)).toEqual({});
 });
 
-it('asks only for the extra amount when more is planned, and starts afresh next week', () => {
+test('asks only for the extra amount when more is planned, and starts afresh next week', () => {
   planDinner(TODAY, [risotto]);
   const purchases = toggleFirstEntry();
   planDinner('2027-01-08', [{ ...risotto, amount: 'small' }]);

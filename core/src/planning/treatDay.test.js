@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createMemoryDiary } from '../../../tests/support/createMemoryDiary.js';
 import {
   clearPlan,
@@ -49,12 +49,12 @@ beforeEach(() => {
 });
 afterEach(() => vi.unstubAllEnvs());
 
-it('plans eight Sundays across the daylight-saving change', () => {
+test('plans eight Sundays across the daylight-saving change', () => {
   const sundays = ['03-07', '03-14', '03-21', '03-28', '04-04', '04-11', '04-18', '04-25'];
   expect(listDinners(diary)).toEqual(sundays.map((date) => `${date} Pizza`));
 });
 
-it("starts next week once today's slot has closed", () => {
+test("starts next week once today's slot has closed", () => {
   const targets = listTreatTargets(
     { weekday: 1, slot: 'lunch' },
     { date: TODAY, time: '16:00' },
@@ -63,7 +63,7 @@ it("starts next week once today's slot has closed", () => {
   expect([targets[0].date, targets.length]).toEqual(['2027-03-08', 8]);
 });
 
-it('does not reopen a slot that is already logged', () => {
+test('does not reopen a slot that is already logged', () => {
   diary.applyMutations(
     logMeal(diary.getMeal(TODAY, 'dinner'), { method: 'pick', items: CAKE.items }, diary.context),
   );
@@ -71,7 +71,7 @@ it('does not reopen a slot that is already logged', () => {
   expect(diary.getMeal(TODAY, 'dinner').status).toBe('eaten');
 });
 
-it('extends by a week, and leaves an occurrence cleared on another phone cleared', () => {
+test('extends by a week, and leaves an occurrence cleared on another phone cleared', () => {
   const secondPhone = openSecondPhone('2027-03-08');
   diary.applyMutations(clearPlan(diary.getMeal('2027-03-14', 'dinner')));
   applyExtension(secondPhone);
@@ -81,7 +81,7 @@ it('extends by a week, and leaves an occurrence cleared on another phone cleared
   expect(listDinners(secondPhone)).not.toContain('03-14 Pizza');
 });
 
-it('replaces only untouched occurrences when the dish changes', () => {
+test('replaces only untouched occurrences when the dish changes', () => {
   diary.applyMutations(clearPlan(diary.getMeal('2027-03-07', 'dinner')));
   diary.applyMutations(
     planMeal(
@@ -95,7 +95,7 @@ it('replaces only untouched occurrences when the dish changes', () => {
   expect(listDinners(diary, 28)).toEqual(['03-14 Soup', '03-21 Cake', '03-28 Cake']);
 });
 
-it('deletes what an offline phone added to a series that has since changed', () => {
+test('deletes what an offline phone added to a series that has since changed', () => {
   const secondPhone = openSecondPhone('2027-03-08');
   applyExtension(secondPhone);
   applyTreatDay(diary, { ...CAKE, weekday: 5 });
@@ -104,7 +104,7 @@ it('deletes what an offline phone added to a series that has since changed', () 
   expect(listDinners(secondPhone).join()).not.toContain('Pizza');
 });
 
-it('keeps past occurrences when it is turned off', () => {
+test('keeps past occurrences when it is turned off', () => {
   const secondPhone = openSecondPhone('2027-03-08');
   secondPhone.applyMutations(deleteTreatDay(getState(secondPhone), secondPhone.context));
   expect(listDinners(secondPhone)).toEqual(['03-07 Pizza']);

@@ -1,16 +1,16 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { buildExerciseMutations, listLatestExerciseLogs } from './exerciseLogs.js';
 
 const context = { nowMs: 2, createUuid: () => 'new' };
 const fields = { date: '2027-01-07', type: 'walking', met: 3.5, minutes: 30 };
 
-it('stores MET × kg × hours', () => {
+test('stores MET × kg × hours', () => {
   expect(buildExerciseMutations({ fields, weightKg: 54.5 }, context)).toMatchObject([
     { id: '2027-01-07:new', data: { ...fields, kcal: 95, loggedAt: 2 } },
   ]);
 });
 
-it('replaces an edited log in place, and moves it when its date changes', () => {
+test('replaces an edited log in place, and moves it when its date changes', () => {
   const editedLog = { ...fields, id: '2027-01-07:old', kcal: 105, loggedAt: 1 };
   const editLog = (edits) =>
     buildExerciseMutations({ fields: { ...fields, ...edits }, weightKg: 60, editedLog }, context);
@@ -24,7 +24,7 @@ it('replaces an edited log in place, and moves it when its date changes', () => 
   ]);
 });
 
-it('lists the latest log of each type, most recent first', () => {
+test('lists the latest log of each type, most recent first', () => {
   const logs = [
     { type: 'yoga', date: '2027-01-06', loggedAt: 5 },
     { type: 'walking', date: '2027-01-06', loggedAt: 6 },

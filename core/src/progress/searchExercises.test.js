@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { searchExercises } from './searchExercises.js';
 
 const EXERCISES = [
@@ -7,7 +7,7 @@ const EXERCISES = [
   { name: 'ヨガ', category: 'studio' },
 ];
 
-it.each([
+test.each([
   [' ', ['Brisk walking', 'Đạp xe', 'ヨガ']],
   ['WALK  brisk', ['Brisk walking']],
   ['dap xe', ['Đạp xe']],

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { addDays, listDates } from '../dates/dates.js';
 import { buildWeightGraph, getAxisPosition, getGraphQueryStart } from './weightGraph.js';
 
@@ -13,12 +13,12 @@ const createDailyLogs = (dayCount, getKg) =>
 const buildGraph = (weightLogs, options) =>
   buildWeightGraph({ weightLogs, today, period: 'month', startWeightKg: 64, ...options });
 
-it('has no graph for a period without a weigh-in', () => {
+test('has no graph for a period without a weigh-in', () => {
   expect(buildGraph([])).toBeNull();
   expect(buildGraph([{ date: addDays(today, -31), kg: 60 }])).toBeNull();
 });
 
-it('plots a single weigh-in inside the axes of one week', () => {
+test('plots a single weigh-in inside the axes of one week', () => {
   expect(buildGraph([{ date: today, kg: 60 }])).toMatchObject({
     startDate: '2027-01-01',
     points: [{ day: 6, value: 60, trend: 60 }],
@@ -26,7 +26,7 @@ it('plots a single weigh-in inside the axes of one week', () => {
   });
 });
 
-it('smooths daily fluctuation, but not weigh-ins that are a week or more apart', () => {
+test('smooths daily fluctuation, but not weigh-ins that are a week or more apart', () => {
   const { points } = buildGraph(createDailyLogs(40, (index) => (index % 2 ? 61 : 59)));
   expect(points).toHaveLength(31);
   expect(Math.max(...points.map(({ trend }) => Math.abs(trend - 60)))).toBeLessThan(0.2);
@@ -38,7 +38,7 @@ it('smooths daily fluctuation, but not weigh-ins that are a week or more apart',
   expect(buildGraph(sparseLogs).points.map(({ trend }) => trend)).toEqual([63, 60]);
 });
 
-it('plots only changes from the start weight with Hide weight on', () => {
+test('plots only changes from the start weight with Hide weight on', () => {
   const options = { hideWeight: true, targetWeightKg: 57 };
   expect(buildGraph([{ date: today, kg: 62 }], options)).toMatchObject({
     points: [{ value: -2 }],
@@ -49,7 +49,7 @@ it('plots only changes from the start weight with Hide weight on', () => {
   expect(points[0].value).toBeCloseTo(-4.41, 2);
 });
 
-it.each([
+test.each([
   [70, [70, 89.5, 90, 90.5], 79.75],
   [100.5, [89.5, 90, 90.5, 100.5], 95.5],
 ])('draws the distant target %s past an axis break', (targetWeightKg, ticks, axisBreak) => {
@@ -57,13 +57,13 @@ it.each([
   expect(graph).toMatchObject({ target: targetWeightKg, ticks, axisBreak });
 });
 
-it('interpolates a position between the two nearest ticks', () => {
+test('interpolates a position between the two nearest ticks', () => {
   const ticks = [70, 88, 89, 90, 91];
   const positions = [70, 79, 88, 89.5, 91].map((value) => getAxisPosition(ticks, value));
   expect(positions).toEqual([0, 0.125, 0.25, 0.625, 1]);
 });
 
-it('keeps every weigh-in and the target within ascending ticks', () => {
+test('keeps every weigh-in and the target within ascending ticks', () => {
   const weight = fc.integer({ min: 250, max: 4000 }).map((tenths) => tenths / 10);
   const options = fc.record({
     targetWeightKg: weight,
@@ -81,7 +81,7 @@ it('keeps every weigh-in and the target within ascending ticks', () => {
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
-it('reads 38 days of ten years for a month, and draws all of them in 120 points', () => {
+test('reads 38 days of ten years for a month, and draws all of them in 120 points', () => {
   const weightLogs = createDailyLogs(3653, (index) => 70 + Math.sin(index));
   const queriedLogs = weightLogs.filter(({ date }) => date >= getGraphQueryStart('month', today));
   expect(queriedLogs).toHaveLength(38);

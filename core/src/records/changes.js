@@ -14,6 +14,9 @@ export const deleteRecord = (type, id) => ({ type, id, isDeleted: true });
  */
 export const putDefaultRecord = (type, record) => ({ ...putRecord(type, record), isDefault: true });
 
+/** Returns the record that a change, mutation or database row holds. The inverse of `putRecord`. */
+export const toRecord = ({ id, data }) => ({ id, ...data });
+
 /** Orders two changes of one record by `(updatedAt, deviceId)`. The greater one wins. */
 export const compareVersions = (first, second) =>
   first.updatedAt - second.updatedAt || compareStrings(first.deviceId, second.deviceId);

@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createAvoidTermMatcher } from './avoidTerms.js';
 import { foldText } from './foldText.js';
 
-it.each([
+test.each([
   ['SHRIMP', 'Shrimp fry', true],
   ['えび', 'エビフライ', true],
   ['ﾗｰﾒﾝ', '味噌らーめん', true],
@@ -17,7 +17,7 @@ it.each([
   expect(createAvoidTermMatcher(term)(names)).toBe(isExpectedMatch);
 });
 
-it.each([
+test.each([
   ['bo', 'Rice bowl', false],
   ['bo', 'Phở bò tái', true],
   ['海老', '海老天丼', true],

@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { resolveLanguage } from './languages.js';
 
-it.each([
+test.each([
   [['zh-TW'], 'zh-Hant'],
   [['zh-HK'], 'zh-Hant'],
   [['zh-Hant-CN'], 'zh-Hant'],

@@ -1,17 +1,17 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { parseDecimal, parseInteger } from './parseNumber.js';
 
-it.each(['62,5', '62.5', '６２．５', ' 62.5 kg', '62.5㎏', '62。5', '62.5公斤'])(
+test.each(['62,5', '62.5', '６２．５', ' 62.5 kg', '62.5㎏', '62。5', '62.5公斤'])(
   'reads the weight "%s" as 62.5',
   (text) => expect(parseDecimal(text, 'kg')).toBe(62.5),
 );
 
-it.each(['', 'abc', '-62', '6e1', '62.5.1', '62 5', '150 lb', '125斤'])(
+test.each(['', 'abc', '-62', '6e1', '62.5.1', '62 5', '150 lb', '125斤'])(
   'refuses the weight "%s" in a kg field',
   (text) => expect(parseDecimal(text, 'kg')).toBeNull(),
 );
 
-it.each([
+test.each([
   ['1,200', 1200],
   ['1.200', 1200],
   ['１ ２００ kcal', 1200],

@@ -1,4 +1,5 @@
 import { MAX_CHANGES_PER_PUSH } from '@tsugimeshi/core';
+import { pushChanges } from '../pushChanges.js';
 
 /**
  * Pushes `mutations` as the signed-in `account` (from `signIn`), stamped with `updatedAt`.
@@ -7,10 +8,6 @@ import { MAX_CHANGES_PER_PUSH } from '@tsugimeshi/core';
 export async function pushMutations(account, mutations, updatedAt = Date.now()) {
   const changes = mutations.map((mutation) => ({ ...mutation, updatedAt, deviceId: 'seed' }));
   while (changes.length > 0) {
-    const batch = changes.splice(0, MAX_CHANGES_PER_PUSH);
-    const { status, body } = await account.request('POST', '/sync', { changes: batch });
-    if (status !== 200 || body.rejected.length > 0) {
-      throw new Error(`POST /sync returned ${status}: ${JSON.stringify(body)}`);
-    }
+    await pushChanges(account, ...changes.splice(0, MAX_CHANGES_PER_PUSH));
   }
 }

@@ -1,19 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import { compareStrings, putRecord } from '@tsugimeshi/core';
+import { compareStrings, putRecord, putWeightLog, toRecord } from '@tsugimeshi/core';
 import { createMealLogChange } from '../../support/changeFixtures.js';
 
 export const DATE = '2027-01-07';
 export const NOW_MS = Date.UTC(2027, 0, 7, 12);
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
-export const toRecord = ({ id, data }) => ({ ...data, id });
 export const toMutation = (change) => putRecord(change.type, toRecord(change));
 export const sortById = (records) =>
   records.toSorted((first, second) => compareStrings(first.id, second.id));
 
-export const putWeight = (kg, date = DATE) => putRecord('weightLog', { id: date, date, kg });
+export const putWeight = (kg, date = DATE) => putWeightLog(date, kg);
 
 /** Returns the mutation of a new meal log whose one item is called `name`. */
 export const putNamedLog = (name, fields) =>

@@ -8,7 +8,7 @@ const USUAL_DISH_IDS = {
 };
 
 /** Returns the `diary` of the AI service at dawn on 2027-01-11, after two weeks of usual meals. */
-export const createDiary = (fields) => ({
+export const createAiDiary = (fields) => ({
   now: { date: '2027-01-11', time: '06:00' },
   mealTimes: DEFAULT_MEAL_TIMES,
   storedDishes: [],
