@@ -12,14 +12,14 @@ const MAX_MONTHS_PER_STEP = 6;
  * Returns `{records, rows, from, isLoading, loadMore}`; `from` is the first loaded date, or
  * undefined once the whole history is loaded.
  */
-export function usePagedRecords(type, { to, pageSize, buildRows }) {
+export function usePagedRecords(type, { to, isPhotoQuery, pageSize, buildRows }) {
   const [monthCount, setMonthCount] = useState(1);
   const [minRowCount, setMinRowCount] = useState(pageSize);
   const from = useReplicaState((state) => {
-    const months = selectShardNames(state, type, { to });
+    const months = selectShardNames(state, type, { to, isPhotoQuery });
     return months.length > monthCount ? `${months.at(-monthCount)}-01` : undefined;
   });
-  const { records, isLoading } = useRecords(type, { from, to });
+  const { records, isLoading } = useRecords(type, { from, to, isPhotoQuery });
   const rows = useMemo(() => buildRows(records), [buildRows, records]);
   const needsMoreRows = from !== undefined && rows.length < minRowCount;
 

@@ -7,13 +7,16 @@ import { useDiary, useReplicaState } from './useSession.js';
 /**
  * Returns `{records, isLoading}`: the live local records of `type`, oldest month first and
  * unordered within a month. Months that are not in memory are loaded from storage.
- * @param {{from?: string, to?: string, monthCount?: number}} [query] For dated types: inclusive
- *   date bounds, and a limit to the most recent months that hold a matching record.
+ * @param {object} [query] For dated types: the inclusive date bounds `from` and `to`, `monthCount`
+ *   and `isPhotoQuery`; see `selectShards`.
  */
-export function useRecords(type, { from, to, monthCount } = {}) {
+export function useRecords(type, { from, to, monthCount, isPhotoQuery } = {}) {
   const { replica } = useDiary();
   const showError = useErrorToast();
-  const query = useMemo(() => ({ from, to, monthCount }), [from, to, monthCount]);
+  const query = useMemo(
+    () => ({ from, to, monthCount, isPhotoQuery }),
+    [from, to, monthCount, isPhotoQuery],
+  );
   const shards = useReplicaState(useShallow((state) => selectShards(state, type, query)));
   const isLoading = shards.includes(undefined);
 

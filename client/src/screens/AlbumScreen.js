@@ -10,7 +10,7 @@ import { useCurrentTarget } from '../hooks/useCurrentTarget.js';
 import { usePagedRecords } from '../hooks/usePagedRecords.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
-const PAGING = { pageSize: 24, buildRows: listMealPhotos };
+const PAGING = { isPhotoQuery: true, pageSize: 24, buildRows: listMealPhotos };
 
 /** The user's own meal photos by month. Dish photos and body photos are not part of it. */
 export function AlbumScreen({ navigation }) {

@@ -16,3 +16,15 @@ test('earlier photos load a month at a time, past months without any', async ({ 
   expect(await listEarlierDates('2025-03-02')).toEqual(['2024-05-20']);
   expect(await listEarlierDates('2024-05-20')).toEqual([]);
 });
+
+test('after a restart, a photo query reads no month without a photo', async ({ device }) => {
+  await device.commit(
+    putNamedLog('Ramen', { date: '2020-03-02', photoKeys: [randomUUID()] }),
+    ...['2020-02-01', '2020-04-01'].map((date) => putNamedLog('Udon', { date })),
+  );
+  await device.sync();
+  await device.restart();
+
+  const mealLogs = await device.replica.loadRecords('mealLog', { isPhotoQuery: true });
+  expect(mealLogs.map((log) => log.date)).toEqual(['2020-03-02']);
+});

@@ -31,5 +31,5 @@ export async function loadRecentRecords(context) {
     ['exerciseLog', { from }],
     ['celebration', { from }],
   ];
-  for (const [type, query] of queries) await loadRecords(context, type, query);
+  await Promise.all(queries.map(([type, query]) => loadRecords(context, type, query)));
 }

@@ -118,7 +118,7 @@ export async function openReplica(options) {
   return {
     store,
 
-    /** Resolves to the records of `type` that match `query` (`{from, to, monthCount}`). */
+    /** Resolves to the records of `type` that match `query` (see `selectShards`). */
     loadRecords: (type, query) => runExclusive(() => loadRecords(context, type, query)),
 
     /** Stores `mutations` as one action. Resolves, once it is durable, to a receipt for `revert`. */

@@ -1,18 +1,18 @@
-// Selectors over a replica's state: `{shardNames, records}`, each keyed by record type.
+// Selectors over a replica's state: `shardNames` and `records` by record type, and `photoMonths`.
 import { getMonth } from '@tsugimeshi/core';
 
 /**
  * Returns the sorted names of the shards of `type` that can hold dates from `from` to `to`.
- * Either bound may be omitted.
+ * Either bound may be omitted. For meal logs, `isPhotoQuery` skips the months without a photo.
  */
-export const selectShardNames = ({ shardNames }, type, { from, to } = {}) =>
-  (shardNames[type] ?? []).filter(
+export const selectShardNames = (state, type, { from, to, isPhotoQuery } = {}) =>
+  (isPhotoQuery ? state.photoMonths : (state.shardNames[type] ?? [])).filter(
     (name) => (!from || name >= getMonth(from)) && (!to || name <= getMonth(to)),
   );
 
 /**
  * Returns the record arrays of the shards that `query` needs, oldest first; one that is not loaded
- * yet is undefined. `query` is `{from, to, monthCount}`, all optional: inclusive date bounds, and a
+ * yet is undefined. `query` has the fields of `selectShardNames` and an optional `monthCount`, a
  * limit to the most recent months that hold a matching record.
  */
 export function selectShards(state, type, query = {}) {

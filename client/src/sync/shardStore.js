@@ -1,4 +1,5 @@
 import { groupBy } from '@tsugimeshi/core';
+import { openPhotoMonthIndex } from './photoMonthIndex.js';
 
 const SHARD_KEY_PREFIX = 'shard/';
 
@@ -21,6 +22,7 @@ export function openShardStore({ userStorage, keys, recoverChanges }) {
   // What `applyChanges` has read since the last save, so that a long pull reads each shard once.
   const cachedShards = new Map();
   const recordsByChange = new WeakMap();
+  const photoMonthIndex = openPhotoMonthIndex({ userStorage, keys });
   let shardNames = {};
   let records = {};
 
@@ -59,9 +61,9 @@ export function openShardStore({ userStorage, keys, recoverChanges }) {
   }
 
   async function loadKeys(shardKeys) {
-    for (const key of shardKeys) {
-      if (!loadedShards.has(key)) retainShard(key, await readShard(key));
-    }
+    const missingKeys = [...new Set(shardKeys)].filter((key) => !loadedShards.has(key));
+    const shards = await Promise.all(missingKeys.map(readShard));
+    missingKeys.forEach((key, index) => retainShard(key, shards[index]));
   }
 
   const shardKeys = keys.filter((key) => key.startsWith(SHARD_KEY_PREFIX)).sort();
@@ -70,8 +72,11 @@ export function openShardStore({ userStorage, keys, recoverChanges }) {
   }
 
   return {
-    /** Returns the sorted shard names of each type, and the live records of each loaded shard. */
-    getSnapshot: () => ({ shardNames, records }),
+    /**
+     * Returns the sorted shard names of each type, the live records of each loaded shard, and the
+     * months that can hold a meal photo.
+     */
+    getSnapshot: () => ({ shardNames, records, photoMonths: photoMonthIndex.listMonths() }),
 
     loadShards: (type, names) => loadKeys(names.map((name) => getShardKey(type, name))),
 
@@ -94,6 +99,7 @@ export function openShardStore({ userStorage, keys, recoverChanges }) {
      * memory. A result of undefined removes the record without a tombstone.
      */
     async applyChanges(changes, resolveChange = (change) => change) {
+      photoMonthIndex.addChanges(changes);
       for (const [key, shardChanges] of groupBy(changes, getShardKeyOfRecord)) {
         const shard = await readShard(key);
         cachedShards.set(key, shard);
@@ -115,6 +121,8 @@ export function openShardStore({ userStorage, keys, recoverChanges }) {
     /** Writes the modified shards. One that fails stays in memory for the next call. */
     async saveShards() {
       cachedShards.clear();
+      // First, so that an interruption leaves no stored photo outside the index.
+      await photoMonthIndex.save();
       for (const [key, shard] of unsavedShards) {
         await userStorage.write(key, [...shard.values()]);
         unsavedShards.delete(key);
