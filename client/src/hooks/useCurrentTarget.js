@@ -1,9 +1,9 @@
 import { getCurrentSlot } from '@tsugimeshi/core';
 import { useProfile } from './useRecords.js';
-import { useNow } from './useRuntime.js';
+import { useDevice, useToday } from './useRuntime.js';
 
 /** Returns `{date, slot}` of a meal that is eaten now. */
 export function useCurrentTarget() {
-  const { date, time } = useNow();
-  return { date, slot: getCurrentSlot(time, useProfile().mealTimes) };
+  const { mealTimes } = useProfile();
+  return { date: useToday(), slot: useDevice(({ time }) => getCurrentSlot(time, mealTimes)) };
 }

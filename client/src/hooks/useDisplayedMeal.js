@@ -1,7 +1,7 @@
 import { getNextSlot } from '@tsugimeshi/core';
 import { useState } from 'react';
 import { useProfile } from './useRecords.js';
-import { useNow } from './useRuntime.js';
+import { useDevice } from './useRuntime.js';
 
 /**
  * Returns the meal that Home shows among `days`, which start today, as
@@ -9,10 +9,9 @@ import { useNow } from './useRuntime.js';
  * `showMeal(dayIndex, slot)`; that choice lapses when the next slot moves on.
  */
 export function useDisplayedMeal(days) {
-  const now = useNow();
   const { mealTimes } = useProfile();
-  const nextSlot = getNextSlot({ dayMeals: days[0], now, mealTimes });
-  const periodKey = `${now.date}:${nextSlot}`;
+  const nextSlot = useDevice((now) => getNextSlot({ dayMeals: days[0], now, mealTimes }));
+  const periodKey = `${days[0].dinner.date}:${nextSlot}`;
   const [choice, setChoice] = useState(null);
   // Dropping a lapsed choice keeps it from returning when Undo restores the earlier next slot.
   if (choice && choice.periodKey !== periodKey) setChoice(null);

@@ -5,7 +5,7 @@ import { useDailyGuide } from './useDailyGuide.js';
 import { useDayMeals } from './useDayMeals.js';
 import { useAvoidFilter, useSlotDishes } from './useDishes.js';
 import { useProfile } from './useRecords.js';
-import { useNow } from './useRuntime.js';
+import { useDevice } from './useRuntime.js';
 import { useTranslation } from './useTranslation.js';
 
 /** Returns the result of `selectCards` for `slot` of `date`. */
@@ -14,10 +14,11 @@ export function useNextMealCards({ date, slot }) {
   const { mealTimes } = useProfile();
   const { guideKcal } = useDailyGuide(date);
   const { dayMeals } = useDayMeals(date);
-  const now = useNow();
   const ownDishes = useSlotDishes()[slot];
   const isAvoided = useAvoidFilter();
-  const maxKcal = calculateMaxCardKcal({ guideKcal, dayMeals, slot, now, mealTimes });
+  const maxKcal = useDevice((now) =>
+    calculateMaxCardKcal({ guideKcal, dayMeals, slot, now, mealTimes }),
+  );
 
   return useMemo(
     () =>

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useStoreWhileVisible } from './useStoreWhileVisible.js';
 
 export const RuntimeContext = createContext(null);
 
@@ -15,7 +16,7 @@ export const useOverlay = () => useRuntime().overlay;
 
 export const usePreferences = (selector) => useStore(useRuntime().preferences.store, selector);
 
-export const useDevice = (selector) => useStore(useRuntime().device.store, selector);
+export const useDevice = (selector) => useStoreWhileVisible(useRuntime().device.store, selector);
 
 export const useIsOnline = () => useDevice((state) => state.isOnline);
 

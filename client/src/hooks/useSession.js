@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
+import { useStoreWhileVisible } from './useStoreWhileVisible.js';
 
 // The session state arrives by context, so a screen never sees it end before being unmounted.
 export const SessionContext = createContext(null);
@@ -15,4 +15,5 @@ export const useUser = () => useSession().account?.user;
 export const useDiary = () => useContext(DiaryContext);
 
 /** Selects from the state of the dieter's replica. */
-export const useReplicaState = (selector) => useStore(useDiary().replica.store, selector);
+export const useReplicaState = (selector) =>
+  useStoreWhileVisible(useDiary().replica.store, selector);

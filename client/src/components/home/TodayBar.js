@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { RADIUS, SLOT_APPEARANCES, SPACING } from '../../constants/theme.js';
 import { useMealActions } from '../../hooks/useMealActions.js';
 import { useProfile } from '../../hooks/useRecords.js';
-import { useNow } from '../../hooks/useRuntime.js';
+import { useDevice } from '../../hooks/useRuntime.js';
 import { createStylesHook, useTheme } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
@@ -24,7 +24,8 @@ export function TodayBar({ meal, isDisplayed }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { eatPlan } = useMealActions();
-  const isPast = isSlotPast(meal, useNow(), useProfile().mealTimes);
+  const { mealTimes } = useProfile();
+  const isPast = useDevice((now) => isSlotPast(meal, now, mealTimes));
   const { date, slot, status, plan } = meal;
   const { icon, accent } = SLOT_APPEARANCES[slot];
   const slotLabel = t(`common.slot.${slot}`);
