@@ -1,8 +1,3 @@
-import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
-import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -20,19 +15,11 @@ import { getTranslator } from './i18n/translator.js';
 // `SessionProvider` hides the splash screen.
 preventAutoHideAsync();
 
-const FONTS = {
-  ...Ionicons.font,
-  PlusJakartaSans_500Medium,
-  PlusJakartaSans_700Bold,
-  PlusJakartaSans_800ExtraBold,
-};
-
-/** Provides the `runtime`, theme, translator, fonts, gestures and safe areas. */
+/** Provides the `runtime`, theme, translator, gestures and safe areas. */
 export function AppProviders({ runtime, children }) {
   const { language, appearance } = useStore(runtime.preferences.store);
   const systemScheme = useColorScheme();
   const theme = THEMES[appearance === 'system' ? systemScheme : appearance] ?? THEMES.light;
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   useEffect(() => {
     // The keyboard and the system's dialogs follow this setting. A browser has no such call.
@@ -50,7 +37,7 @@ export function AppProviders({ runtime, children }) {
           <GestureHandlerRootView lang={language}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-              {(areFontsLoaded || fontError) && children}
+              {children}
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </TranslatorContext>

@@ -26,8 +26,9 @@ export * from './planning/index.js';
 export * from './progress/index.js';
 export * from './records/changes.js';
 export * from './records/recordIds.js';
-export * from './records/schemas.js';
-export * from './records/validateChange.js';
+// Named, because Metro runs a module of `export *` at once, and these two load zod.
+export { itemSchema, RECORD_SCHEMAS } from './records/schemas.js';
+export { validateChange } from './records/validateChange.js';
 export * from './reminders/index.js';
 export * from './text/avoidTerms.js';
 export * from './text/credentials.js';

@@ -11,27 +11,35 @@ const getHttpErrorKey = (status) =>
 
 const translators = new Map();
 
-function createI18n(language, formatNumber) {
-  const messages = {};
-  for (const [namespace, entries] of Object.entries(MESSAGES)) {
-    for (const key of Object.keys(entries))
-      messages[`${namespace}.${key}`] = entries[key][language];
-  }
+function findMessage(key, language) {
+  const [namespace] = key.split('.');
+  return MESSAGES[namespace]?.[key.slice(namespace.length + 1)]?.[language];
+}
+
+function createTranslateFunction(language, formatNumber) {
   // The keys are flat, so the separator is a character that no key contains.
-  const i18n = new I18n({ [language]: messages }, { locale: language, defaultSeparator: '/' });
+  const i18n = new I18n({}, { locale: language, defaultSeparator: '/' });
   i18n.pluralization.register(language, (_, count) => (count === 1 ? ['one', 'other'] : ['other']));
   // One pass: the default would also expand a placeholder inside a user's dish name.
   i18n.interpolate = (_, message, values) =>
     message.replace(/%\{(\w+)\}/g, (placeholder, name) =>
       typeof values[name] === 'number' ? formatNumber(values[name]) : (values[name] ?? placeholder),
     );
-  return { i18n, hasMessage: (key) => key in messages };
+
+  // A message is stored on its first use, because storing all of them would delay the first screen.
+  const storedKeys = new Set();
+  return (key, values) => {
+    if (!storedKeys.has(key)) {
+      i18n.store({ [language]: { [key]: findMessage(key, language) } });
+      storedKeys.add(key);
+    }
+    return i18n.t(key, values);
+  };
 }
 
 function createTranslator(language) {
   const formatters = createFormatters(language);
-  const { i18n, hasMessage } = createI18n(language, formatters.formatNumber);
-  const t = (key, values) => i18n.t(key, values);
+  const t = createTranslateFunction(language, formatters.formatNumber);
 
   return {
     ...formatters,
@@ -59,7 +67,7 @@ function createTranslator(language) {
     describeError(error, localErrorKey = 'errors.unexpected') {
       const fallbackKey = error?.status ? getHttpErrorKey(error.status) : localErrorKey;
       const key = `errors.code.${error?.code}`;
-      return t(hasMessage(key) ? key : fallbackKey);
+      return t(findMessage(key, language) ? key : fallbackKey);
     },
   };
 }

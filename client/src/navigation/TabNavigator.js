@@ -9,6 +9,7 @@ import { AheadScreen } from '../screens/AheadScreen.js';
 import { DiaryScreen } from '../screens/DiaryScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { ProgressScreen } from '../screens/ProgressScreen.js';
+import { useModulePreload } from './useModulePreload.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -26,6 +27,7 @@ const TABS = [
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  useModulePreload();
   return (
     <>
       <Tab.Navigator

@@ -1,4 +1,4 @@
-import { createHttpClient } from '../services/api/httpClient.js';
+import { createLazyHttpClient } from '../services/api/httpClient.js';
 import { createDeviceStore } from './deviceStore.js';
 import { createOverlayStore } from './overlayStore.js';
 import { createPreferencesStore } from './preferencesStore.js';
@@ -20,7 +20,7 @@ export function createRuntime(services) {
   const { apiUrl } = services;
   const onUnauthorized = ({ code }) =>
     session.endSession(code === 'account_deleted' ? code : 'unauthorized');
-  const http = createHttpClient({
+  const http = createLazyHttpClient({
     apiUrl,
     getToken: () => session.store.getState().token,
     onUnauthorized,

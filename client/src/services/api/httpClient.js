@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -26,7 +26,7 @@ function toApiError({ code, message, response }) {
  * refuses the current token.
  */
 export function createHttpClient({ apiUrl, getToken, onUnauthorized }) {
-  const http = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  const http = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
   const getAuthorization = () => `Bearer ${getToken()}`;
 
   http.interceptors.request.use((config) => {
@@ -44,4 +44,10 @@ export function createHttpClient({ apiUrl, getToken, onUnauthorized }) {
     },
   );
   return http;
+}
+
+/** `createHttpClient`, called on the first use of the result, so that axios loads after Home shows. */
+export function createLazyHttpClient(options) {
+  let http;
+  return new Proxy({}, { get: (_, name) => (http ??= createHttpClient(options))[name] });
 }
