@@ -7,6 +7,9 @@ import { startRealtime } from './realtime.js';
 import { createReminderStore } from './reminderStore.js';
 import { createSessionStore } from './sessionStore.js';
 
+/** Lets the first screen render before axios loads. */
+const ACCOUNT_SYNC_DELAY_MS = 100;
+
 /**
  * Builds the app's stores on the `services` that the entry point hands in.
  * `start(onError)` restores the saved state and returns a function that stops all background work.
@@ -42,6 +45,7 @@ export function createRuntime(services) {
   }
 
   function start(onError) {
+    let accountSyncTimer;
     const unsubscribers = [
       device.start(),
       device.subscribeToResume(syncAccount),
@@ -55,8 +59,10 @@ export function createRuntime(services) {
         overlay.resetOverlays();
         if (previousState.status === 'signedIn') queryCache.clearQueries();
         if (state.status === 'signedOut') reminders.cancelAll();
-        syncAccount();
+        clearTimeout(accountSyncTimer);
+        accountSyncTimer = setTimeout(syncAccount, ACCOUNT_SYNC_DELAY_MS);
       }),
+      () => clearTimeout(accountSyncTimer),
     ];
     preferences.restorePreferences().then(session.restoreSession).catch(onError);
 

@@ -1,5 +1,5 @@
 import { addDays, createItemsFromDish, isLastNightOffered } from '@tsugimeshi/core';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useCurrentTarget } from '../../hooks/useCurrentTarget.js';
 import { useSlotDishes } from '../../hooks/useDishes.js';
 import { useLogAndClose } from '../../hooks/useLogAndClose.js';
@@ -13,6 +13,8 @@ import { SheetLayout } from '../overlay/SheetLayout.js';
 import { LogMethodGrid } from './LogMethodGrid.js';
 
 const MAX_USUAL_DISH_COUNT = 10;
+/** The tiles that a phone shows without scrolling. The others render after the first frame. */
+const INITIAL_USUAL_DISH_COUNT = 4;
 
 /** "Add what I ate": logs to `initialTarget` (`{date, slot}`), by default the current slot. */
 export function AddSheet({ initialTarget }) {
@@ -20,7 +22,8 @@ export function AddSheet({ initialTarget }) {
   const now = useNow();
   const currentTarget = useCurrentTarget();
   const [target, setTarget] = useState(initialTarget ?? currentTarget);
-  const usualDishes = useSlotDishes()[target.slot].slice(0, MAX_USUAL_DISH_COUNT);
+  const usualDishCount = useDeferredValue(MAX_USUAL_DISH_COUNT, INITIAL_USUAL_DISH_COUNT);
+  const usualDishes = useSlotDishes()[target.slot].slice(0, usualDishCount);
   const logAndClose = useLogAndClose();
 
   const lastNight = { date: addDays(now.date, -1), slot: 'dinner' };

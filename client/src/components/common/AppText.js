@@ -1,6 +1,7 @@
 import { Text } from 'react-native';
 import { useTextStyles } from '../../hooks/useTextStyles.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { getTextColorStyle } from './getTextColorStyle.js';
 
 /** Text in a `variant` of `TEXT_VARIANTS`; `color` is a key of the theme's colours. */
 export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }) {
@@ -10,7 +11,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
     <Text
       // Without it, iOS breaks a Korean line inside a word. Other scripts are unaffected.
       lineBreakStrategyIOS="hangul-word"
-      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[textStyles[variant], getTextColorStyle(colors[color], align), style]}
       {...textProps}
     />
   );

@@ -38,7 +38,9 @@ function renderScrollView({ onScroll, ...scrollProps }) {
 // In a browser a covered screen has `display: none`. FlashList would measure its rows as empty,
 // render and page through all of them, and lose its scroll offset. A sheet has no `navigation`.
 function useIsScreenCollapsed() {
-  const navigation = useContext(NavigationContext);
+  const screenNavigation = useContext(NavigationContext);
+  // A hidden tab keeps its layout, so only the stack screen that holds the tabs counts.
+  const navigation = screenNavigation?.getParent() ?? screenNavigation;
   const subscribeToFocus = useCallback(
     (listener) => {
       const unsubscribers = ['focus', 'blur'].map((type) =>

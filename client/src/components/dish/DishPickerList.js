@@ -9,6 +9,9 @@ import { RecyclerList } from '../common/RecyclerList.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { DishRow } from './DishRow.js';
 
+/** Each keystroke renders every mounted row again, so few are kept outside the viewport. */
+const DRAW_DISTANCE_PX = 120;
+
 const isHeader = (entry) => typeof entry === 'string';
 const withHeader = (title, dishes) => (dishes.length > 0 ? [title, ...dishes] : []);
 
@@ -52,6 +55,7 @@ export const DishPickerList = memo(function DishPickerList(props) {
   return (
     <RecyclerList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE_PX}
       data={[
         ...withHeader(t('navigation.myMenu'), ownDishes),
         ...withHeader(t('picker.standardDishes'), standardDishes),

@@ -1,5 +1,5 @@
 import { getAxisPosition } from '@tsugimeshi/core';
-import Svg, { Circle, G, Line, Polygon, Polyline } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Polygon, Polyline } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme.js';
 
 export const PLOT_HEIGHT = 200;
@@ -13,6 +13,10 @@ const listZigzagPoints = (y, width) =>
     (_, index) => `${index * ZIGZAG_PX.step},${y + (-1) ** index * ZIGZAG_PX.amplitude}`,
   );
 
+// The dots share one path, because each SVG element is a native view.
+const createDotPath = (x, y, radius) =>
+  `M${x - radius},${y}a${radius},${radius} 0 1 0 ${2 * radius},0a${radius},${radius} 0 1 0 ${-2 * radius},0`;
+
 /** The grid, target, weigh-ins and trend line of a `graph` from `buildWeightGraph`. */
 export function WeightPlot({ graph: { points, ticks, target, axisBreak, dayCount }, width }) {
   const { colors } = useTheme();
@@ -22,6 +26,8 @@ export function WeightPlot({ graph: { points, ticks, target, axisBreak, dayCount
   const getRuleProps = (value) => ({ x1: 0, x2: width, y1: toY(value), y2: toY(value) });
   const trendLine = points.map(({ day, trend }) => `${toX(day)},${toY(trend)}`).join(' ');
   const baseline = [points.at(-1), points[0]].map(({ day }) => `${toX(day)},${toY(ticks[0])}`);
+  const dotRadius = points.length > MAX_LARGE_DOT_COUNT ? 1.8 : 3;
+  const dots = points.map(({ day, value }) => createDotPath(toX(day), toY(value), dotRadius));
   const zigzag = axisBreak !== null && listZigzagPoints(toY(axisBreak), width).join(' ');
 
   return (
@@ -44,15 +50,7 @@ export function WeightPlot({ graph: { points, ticks, target, axisBreak, dayCount
           strokeDasharray="6 5"
         />
       )}
-      {points.map(({ day, value }) => (
-        <Circle
-          key={day}
-          cx={toX(day)}
-          cy={toY(value)}
-          r={points.length > MAX_LARGE_DOT_COUNT ? 1.8 : 3}
-          fill={colors.inputBorder}
-        />
-      ))}
+      <Path d={dots.join('')} fill={colors.inputBorder} />
       <Polyline
         points={trendLine}
         fill="none"
