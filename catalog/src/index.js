@@ -1,11 +1,5 @@
 export { createAvoidFilter } from './avoidFilter.js';
-export {
-  AISLES,
-  CUISINES,
-  EXERCISE_CATEGORIES,
-  FALLBACK_PICTURE_ID,
-  FOOD_GROUPS,
-} from './constants.js';
+export { AISLES, EXERCISE_CATEGORIES } from './constants.js';
 export {
   getCuisineForLanguage,
   getDish,

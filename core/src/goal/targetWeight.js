@@ -12,7 +12,7 @@ export const calculateMinimumWeight = (heightCm) =>
   ceilTo(MIN_TARGET_BMI * (heightCm / 100) ** 2, 1);
 
 /** Returns the date on which a pace of 0.5 kg a week from `today` reaches `targetWeightKg`. */
-export const calculateEarliestTargetDate = ({ weightKg, targetWeightKg, today }) =>
+const calculateEarliestTargetDate = ({ weightKg, targetWeightKg, today }) =>
   addDays(today, ceilTo(MIN_DAYS_PER_KG * Math.max(0, roundTo(weightKg - targetWeightKg, 2))));
 
 /** Returns a realistic date if `goal.targetDate` needs more than 0.5 kg a week, otherwise null. */

@@ -11,7 +11,7 @@ import { listCandidates } from './listCandidates.js';
 import { getCandidateCost, getGuideCost, getReuseCost } from './planCosts.js';
 
 /** The fraction of the daily guide that each slot aims at. */
-export const DEFAULT_SLOT_SHARES = { breakfast: 0.24, lunch: 0.32, dinner: 0.36, snack: 0.08 };
+const DEFAULT_SLOT_SHARES = { breakfast: 0.24, lunch: 0.32, dinner: 0.36, snack: 0.08 };
 
 const MAX_OPTIONS_PER_SLOT = 12;
 // A day's best choice can leave the following days none, so the week is planned once for each
