@@ -25,8 +25,9 @@ function hasSameAmount(item, { count = 1, unit = 'serving', size = 'normal' }) {
   if (item.amount !== size) return false;
   const dish = getDish(item.dishId, 'en');
   // Pieces and servings differ only for a dish that is served as several pieces.
-  if (portion.unit === unit || !(dish?.pieceCount > 1))
+  if (portion.unit === unit || !(dish?.pieceCount > 1)) {
     return isWithinTolerance(portion.count, count);
+  }
   return isWithinTolerance(item.quantity, convertToServings({ count, unit }, dish));
 }
 

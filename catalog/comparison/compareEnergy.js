@@ -34,8 +34,9 @@ export function compareEnergy({ tableName, rows, keysByDishId, findDish }) {
   return Object.entries(keysByDishId).map(([id, key]) => {
     const dish = findDish(id);
     if (!dish) throw new SourceError(`pairs.yaml: unknown dish "${id}"`);
-    if (!rowsByKey.has(key))
+    if (!rowsByKey.has(key)) {
       throw new SourceError(`pairs.yaml: ${id}: no ${tableName} row with ${keyColumn} "${key}"`);
+    }
     const kcalPer100G = (dish.kcal / dish.grams) * 100;
     const referenceKcalPer100G = calculateMedian(
       rowsByKey.get(key).map((row) => Number(row.energy_kcal)),

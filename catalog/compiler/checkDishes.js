@@ -16,9 +16,9 @@ function checkDishReferences(dish, dishesById, problems, path = [dish.id]) {
     const component = dishesById.get(id);
     if (!component) problems.add(dish, `unknown dish "${id}"`);
     else if (path.includes(id)) problems.add(dish, `circular reference to dish "${id}"`);
-    else if (dish.setMeal && component.setMeal)
+    else if (dish.setMeal && component.setMeal) {
       problems.add(dish, `setMeal component "${id}" is itself a set meal`);
-    else checkDishReferences(component, dishesById, problems, [...path, id]);
+    } else checkDishReferences(component, dishesById, problems, [...path, id]);
   }
 }
 
@@ -32,20 +32,24 @@ export function checkDishSources(dishes, { dishesById, foodsByKey, units, pictur
   );
   for (const dish of dishes) {
     const pictureId = dish.picture ?? dish.id;
-    if (!pictureIds.includes(pictureId))
+    if (!pictureIds.includes(pictureId)) {
       problems.add(
         dish,
         `missing picture "${pictureId}"; add its scene and run "npm run catalog:pictures"`,
       );
-    if (dish.slots.length === 0 && dish.kind !== 'food')
+    }
+    if (dish.slots.length === 0 && dish.kind !== 'food') {
       problems.add(dish, 'empty slots: only a single food may have none');
-    if (!compileServing(dish.serving, units))
+    }
+    if (!compileServing(dish.serving, units)) {
       problems.add(dish, `unknown unit in serving "${dish.serving}"`);
-    if (isRoughEstimate(dish) !== dish.id.startsWith('rough-'))
+    }
+    if (isRoughEstimate(dish) !== dish.id.startsWith('rough-')) {
       problems.add(
         dish,
         'the id prefix "rough-" is required for, and reserved for, rough estimates',
       );
+    }
     if (!isRoughEstimate(dish) && !dish.setMeal) checkKanaReading(dish, problems);
     for (const key of Object.keys(dish.recipe ?? {})) {
       if (!foodsByKey.has(key)) problems.add(dish, `unknown recipe key "${key}"`);

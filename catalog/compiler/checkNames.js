@@ -13,6 +13,7 @@ export function checkUniqueNames(entries, problems) {
 /** Reports `entry` if it cannot be found by typing kana, as a Japanese keyboard first produces. */
 export function checkKanaReading(entry, problems) {
   const { name, aliases } = entry.names[LANGUAGES.indexOf('ja')];
-  if ([name, ...aliases].every((term) => /\p{sc=Han}/u.test(term)))
+  if ([name, ...aliases].every((term) => /\p{sc=Han}/u.test(term))) {
     problems.add(entry, `ja name "${name}" needs an alias in kana`);
+  }
 }

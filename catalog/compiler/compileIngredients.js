@@ -38,8 +38,9 @@ const isRowSelected = (row, reference) => reference === row.key || reference ===
 function checkContainedIn(mainIngredients, rows, problems) {
   for (const ingredient of mainIngredients) {
     for (const reference of ingredient.containedIn) {
-      if (!rows.some((row) => isRowSelected(row, reference)))
+      if (!rows.some((row) => isRowSelected(row, reference))) {
         problems.add(ingredient, `unknown recipe key or ingredient "${reference}" in containedIn`);
+      }
     }
   }
 }
@@ -73,8 +74,9 @@ export function compileIngredients({ ingredients: entries, foodTable }) {
       );
     }
     for (const key of Object.keys(row.blend ?? {})) {
-      if (!rowsByKey.get(key)?.foodNumber)
+      if (!rowsByKey.get(key)?.foodNumber) {
         problems.add(row, `blend component "${key}" must be a recipe key with a food number`);
+      }
     }
   }
   problems.throwIfAny();

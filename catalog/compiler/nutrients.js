@@ -11,8 +11,9 @@ export const NUTRIENT_COLUMNS = {
 export function sumWeightedAmounts(pairs) {
   const totals = {};
   for (const [amounts, factor] of pairs) {
-    for (const [key, amount] of Object.entries(amounts))
+    for (const [key, amount] of Object.entries(amounts)) {
       totals[key] = (totals[key] ?? 0) + amount * factor;
+    }
   }
   return totals;
 }

@@ -23,12 +23,12 @@ export function indexUniqueEntries(
   for (const entry of entries) {
     const key = getKey(entry);
     const original = entriesByKey.get(key);
-    if (original)
+    if (original) {
       problems.add(
         entry,
         `duplicate ${keyName} "${key}", also used by ${original.id} in ${original.file}`,
       );
-    else entriesByKey.set(key, entry);
+    } else entriesByKey.set(key, entry);
   }
   return entriesByKey;
 }
@@ -41,8 +41,9 @@ export function parseEntries(entries, schema) {
   const problems = createProblemCollector();
   indexUniqueEntries(entries, problems);
   const parsedEntries = entries.map(({ fields, ...entry }) => {
-    if (!/^[a-z0-9]+(-[a-z0-9]+)*$/.test(entry.id))
+    if (!/^[a-z0-9]+(-[a-z0-9]+)*$/.test(entry.id)) {
       problems.add(entry, 'id must be kebab-case ASCII');
+    }
     const { data, error } = schema.safeParse(fields);
     error?.issues.forEach(({ path, message }) =>
       problems.add(entry, `${path.join('.') || 'entry'}: ${message}`),

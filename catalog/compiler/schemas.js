@@ -33,8 +33,9 @@ const names = z
   .superRefine((terms, context) =>
     LANGUAGES.forEach((language, index) => {
       const { name } = terms[index];
-      if (!SCRIPT_PATTERNS[language].test(name))
+      if (!SCRIPT_PATTERNS[language].test(name)) {
         context.addIssue(`missing ${language} name: found "${name}"`);
+      }
     }),
   );
 

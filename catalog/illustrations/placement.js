@@ -1,6 +1,6 @@
 import { getPolarPoint, mapRange, scatterPoints } from './geometry.js';
 
-/** Returns `[x, y, rotationDegrees, scale]` for each instance of a layer; docs/catalog.md describes the options. */
+/** Returns `[x, y, rotationDegrees, scale]` for each instance of a layer; docs/catalog-pictures.md describes the options. */
 export function resolveTransforms(random, { at = [0, 0], scatter, row, ring }) {
   if (Array.isArray(at[0])) return at;
   const [originX, originY, rotation = 0, scale = 1] = at;

@@ -16,8 +16,9 @@ function formatFigures({ id, kcal, grams, nutrients }) {
 
 await runCommand(() => {
   const catalog = compileCatalog(loadSources());
-  for (const [fileName, text] of Object.entries(encodeCatalog(catalog)))
+  for (const [fileName, text] of Object.entries(encodeCatalog(catalog))) {
     writeFileSync(join(GENERATED_DIRECTORY, fileName), text);
+  }
 
   selectEntries(catalog.dishes, process.argv.slice(2)).forEach((dish) =>
     console.log(formatFigures(dish)),

@@ -41,8 +41,9 @@ await runCommand(async () => {
   const scenes = loadScenes();
   const selectedScenes =
     selectors.length > 0 ? selectEntries([...scenes.values()], selectors) : [...scenes.values()];
-  if (selectedScenes.length === 0)
+  if (selectedScenes.length === 0) {
     throw new SourceError(`No scene matches ${selectors.join(', ')}`);
+  }
 
   const changedDocuments = composeDocuments(selectedScenes, scenes).filter(
     ({ id, svg }) => !existsSync(getPicturePath(id)) || !isRenderedFrom(readPicture(id), svg),
@@ -58,8 +59,9 @@ await runCommand(async () => {
     .forEach((id) => rmSync(getPicturePath(id)));
 
   const pictures = selectedScenes.map(({ id }) => ({ id, webp: readPicture(id) }));
-  if (values.sheet)
+  if (values.sheet) {
     writeFileSync(resolveArgumentPath(values.sheet), await renderContactSheet(pictures));
+  }
   const totalBytes = pictures.reduce((total, { webp }) => total + webp.length, 0);
   console.log(
     `Rendered ${changedDocuments.length} of ${pictures.length} pictures; they total ${Math.round(totalBytes / 1000)} kB.`,

@@ -38,6 +38,7 @@ await runCommand(() => {
     return results;
   });
   console.log(formatSummary('total', allResults));
-  if (calculateMedianDifference(allResults) > MAX_MEDIAN_DIFFERENCE)
+  if (calculateMedianDifference(allResults) > MAX_MEDIAN_DIFFERENCE) {
     throw new SourceError(`The median difference exceeds ${formatPercent(MAX_MEDIAN_DIFFERENCE)}`);
+  }
 });

@@ -68,7 +68,7 @@ describe('dishes', () => {
     ]).toEqual([undefined, undefined, [], []]);
   });
 
-  test('words a serving with the counter of each language', () => {
+  test('formats a serving with the counter of each language', () => {
     expect(LANGUAGES.map((language) => getServingLabel('gyoza', language))).toEqual([
       '6 pieces',
       '6個',

@@ -5,7 +5,8 @@ export async function spendAiUses(account, useCount) {
     // A fridge text never reaches a configured model.
     const { status, body } = await account.request('POST', '/ai/fridge', request);
     if (status === 429) return;
-    if (status !== 200)
+    if (status !== 200) {
       throw new Error(`POST /ai/fridge returned ${status}: ${body.error.message}`);
+    }
   }
 }

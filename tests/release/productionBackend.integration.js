@@ -1,18 +1,16 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { unzipSync } from 'fflate';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { startInbox } from '../../dev/server/startInbox.js';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { requestAi } from '../support/aiRequests.js';
 import { createMealLogChange } from '../support/changeFixtures.js';
-import { findFreePorts } from '../support/findFreePorts.js';
+import { createDeployment } from '../support/createDeployment.js';
 import { uploadPhoto } from '../support/imageFixtures.js';
-import { createTestDatabase, pushChanges, signIn } from '../support/index.js';
+import { pushChanges, signIn } from '../support/index.js';
 
 // The files and the command that docs/operations.md gives.
 const SERVER_PATHS = ['package.json', 'package-lock.json', 'ai', 'backend', 'catalog', 'core'];
@@ -36,22 +34,8 @@ beforeAll(async () => {
 afterAll(() => rm(installDirectory, { recursive: true }));
 
 async function startInstalledServer() {
-  const [database, inbox] = await Promise.all([createTestDatabase(), startInbox()]);
-  const [port] = await findFreePorts(1);
-  const child = spawn(process.execPath, ['backend/src/main.js'], {
-    cwd: installDirectory,
-    env: { DATABASE_URL: database.url, SMTP_URL: inbox.smtpUrl, PORT: port },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-  const exitPromise = once(child, 'exit');
-  onTestFinished(async () => {
-    child.kill('SIGTERM');
-    await exitPromise;
-    await Promise.all([inbox.close(), database.drop()]);
-  });
-  const url = `http://127.0.0.1:${port}`;
-  await vi.waitFor(() => fetch(`${url}/health`), { timeout: 60_000, interval: 200 });
-  return { url, inbox };
+  const { createDatabase, startInstance } = await createDeployment();
+  return startInstance(await createDatabase(), {}, join(installDirectory, 'backend/src/main.js'));
 }
 
 test('the installation has no dev/, no dev dependency and no package of the app', () => {

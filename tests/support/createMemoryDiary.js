@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import {
   buildDayMeals,
   compareVersions,
-  DEFAULT_MEAL_TIMES,
-  fromWallClock,
   listDates,
   toRecord,
   validateChange,
 } from '@tsugimeshi/core';
+import { createMutationContext } from './createMutationContext.js';
 
 /**
  * Returns one device's records in memory, for tests of core's mutation functions. `applyMutations` throws
@@ -15,11 +13,7 @@ import {
  */
 export function createMemoryDiary({ date, time = '06:00', deviceId = 'device' }) {
   const changes = new Map();
-  const context = {
-    nowMs: fromWallClock(date, time).getTime(),
-    mealTimes: DEFAULT_MEAL_TIMES,
-    createUuid: randomUUID,
-  };
+  const context = createMutationContext(date, time);
 
   const listRecords = (type) =>
     [...changes.values()]
@@ -57,8 +51,9 @@ export function createMemoryDiary({ date, time = '06:00', deviceId = 'device' })
 
     mergeFrom(otherDiary) {
       for (const [key, change] of otherDiary.changes) {
-        if (!changes.has(key) || compareVersions(change, changes.get(key)) > 0)
+        if (!changes.has(key) || compareVersions(change, changes.get(key)) > 0) {
           changes.set(key, change);
+        }
       }
     },
   };

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { deleteRecord } from '@tsugimeshi/core';
 import { expect, test } from 'vitest';
+import { createDeployment } from '../support/createDeployment.js';
 import { signIn } from '../support/index.js';
-import { createDeployment } from './support/createDeployment.js';
 import { countFaults, fetchRecords, NO_FAULTS, openDevice, putNamedLog } from './support/index.js';
 
 const runCommand = promisify(execFile);

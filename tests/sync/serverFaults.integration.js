@@ -2,8 +2,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createWeightChange } from '../support/changeFixtures.js';
+import { createDeployment } from '../support/createDeployment.js';
 import { createRequester, signIn } from '../support/index.js';
-import { createDeployment } from './support/createDeployment.js';
 import { countFaults, fetchRecords, NO_FAULTS, openDevice, putNamedLog } from './support/index.js';
 
 const ACCOUNT_COUNT = 100;

@@ -90,8 +90,9 @@ function isNamedSideOf(entry, { food, mention }) {
 /** Returns the entries that replace `dishEntry` and its staple, which is named after it. */
 function applyStaple(dishEntry, stapleEntry, language) {
   const { size, count } = stapleEntry.mention;
-  if (size && count === undefined)
+  if (size && count === undefined) {
     return [{ ...dishEntry, mention: { ...dishEntry.mention, size } }];
+  }
   // The catalog's curries come with rice, which would otherwise count twice.
   if (!(count < 1) && !/curry/.test(dishEntry.food.id)) return [dishEntry, stapleEntry];
   const dishWithoutStaple = removeIngredients(dishEntry, stapleEntry, language);

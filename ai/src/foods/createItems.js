@@ -58,8 +58,9 @@ export function createFoodItem(food, mention) {
 const getMainGroup = ({ id }) => getIngredient(getDishIngredients(id)[0]?.id, 'en')?.group;
 
 function* iterateAlternativeFoods({ readings, closeTerms, similarTerms }, food, foodIndex) {
-  for (const term of [...readings, ...(food ? closeTerms : similarTerms)])
+  for (const term of [...readings, ...(food ? closeTerms : similarTerms)]) {
     yield foodIndex.getFood(term);
+  }
   if (!food) return;
   const { category = 'meal', kcal, cuisine = getCuisineForLanguage(foodIndex.language) } = food;
   const group = getMainGroup(food);

@@ -91,8 +91,9 @@ export function findNearestTerms(query, tokens, candidates, context) {
   if (variant) return [variant.term];
   // "Nước mía" is sugarcane juice, which water says nothing about.
   if (headTerm.id === 'water' && nouns.length > 1) return [];
-  if (isFriedVegetable(head, nouns))
+  if (isFriedVegetable(head, nouns)) {
     return [...otherFoods.map(({ terms }) => terms[0]), headTerm, OIL_TERM];
+  }
   // Plain rice or lettuce alone would leave out the energy of what is on it.
   const isBase =
     headFood.isStaple ||

@@ -56,8 +56,9 @@ function canReplaceIngredient(ownedId, requiredId) {
   if (ownedId === requiredId) return true;
   const isSameKind = (suffix) => ownedId.endsWith(suffix) && requiredId.endsWith(suffix);
   if (FAMILY_ID_SUFFIXES.some(isSameKind)) return true;
-  if (IRREPLACEABLE_ID_PATTERN.test(ownedId) || IRREPLACEABLE_ID_PATTERN.test(requiredId))
+  if (IRREPLACEABLE_ID_PATTERN.test(ownedId) || IRREPLACEABLE_ID_PATTERN.test(requiredId)) {
     return false;
+  }
   if (ownedId.startsWith('ground-')) return requiredId.startsWith('ground-');
   const [ownedIds, requiredIds] = [ownedId, requiredId].map((id) => [
     id,
@@ -106,11 +107,12 @@ export function suggestDishes({ ingredientIds, language, slot, diary }) {
   );
   const availability = new Map();
   const isAvailable = ({ id }) => {
-    if (!availability.has(id))
+    if (!availability.has(id)) {
       availability.set(
         id,
         ingredientIds.some((ownedId) => canReplaceIngredient(ownedId, id)),
       );
+    }
     return availability.get(id);
   };
   const isForSlot = (dish) =>

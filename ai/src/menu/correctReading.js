@@ -74,8 +74,9 @@ function correctEmbeddedName(text, terms, foodIndex) {
       if (
         indexes.length !== 1 ||
         !isMisreading(atoms, offset + index, term.atoms[index], foodIndex)
-      )
+      ) {
         return [];
+      }
       const { start, end } = atoms[offset + index];
       return text.slice(0, start) + term.atoms[index].text + text.slice(end);
     }),
@@ -91,8 +92,9 @@ export function correctReading(name, foodIndex) {
   const confusables = CONFUSABLES[foodIndex.textLanguage] ?? [];
   const text = confusables.reduce((result, rule) => result.replace(...rule), name);
   const { key, atoms } = createTerm(text);
-  if (atoms.length < MIN_CORRECTABLE_LENGTH || atoms.every(({ script }) => script === 'latin'))
+  if (atoms.length < MIN_CORRECTABLE_LENGTH || atoms.every(({ script }) => script === 'latin')) {
     return text;
+  }
   const { readings, similarTerms } = matchFood(text, foodIndex);
   if (readings[0]?.key === key) return text;
   const terms = similarTerms.filter(

@@ -81,8 +81,9 @@ async function recognizePage({ image, language }) {
       if (
         data.confidence >=
         (isPrice ? SUFFICIENT_PRICE_CONFIDENCE_PERCENT : SUFFICIENT_CONFIDENCE_PERCENT)
-      )
+      ) {
         break;
+      }
     }
     // Rotated by 90 degrees, a vertical page has the layout of a horizontal one.
     const { left, top, right, bottom } = box;

@@ -96,12 +96,14 @@ export async function selectDishNames(runs, foodIndex) {
   ];
 
   const isDish = ({ name, readings, confidence, hasPrice, height, match }) => {
-    if (/\d:\d\d|\d{3}[- ]\d{3,4}|%|www\.|@/.test(readings[0].text) && match.terms.length === 0)
+    if (/\d:\d\d|\d{3}[- ]\d{3,4}|%|www\.|@/.test(readings[0].text) && match.terms.length === 0) {
       return false;
+    }
     if (hasPrice) return match.isExact || !isHeading(name);
     if (isHeading(name) || height > HEADING_HEIGHT_RATIO * lineHeight) return false;
-    if (!isPricedMenu)
+    if (!isPricedMenu) {
       return match.terms.length > 0 || confidence >= MIN_UNPRICED_CONFIDENCE_PERCENT;
+    }
     const isDescription =
       height < DESCRIPTION_HEIGHT_RATIO * lineHeight || /[,、]|^\p{Ll}/u.test(name);
     return match.isExact && !isDescription;

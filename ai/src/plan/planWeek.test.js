@@ -44,8 +44,9 @@ function expectValidWeek(proposals) {
         expect(countDaysBetween(uses[index].date, date)).toBeGreaterThan(3),
       );
   }
-  for (const proposal of proposals)
+  for (const proposal of proposals) {
     RECORD_SCHEMAS.planEntry.parse({ ...proposal, origin: 'ai', state: 'planned' });
+  }
 }
 
 test.each(PLAN_PREFERENCES)(

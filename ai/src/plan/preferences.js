@@ -56,8 +56,9 @@ export function createDishScorer({ preferences, knownKeys, cuisine }) {
     if (lightSlots.includes(slot)) score += 1.5 * scaleScore(dish.kcal, ...LIGHT_KCAL_RANGES[slot]);
     const totals = nutrientScores.length > 0 && summarizeItems(createItemsFromDish(dish));
     if (totals.kcal > 0) {
-      for (const getScore of nutrientScores)
+      for (const getScore of nutrientScores) {
         score += getScore(totals) / Math.sqrt(nutrientScores.length);
+      }
     }
     // A positive score would add a snack to a day that is at its guide already.
     return slot === 'snack' ? 0.2 * (score - 1) : score;

@@ -134,8 +134,9 @@ function attachNegation({ element, before, after, grammar }) {
   const gap = listUntilPhrase(scope);
   if (hasType(gap, 'meal') || gap.length > MAX_NEGATION_DISTANCE_TOKENS) return;
   // Another word is negated: "no time, had toast", 没胃口喝了粥.
-  if (gap.some(({ isUnknown }) => isUnknown) || (isForward && hasType(gap.slice(1), 'verb')))
+  if (gap.some(({ isUnknown }) => isUnknown) || (isForward && hasType(gap.slice(1), 'verb'))) {
     return;
+  }
   const phrases = scope.filter(isPhrase);
   for (const phrase of hasType(scope, 'alternative') ? phrases : phrases.slice(0, 1)) {
     phrase.isExcluded = true;

@@ -53,12 +53,14 @@ function isFillingOf(phrase, nameTokens, grammar) {
 /** Returns whether `elements` end in "a ham and" or 豆腐と, before a compound that shares its head. */
 function endsInSharedFilling(elements, nameTokens, grammar) {
   const [determiner, filling, coordinator] = [-3, -2, -1].map((index) => elements.at(index));
-  if (!COORDINATORS.includes(coordinator?.atoms[0].key) || filling?.tokens?.length !== 1)
+  if (!COORDINATORS.includes(coordinator?.atoms[0].key) || filling?.tokens?.length !== 1) {
     return false;
+  }
   // An article before a mass noun belongs to a later head noun.
   if (determiner?.type === 'article' && MASS_NOUNS.includes(joinKeys(filling.atoms))) return true;
-  if (nameTokens.length < 2 || !isFilling(filling.tokens[0]) || !isFilling(nameTokens[0]))
+  if (nameTokens.length < 2 || !isFilling(filling.tokens[0]) || !isFilling(nameTokens[0])) {
     return false;
+  }
   if (grammar.isVerbFinal) return nameTokens.some(({ type }) => type === 'link');
   const isCounted = isPlural(filling) || Boolean(determiner?.unit);
   return isHeadWord(nameTokens.at(-1), grammar) && !isCounted;

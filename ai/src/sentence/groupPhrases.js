@@ -35,10 +35,11 @@ function isCompound(dependent, head, isSpaced, grammar) {
   if (isOwnDish(dependent) || isOwnDish(head) || isStaple(dependent)) return false;
   if (isHeadWord(head, grammar)) return qualifiesHeadWord(dependent, head, isSpaced, grammar);
   const isJoinedHeadFinal = !isSpaced && !grammar.isHeadInitial;
-  if (isStaple(head))
+  if (isStaple(head)) {
     return (
       isJoinedHeadFinal && isIngredient(dependent) && !isDrink(dependent) && !isPlural(dependent)
     );
+  }
   if (!isFilling(dependent) || isDrink(head)) return false;
   return hasHeadWord(head, grammar) || (isJoinedHeadFinal && !isIngredient(head));
 }
@@ -50,13 +51,16 @@ function continuesHeadInitialPhrase(phraseTokens, token, next, grammar) {
   if (token.terms && token.terms[0].id === head.terms?.[0].id) return true;
   const isTopping = token.type === 'head' || isIngredient(token);
   // "Thịt bò xào hành tây" is one dish, and "rau luộc thịt kho" is two.
-  if (phraseTokens.at(-1).type === 'modifier')
+  if (phraseTokens.at(-1).type === 'modifier') {
     return isIngredient(token) && !isStaple(token) && next?.type !== 'modifier';
-  if (getTokenDish(head)?.category === 'meal' && isTopping)
+  }
+  if (getTokenDish(head)?.category === 'meal' && isTopping) {
     return !isDrink(token) && !isStaple(token);
+  }
   // "Cơm" before a main dish names a rice plate.
-  if (getTokenDish(head)?.id === 'rice')
+  if (getTokenDish(head)?.id === 'rice') {
     return phraseTokens.length === 1 && token.type === 'food' && !isDrink(token);
+  }
   return isCompound(token, head, false, grammar);
 }
 
@@ -83,8 +87,9 @@ function continuesPhrase(phraseTokens, token, next, grammar) {
   const isSpaced = !areJoined(previous, token) && token.atoms[0].script !== 'latin';
   if (isSpaced && grammar.isUnspaced) return false;
   const types = [previous.type, token.type];
-  if (isSpaced && types.includes('unknown'))
+  if (isSpaced && types.includes('unknown')) {
     return isHeadWord(token, grammar) || types.includes('modifier');
+  }
   if (!phraseTokens.some(isNamed)) return true;
   return grammar.isHeadInitial
     ? continuesHeadInitialPhrase(phraseTokens, token, next, grammar)
@@ -102,9 +107,9 @@ function collectPhraseTokens(tokens, startIndex, grammar) {
       next &&
       (isStaple(next) || /^(麺|すーぷ)$/.test(joinKeys(next.atoms)));
     if (token?.type === 'link' && isNounToken(next) && !isPart) phraseTokens.push(token, next);
-    else if (isNounToken(token) && continuesPhrase(phraseTokens, token, next, grammar))
+    else if (isNounToken(token) && continuesPhrase(phraseTokens, token, next, grammar)) {
       phraseTokens.push(token);
-    else return phraseTokens;
+    } else return phraseTokens;
   }
 }
 

@@ -14,8 +14,9 @@ const toFood = ({ foodReading, atoms }) => foodReading && { ...foodReading, atom
 function isInsideUnknownWord(token, previous, next) {
   if (token.atoms.length > 1 || !PARTICLE_TYPES.includes(token.type)) return false;
   // Many food names end in 이, and most polite verbs in 요.
-  if (/[이요]/.test(token.atoms[0].text) && previous?.type === 'unknown')
+  if (/[이요]/.test(token.atoms[0].text) && previous?.type === 'unknown') {
     return areJoined(previous, token);
+  }
   if (!isScript(token, 'hangul') || !areJoined(token, next)) return false;
   return next.type === 'unknown' || (!areJoined(previous, token) && isNounToken(next));
 }
@@ -46,14 +47,16 @@ function markKoreanPredicates(tokens, { text, grammar }) {
     if (
       !isFragment(token) ||
       (areJoined(token, tokens[lastIndex + 1]) && isNounToken(tokens[lastIndex + 1]))
-    )
+    ) {
       return;
+    }
     let firstIndex = lastIndex;
     while (
       areJoined(tokens[firstIndex - 1], tokens[firstIndex]) &&
       isFragment(tokens[firstIndex - 1])
-    )
+    ) {
       firstIndex -= 1;
+    }
     const fragments = tokens.slice(firstIndex, lastIndex + 1);
     const word = sliceText(
       text,
@@ -102,8 +105,9 @@ function refineVietnameseToken(token, [secondPrevious, previous, next]) {
     return followsFood || isNounToken(next) ? token : food;
   }
   // "I" and "mother" are far more common than garlic and sesame.
-  if (['toi', 'me', 'gan'].includes(atoms[0].text))
+  if (['toi', 'me', 'gan'].includes(atoms[0].text)) {
     return previous?.type === 'modifier' ? food : token;
+  }
   return atoms[0].text === 'cua' && next?.type === 'filler' ? token : food;
 }
 
@@ -112,10 +116,12 @@ function refineToken(token, neighbors, { text, grammar }) {
   const menuSize = grammar.menuSizes?.get(sliceText(text, token.atoms));
   const isSeparateWord =
     !areJoined(previous, token) && !(areJoined(token, next) && isNounToken(next));
-  if (menuSize && isNounToken(previous) && isSeparateWord)
+  if (menuSize && isNounToken(previous) && isSeparateWord) {
     return { type: menuSize, atoms: token.atoms };
-  if (token.type === 'unknown')
+  }
+  if (token.type === 'unknown') {
     return isJapanesePredicate(token, next) ? toUnknownFiller(token) : token;
+  }
   // A unit without a number ends a name: "burrito bowl", "granola bar", 肉包.
   const isBareUnit = token.type === 'amount' && token.count === undefined && !token.size;
   const startsAmount =

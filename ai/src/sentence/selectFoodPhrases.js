@@ -40,22 +40,25 @@ function introducesContents(elements, index) {
 function isInFoodPosition(elements, index, grammar) {
   const next = elements[index + 1];
   const previous = findPrevious(elements, index);
-  if (['placeNext', 'subordinator'].includes(previous?.type) || next?.type === 'placePrevious')
+  if (['placeNext', 'subordinator'].includes(previous?.type) || next?.type === 'placePrevious') {
     return false;
+  }
   // Before any food, "with" introduces a companion and "on" a place.
   const followsFood = elements.slice(0, index).some(hasKnownFood);
   if (COMITATIVES.includes(getText(previous)) && !followsFood) return false;
   if (grammar.isVerbFinal) {
-    if (LOCATIVE_PARTICLES.includes(getText(next)) || /^(し|했|함)/.test(getText(next)))
+    if (LOCATIVE_PARTICLES.includes(getText(next)) || /^(し|했|함)/.test(getText(next))) {
       return false;
+    }
     return isBoundary(next) || isAmount(next) || next.type === 'verb';
   }
   if (isAmount(previous)) return true;
   if (next?.type === 'verb' || next?.type === 'meal') return false;
-  if (isBoundary(previous))
+  if (isBoundary(previous)) {
     return (
       isBoundary(next) || isAmount(next) || next.type === 'placeNext' || getText(next) === 'for'
     );
+  }
   const startsList = LIST_COORDINATORS.includes(getText(next)) && hasKnownFood(elements[index + 2]);
   const isCounted = Boolean(next?.unit) && isBoundary(elements[index + 2]);
   return startsList || isCounted || ['verb', 'meal', 'negateNext'].includes(previous.type);
@@ -84,8 +87,9 @@ function classifyPhrase(elements, index, grammar) {
     phrase.tokens.at(-1).terms?.[0].kind === 'rough' &&
     (previous?.type === 'placeNext' ||
       /party|buffet|breakfast/.test(phrase.tokens.at(-1).terms[0].id));
-  if (isVenue || isOccasion || introducesContents(elements, index))
+  if (isVenue || isOccasion || introducesContents(elements, index)) {
     return isKnown ? 'venuePhrase' : 'filler';
+  }
   if (isKnown) return 'phrase';
   const isName =
     (hasType('unknown') || previous?.type === 'verb' || next?.type === 'amount') &&

@@ -31,8 +31,9 @@ function foldAtom(text, script) {
   if (script === 'latin') {
     return { key: stemWord(removeAccents(text).replace(/['’]/, '')), accents: listAccents(text) };
   }
-  if (script !== 'hangul')
+  if (script !== 'hangul') {
     return { key: text === '&' ? 'and' : foldText(text) || text, accents: '' };
+  }
   const jamo = text.normalize('NFD');
   return {
     key: jamo.replace(HANGUL_E_PATTERN, '\u1162').normalize('NFC'),

@@ -12,8 +12,9 @@ describe('searchDishes', () => {
     ['rice', ['rice', 'ごはん', '밥', '米饭', '白飯', 'cơm']],
     ['banana', ['bananas', 'bannana']],
   ])('ranks %s first for %j', (expectedId, queries) => {
-    for (const query of queries)
+    for (const query of queries) {
       expect(searchDishes(query, 'en')[0], query).toBe(getDish(expectedId, 'en'));
+    }
   });
 
   test.each([

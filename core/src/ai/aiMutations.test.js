@@ -1,17 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { DEFAULT_MEAL_TIMES } from '../constants.js';
-import { fromWallClock } from '../dates/dates.js';
+import { createMutationContext } from '../../../tests/support/createMutationContext.js';
 import { buildDayMeals } from '../meals/dayMeals.js';
 import { createPlanEntry } from '../meals/mealMutations.js';
 import { addItemsToPlan, logPhotoItems } from './aiMutations.js';
 
 const DATE = '2027-01-07';
-const CONTEXT = {
-  nowMs: fromWallClock(DATE, '15:00').getTime(),
-  mealTimes: DEFAULT_MEAL_TIMES,
-  createUuid: randomUUID,
-};
+const CONTEXT = createMutationContext(DATE, '15:00');
 const CURRY = { name: 'Curry', kcal: 700 };
 const TEA = { name: 'Tea', kcal: 2, category: 'drink' };
 const PHOTOS = [{ photoKey: 'photo-1', capturedAt: { date: DATE, time: '13:10' } }];

@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { DEFAULT_MEAL_TIMES } from '../constants.js';
-import { fromWallClock } from '../dates/dates.js';
+import { createMutationContext } from '../../../tests/support/createMutationContext.js';
 import { buildDayMeals } from '../meals/dayMeals.js';
 import { importMealPhotos, moveBodyPhoto, removeMealPhoto } from './photoMutations.js';
 
 const date = '2027-01-05';
-const context = {
-  nowMs: fromWallClock('2027-01-07').getTime(),
-  mealTimes: DEFAULT_MEAL_TIMES,
-  createUuid: randomUUID,
-};
+const context = createMutationContext('2027-01-07', '12:00');
 const log = {
   id: `${date}:log`,
   date,

@@ -34,8 +34,9 @@ const generateDays = (dayCount, kcalBySlot, options) =>
 test('serves none of four dinners twice within three days, whatever their kcal', () => {
   const dinners = listKcal(generateDays(7, { dinner: [200, 650, 660, 1500] }));
   expect(dinners).toHaveLength(7);
-  for (let index = 0; index < 4; index += 1)
+  for (let index = 0; index < 4; index += 1) {
     expect(new Set(dinners.slice(index, index + 4)).size).toBe(4);
+  }
 });
 
 test("does not repeat yesterday's dinner or one that the user planned for tomorrow", () => {

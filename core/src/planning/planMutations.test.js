@@ -85,8 +85,9 @@ test('drops an avoided extra from a repeated meal, and the whole meal for an avo
 test("replaces generated dishes with an event, and keeps the user's own", () => {
   addPlan({ slot: 'lunch', items: [udon] });
   addPlan({ slot: 'dinner', origin: 'auto', items: [curry] });
-  for (const slot of ['lunch', 'dinner'])
+  for (const slot of ['lunch', 'dinner']) {
     diary.applyMutations(planEvent(diary.getMeal(TODAY, slot), 'Party', diary.context));
+  }
   expect(diary.getMeal(TODAY, 'lunch').plan).toMatchObject({ eventNote: 'Party', items: [udon] });
   expect(diary.getMeal(TODAY, 'dinner').plan).toMatchObject({
     origin: 'user',

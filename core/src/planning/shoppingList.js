@@ -12,8 +12,9 @@ const sumAmounts = (amounts) =>
 function listRequirements(item, listIngredients) {
   const servingCount = countServings(item);
   const ingredients = listIngredients(item);
-  if (ingredients)
+  if (ingredients) {
     return ingredients.map(({ id, grams }) => ({ id, amount: grams * servingCount }));
+  }
   return [{ id: `name:${foldText(item.name)}`, name: item.name, amount: item.quantity ?? 1 }];
 }
 

@@ -59,7 +59,7 @@ test('keeps an entry checked when a day passes or its meal moves', () => {
   expect(toggleFirstEntry(purchases)).toEqual({});
 });
 
-test('asks only for the extra amount when more is planned, and starts afresh next week', () => {
+test('asks only for the extra amount when more is planned, and resets next week', () => {
   planDinner(TODAY, [risotto]);
   const purchases = toggleFirstEntry();
   planDinner('2027-01-08', [{ ...risotto, amount: 'small' }]);

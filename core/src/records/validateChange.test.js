@@ -93,7 +93,7 @@ test('any JSON value in any field gives a change or an error', () => {
       ];
       return inputs
         .map((input) => validateChange(input, NOW_MS))
-        .every((result) => 'change' in result !== 'error' in result);
+        .every((result) => Object.hasOwn(result, 'change') !== Object.hasOwn(result, 'error'));
     },
   );
   fc.assert(property, { seed: 1, numRuns: 200 });

@@ -1,4 +1,0 @@
-export * from './exerciseLogs.js';
-export * from './searchExercises.js';
-export * from './weightGraph.js';
-export * from './weightLogs.js';
