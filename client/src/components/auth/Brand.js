@@ -1,4 +1,4 @@
-import { PICTURES } from '@tsugimeshi/catalog/pictures';
+import { getPictureSource } from '@tsugimeshi/catalog/pictures';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
@@ -21,7 +21,11 @@ export function Brand() {
       <View aria-hidden style={styles.cards}>
         {CARDS.map(({ pictureId, transform }) => (
           <View key={pictureId} style={[styles.card, { transform }]}>
-            <Image source={PICTURES[pictureId]} accessibilityLabel="" style={styles.picture} />
+            <Image
+              source={getPictureSource(pictureId)}
+              accessibilityLabel=""
+              style={styles.picture}
+            />
           </View>
         ))}
       </View>

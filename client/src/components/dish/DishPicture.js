@@ -1,5 +1,5 @@
 import { findPictureId, getDish } from '@tsugimeshi/catalog';
-import { PICTURES } from '@tsugimeshi/catalog/pictures';
+import { getPictureSource } from '@tsugimeshi/catalog/pictures';
 import { createItemsFromDish, findIdentifyingItem } from '@tsugimeshi/core';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
@@ -28,7 +28,7 @@ export function DishPicture(props) {
 
   const drawnPicture = (
     <Image
-      source={PICTURES[pictureId]}
+      source={getPictureSource(pictureId)}
       recyclingKey={pictureId}
       accessibilityLabel=""
       draggable={false}
