@@ -1,7 +1,7 @@
 import { getDatedRecordId, listDates, putRecord } from '@tsugimeshi/core';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getGroup, getRadio, getSheet, getTextbox } from './support/locators.js';
-import { putMealLog, putOwnDish } from './support/records.js';
+import { putMealLog, putOwnDish, putPlanEntry } from './support/records.js';
 
 const YESTERDAY = '2027-01-06';
 
@@ -87,4 +87,20 @@ test('an old meal is reached by scrolling, by its date and by search', async ({
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Mon, Mar 4, 2019']);
   await getTextbox(page, 'Search by dish').fill('lasagne');
   await expect(page.getByText('No meals found')).toBeVisible();
+});
+
+test('Diary shows a meal that was logged while its tab was hidden', async ({
+  createDieter,
+  openApp,
+}) => {
+  const items = [{ name: 'Lentil curry', kcal: 450 }];
+  const account = await createDieter({ mutations: [putPlanEntry({ slot: 'lunch', items })] });
+  const page = await openApp({ account, time: '12:00' });
+  await getButton(page, 'Diary').click();
+  await getButton(page, 'Home').click();
+  await getButton(page, 'Ate').click();
+  await getButton(page, 'Undo').waitFor();
+
+  await getButton(page, 'Diary').click();
+  await expect(getGroup(page, 'Today')).toContainText(/450 kcal.*Lentil curry/);
 });
