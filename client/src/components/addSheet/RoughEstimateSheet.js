@@ -1,6 +1,6 @@
 import { listRoughEstimates } from '@tsugimeshi/catalog';
 import { AMOUNTS, resizeItem, sumKcal } from '@tsugimeshi/core';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLogAndClose } from '../../hooks/useLogAndClose.js';
 import { useMealLabel } from '../../hooks/useMealLabel.js';
@@ -10,6 +10,9 @@ import { Grid } from '../common/Grid.js';
 import { LiveText } from '../common/LiveText.js';
 import { DishTile } from '../dish/DishTile.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
+
+/** The tiles that fill the sheet. The others render after the first frame. */
+const INITIAL_TILE_COUNT = 15;
 
 /**
  * "Roughly": logs an unknown meal at `target` by its type and the amount eaten. With `onConfirm`,
@@ -21,6 +24,8 @@ export function RoughEstimateSheet({ target, subtitle, onConfirm, onClose }) {
   const columnCount = useIsWideLayout() ? 5 : 3;
   const [estimate, setEstimate] = useState(null);
   const mealLabel = useMealLabel(target);
+  const tileCount = useDeferredValue(Infinity, INITIAL_TILE_COUNT);
+  const estimates = listRoughEstimates(language).slice(0, tileCount);
 
   function handleConfirm(items) {
     if (!onConfirm) return logAndClose(target, { method: 'rough', items });
@@ -54,7 +59,7 @@ export function RoughEstimateSheet({ target, subtitle, onConfirm, onClose }) {
   return (
     <SheetLayout title={t('addSheet.rough')} subtitle={subtitle ?? mealLabel} footer={footer}>
       <Grid role="radiogroup" aria-label={t('addSheet.roughType')} columnCount={columnCount}>
-        {listRoughEstimates(language).map((dish) => (
+        {estimates.map((dish) => (
           <DishTile
             key={dish.id}
             role="radio"
