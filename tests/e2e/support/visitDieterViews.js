@@ -31,7 +31,7 @@ const HOME_VIEWS = [
 ];
 const VIEWS_BY_TAB = {
   Home: HOME_VIEWS,
-  Ahead: [[/^Sat, Jan 9, Dinner/, ['Write a note']], [/^Shopping list/], [/^Treat day/]],
+  Ahead: [[/^Sat, \w+ \d+, Dinner/, ['Write a note']], [/^Shopping list/], [/^Treat day/]],
   Diary: [],
   Progress: [
     ['Log weight'],
