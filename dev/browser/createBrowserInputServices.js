@@ -11,6 +11,11 @@ export function createBrowserInputServices() {
   document.addEventListener('keydown', handleKeyDown, { capture: true });
 
   return {
+    startAccessibleTimer(onTimeout, timeoutMs) {
+      const timer = setTimeout(onTimeout, timeoutMs);
+      return () => clearTimeout(timer);
+    },
+
     moveFocus(element) {
       // Unlike a screen reader's focus, this one would take the caret out of a field.
       const { activeElement } = document;

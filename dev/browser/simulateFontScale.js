@@ -24,7 +24,7 @@ export function simulateFontScale(fontScale) {
 
   function scaleNewText() {
     const elements = document.querySelectorAll(
-      ':is([dir=auto], input, textarea):not([data-scaled])',
+      ':is([dir], [dir] > span, input, textarea):not([data-scaled])',
     );
     const scaledStyles = Array.from(elements, (element) => {
       const scale = Math.min(fontScale, getMaxScale(element));

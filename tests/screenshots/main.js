@@ -57,7 +57,7 @@ async function captureLanguage(environment, language) {
       await walkScenario(environment, scenario, {
         language,
         namePattern,
-        fontScale,
+        fontScale: fontScale === 1 ? undefined : fontScale,
         async onVisit(page, name) {
           for (const variant of variants)
             variant.captures.push({ name, image: await captureView(page, variant) });

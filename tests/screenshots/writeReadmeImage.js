@@ -16,6 +16,7 @@ const dismissToast = ({ page }) => page.getByRole('status').locator('[tabindex="
 const SCENARIO = {
   createAccount: (backend) =>
     createDemoDieter(backend, {
+      dayCount: 91,
       plans: { planProbability: 0.3, eventNote: 'Dinner with friends' },
     }),
   views: [

@@ -35,7 +35,7 @@ export async function createEmptyDieter(backend, displayName = 'Jun') {
 export async function createDemoDieter(backend, options) {
   const account = await createAccount(backend, { displayName: 'Mika' });
   const plans = { planProbability: 1, eventNote: 'Dinner with friends' };
-  await seedDemoDiary({ backend, account, now: NOW }, { plans, ...options });
+  await seedDemoDiary({ backend, account, now: NOW }, { dayCount: 30, plans, ...options });
 
   const { items, pictureId } = getDish('latte', 'en');
   const photoKeys = [await uploadPhoto(account, { bytes: await createPhoto(pictureId) })];
