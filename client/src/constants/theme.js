@@ -20,12 +20,15 @@ export const FONT_FAMILIES = {
 };
 export const LATIN_SCRIPT_LANGUAGES = ['en', 'vi'];
 
+/** The system's text size applies up to this factor, or up to a variant's lower `maxScale`. */
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_VARIANTS = {
-  hero: { fontSize: 48, lineHeight: 58, weight: '800' },
-  display: { fontSize: 32, lineHeight: 40, weight: '800' },
-  title: { fontSize: 24, lineHeight: 31, weight: '800' },
-  heading: { fontSize: 20, lineHeight: 27, weight: '800' },
-  barTitle: { fontSize: 18, lineHeight: 24, weight: '800' },
+  hero: { fontSize: 48, lineHeight: 58, weight: '800', maxScale: 1.3 },
+  display: { fontSize: 32, lineHeight: 40, weight: '800', maxScale: 1.4 },
+  title: { fontSize: 24, lineHeight: 31, weight: '800', maxScale: 1.5 },
+  heading: { fontSize: 20, lineHeight: 27, weight: '800', maxScale: 1.6 },
+  barTitle: { fontSize: 18, lineHeight: 24, weight: '800', maxScale: 1.4 },
   section: { fontSize: 16, lineHeight: 22, weight: '800' },
   input: { fontSize: 16, weight: '500' },
   body: { fontSize: 15, lineHeight: 22, weight: '500' },
@@ -63,6 +66,7 @@ const LIGHT_COLORS = {
   decoration: '#4CAF50',
   orange: '#995B00',
   orangeTint: '#FFF3E0',
+  orangeGraphic: '#D46A00',
   orangeDecoration: '#FF9800',
   blue: '#0A6CBA',
   blueTint: '#E3F2FD',
@@ -107,6 +111,7 @@ const DARK_COLORS = {
   onPrimary: '#0D1117',
   orange: '#FFB74D',
   orangeTint: '#3D2A0A',
+  orangeGraphic: '#FFB74D',
   blue: '#7CC0F8',
   blueTint: '#10304D',
   purple: '#DDA6E8',
@@ -119,7 +124,8 @@ const createTheme = (colors, isDark) => ({
   isDark,
   colors,
   shadows: {
-    card: '0 2px 8px #0000000F',
+    // A shadow does not show on the dark background.
+    card: isDark ? `0 0 0 1px ${colors.divider}` : '0 2px 8px #0000000F',
     raised: '0 8px 24px #0000001F',
     primary: '0 4px 12px #4CAF5040',
     glow: '0 0 8px #FF980099',
@@ -131,6 +137,9 @@ export const THEMES = {
   light: createTheme(LIGHT_COLORS, false),
   dark: createTheme(DARK_COLORS, true),
 };
+
+/** Returns the colour `name` for an icon or a mark. These need a contrast of 3, so orange is not brown. */
+export const getGraphicColor = (colors, name) => colors[`${name}Graphic`] ?? colors[name];
 
 /** The Ionicons glyph and accent colour of each slot. */
 export const SLOT_APPEARANCES = {

@@ -5,7 +5,7 @@ import { useTranslation } from './useTranslation.js';
 const createTextStyles = (getFontStyle) =>
   StyleSheet.create(
     Object.fromEntries(
-      Object.entries(TEXT_VARIANTS).map(([variant, { weight, ...metrics }]) => [
+      Object.entries(TEXT_VARIANTS).map(([variant, { weight, maxScale, ...metrics }]) => [
         variant,
         { ...metrics, ...getFontStyle(weight) },
       ]),

@@ -23,6 +23,7 @@ export function ClientsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const query = useClients();
+  const hasTwoPanes = isWide && query.data?.length !== 0;
   const selectedId = isWide ? route.params?.clientId : undefined;
   const selectedClient = useSelectedClient(query.data, selectedId, () =>
     navigation.setParams({ clientId: undefined }),
@@ -44,13 +45,13 @@ export function ClientsScreen({ navigation, route }) {
       title={t('pro.clients')}
       action={<SettingsButton />}
       isScrollable={false}
-      isWide={isWide}
+      isWide={hasTwoPanes}
     >
       <Fill style={styles.panes}>
-        <View style={isWide ? styles.sidebar : styles.singlePane}>
+        <View style={hasTwoPanes ? styles.sidebar : styles.singlePane}>
           <ClientList query={query} selectedId={selectedId} onSelect={handleSelect} />
         </View>
-        {isWide && (
+        {hasTwoPanes && (
           <Fill>{selectedClient ? <ClientViewer client={selectedClient} /> : placeholder}</Fill>
         )}
       </Fill>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button.js';
 import { Card } from '../components/common/Card.js';
 import { EmptyState } from '../components/common/EmptyState.js';
@@ -13,11 +13,10 @@ import { MyMenuHeader } from '../components/myMenu/MyMenuHeader.js';
 import { SPACING } from '../constants/theme.js';
 import { useDishActions } from '../hooks/useDishActions.js';
 import { useAvoidFilter, useSlotDishes } from '../hooks/useDishes.js';
+import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
 import { useOverlay } from '../hooks/useRuntime.js';
 import { useTranslation } from '../hooks/useTranslation.js';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 /** The user's dishes for each slot. Route param: `slot`, the one shown first. */
 export function MyMenuScreen({ route }) {
@@ -28,8 +27,7 @@ export function MyMenuScreen({ route }) {
   const [slot, setSlot] = useState(route.params?.slot ?? 'breakfast');
   const [filterName, setFilterName] = useState('all');
   const dishes = useSlotDishes()[slot].filter(DISH_FILTERS[filterName]);
-  const buttonColumnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
-  const columnCount = buttonColumnCount + (useIsWideLayout() ? 1 : 0);
+  const columnCount = (useIsLargeText() ? 1 : 2) + (useIsWideLayout() ? 1 : 0);
 
   const handleAddStandard = () =>
     openSheet(DishPickerSheet, {
@@ -54,7 +52,7 @@ export function MyMenuScreen({ route }) {
   );
 
   const footer = (
-    <Grid columnCount={buttonColumnCount}>
+    <Grid columnCount={2}>
       <Button
         variant="secondary"
         isCompact

@@ -60,7 +60,7 @@ export function PhotoViewerScreen({ navigation, route }) {
           onPress={navigation.goBack}
         />
         <Fill>
-          <AppText role="heading" variant="section" color="onMedia" align="center">
+          <AppText role="heading" variant="barTitle" color="onMedia" align="center">
             {useMealLabel(photo)}
           </AppText>
         </Fill>

@@ -1,5 +1,6 @@
 import { DEFAULT_TREAT_SLOT, listTreatTargets, TREAT_WEEK_COUNT } from '@tsugimeshi/core';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/common/Button.js';
 import { Card } from '../components/common/Card.js';
 import { FieldFrame } from '../components/common/FieldFrame.js';
@@ -9,6 +10,7 @@ import { SlotSelector } from '../components/meal/SlotSelector.js';
 import { useScreenDiscardGuard } from '../components/overlay/useDiscardGuard.js';
 import { TreatDishCard } from '../components/treatDay/TreatDishCard.js';
 import { WeekdaySelector } from '../components/treatDay/WeekdaySelector.js';
+import { SPACING } from '../constants/theme.js';
 import { useProfile } from '../hooks/useRecords.js';
 import { useNow } from '../hooks/useRuntime.js';
 import { useTranslation } from '../hooks/useTranslation.js';
@@ -50,7 +52,7 @@ export function TreatDayScreen() {
       }
     >
       <TreatDishCard items={fields.items} slot={fields.slot} onChange={handleChange} />
-      <Card>
+      <Card style={styles.card}>
         <FieldFrame label={t('treatDay.weekday')}>
           <WeekdaySelector
             label={t('treatDay.weekday')}
@@ -76,3 +78,5 @@ export function TreatDayScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

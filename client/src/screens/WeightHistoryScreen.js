@@ -11,6 +11,7 @@ import { useWeightLogs } from '../components/progress/useWeightLogs.js';
 import { WeightLogRow } from '../components/progress/WeightLogRow.js';
 import { WeightSheet } from '../components/progress/WeightSheet.js';
 import { RADIUS, SPACING } from '../constants/theme.js';
+import { useListEndPadding } from '../hooks/useListEndPadding.js';
 import { useOverlay } from '../hooks/useRuntime.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
@@ -22,6 +23,7 @@ export function WeightHistoryScreen() {
   const styles = useStyles();
   const { t, formatDate } = useTranslation();
   const { openSheet } = useOverlay();
+  const endPadding = useListEndPadding();
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
   const { weightLogs, isLoading } = useWeightLogs(monthCount);
   const logsByMonth = groupBy(weightLogs, (log) => getMonth(log.date));
@@ -66,7 +68,7 @@ export function WeightHistoryScreen() {
         getItemType={(entry) => (entry.log ? 'log' : 'header')}
         renderItem={renderEntry}
         onEndReached={() => setMonthCount(logsByMonth.size + MONTHS_PER_PAGE)}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, endPadding]}
         ListEmptyComponent={
           isLoading ? (
             <LoadingState />
@@ -84,7 +86,7 @@ export function WeightHistoryScreen() {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.md },
   header: { paddingTop: SPACING.md, paddingBottom: SPACING.sm, paddingLeft: SPACING.xs },
   row: { paddingHorizontal: SPACING.md, backgroundColor: colors.card },
   firstRow: { borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },

@@ -60,7 +60,7 @@ export function LogMethodGrid({ target }) {
     <>
       {/* The sheet grows upwards, so the tiles do not move when the connection drops. */}
       {!isOnline && <AiOfflineNotice />}
-      <Grid columnCount={3} largeTextColumnCount={2}>
+      <Grid columnCount={3}>
         {actions.map(({ label, ...tileProps }) => (
           <Tile key={label} title={label} {...tileProps} />
         ))}

@@ -41,6 +41,7 @@ export function RoughEstimateSheet({ target, subtitle, onConfirm, onClose }) {
         key={amount}
         isCompact
         label={lines.filter(Boolean).join('\n')}
+        maxFontSizeMultiplier={1.4}
         isDisabled={!items}
         onPress={() => handleConfirm(items)}
       />
@@ -52,7 +53,9 @@ export function RoughEstimateSheet({ target, subtitle, onConfirm, onClose }) {
       <LiveText variant="captionStrong" color="textSecondary" align="center">
         {estimate ? t('addSheet.roughAmount', { name: estimate.name }) : t('addSheet.roughType')}
       </LiveText>
-      <Grid columnCount={AMOUNTS.length}>{AMOUNTS.map(renderAmountButton)}</Grid>
+      <Grid columnCount={AMOUNTS.length} largeTextColumnCount={AMOUNTS.length}>
+        {AMOUNTS.map(renderAmountButton)}
+      </Grid>
     </>
   );
 

@@ -1,6 +1,7 @@
 import { SLOTS } from '@tsugimeshi/core';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SLOT_APPEARANCES, SPACING } from '../../constants/theme.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
@@ -8,9 +9,6 @@ import { Card } from '../common/Card.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { BoardCell } from './BoardCell.js';
 import { DayLabel } from './DayLabel.js';
-
-/** Above this text size, four columns no longer hold a dish name, so each day takes two rows. */
-const MAX_GRID_FONT_SCALE = 1.3;
 
 /**
  * The grid of days and slots. It reads no diary, so it can show anyone's week.
@@ -22,7 +20,7 @@ const MAX_GRID_FONT_SCALE = 1.3;
 export function WeekBoard({ days, today, isReadOnly, onPressMeal }) {
   const styles = useStyles();
   const { t, formatDate } = useTranslation();
-  const isStacked = useWindowDimensions().fontScale > MAX_GRID_FONT_SCALE;
+  const isStacked = useIsLargeText();
 
   const renderSlotHeader = (slot) => (
     <AppText

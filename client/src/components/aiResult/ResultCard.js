@@ -11,7 +11,6 @@ import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 import { ListRow } from '../common/ListRow.js';
 import { Row } from '../common/Row.js';
-import { DishPicture } from '../dish/DishPicture.js';
 import { ItemEditorSheet } from '../meal/ItemEditorSheet.js';
 import { ItemRow } from '../meal/ItemRow.js';
 import { AlternativeList } from './AlternativeList.js';
@@ -51,7 +50,7 @@ export function ResultCard({ entry, target, isCollapsible, onReplace, onSwap, on
           ) : (
             <ItemRow
               item={item}
-              leading={<DishPicture items={[{ ...item, parentDish: undefined }]} size={56} />}
+              pictureSize={56}
               trailing={
                 isExpanded && <Icon name="create-outline" size={20} color="textSecondary" />
               }

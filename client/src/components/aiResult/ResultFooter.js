@@ -1,7 +1,7 @@
 import { isEntryUnresolved, joinNames, MAX_ITEMS_PER_MEAL, sumKcal } from '@tsugimeshi/core';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
+import { LiveText } from '../common/LiveText.js';
 
 /** The button that logs `entries`, disabled with the reason while they cannot be stored. */
 export function ResultFooter({ entries, onLog }) {
@@ -20,16 +20,9 @@ export function ResultFooter({ entries, onLog }) {
   return (
     <>
       {validationMessage && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="captionStrong"
-          color="orange"
-          align="center"
-          numberOfLines={2}
-        >
+        <LiveText isAlert variant="captionStrong" color="orange" align="center" numberOfLines={2}>
           {validationMessage}
-        </AppText>
+        </LiveText>
       )}
       <Button
         label={`${t('addSheet.log')} · ${formatKcal(sumKcal(entries.map(({ item }) => item)))}`}

@@ -2,6 +2,7 @@ import { getMonth, groupBy } from '@tsugimeshi/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useListEndPadding } from '../../hooks/useListEndPadding.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { RecyclerList } from '../common/RecyclerList.js';
 import { SectionHeader } from '../common/SectionHeader.js';
@@ -21,6 +22,7 @@ function setItemSpan(layout, item) {
 /** `photos` (`{photoKey, date, slot}`, newest first) under a heading for each month. */
 export function AlbumGrid({ photos, onSelect, ...listProps }) {
   const { t, formatDate } = useTranslation();
+  const endPadding = useListEndPadding();
   const items = useMemo(() => {
     const photosByMonth = groupBy(photos, (photo) => getMonth(photo.date));
     return [...photosByMonth].flatMap(([month, monthPhotos]) => [{ month }, ...monthPhotos]);
@@ -50,14 +52,14 @@ export function AlbumGrid({ photos, onSelect, ...listProps }) {
       getItemType={getItemType}
       overrideItemLayout={setItemSpan}
       renderItem={renderItem}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, endPadding]}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.ms, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.ms },
   header: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   cell: { margin: 3 },
   photo: { aspectRatio: 1, borderRadius: RADIUS.md },

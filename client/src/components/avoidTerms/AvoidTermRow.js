@@ -1,8 +1,8 @@
 import { useAvoidedDishes } from '../../hooks/useAvoidTerms.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Fill } from '../common/Fill.js';
-import { IconBadge } from '../common/IconBadge.js';
 import { IconButton } from '../common/IconButton.js';
 import { ListRow } from '../common/ListRow.js';
 import { Row } from '../common/Row.js';
@@ -14,6 +14,7 @@ export function AvoidTermRow({ term, onRemove }) {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
   const dishes = useAvoidedDishes(term.text);
+  const isLargeText = useIsLargeText();
   const hasDishes = dishes.length > 0;
   const subtitle = hasDishes
     ? t('avoidTerms.dishCount', { count: dishes.length })
@@ -24,13 +25,9 @@ export function AvoidTermRow({ term, onRemove }) {
     <Row gap="xs">
       <Fill>
         <ListRow
-          leading={
-            hasDishes ? (
-              <DishPicture dish={dishes[0]} size={44} />
-            ) : (
-              <IconBadge icon="eye-off" accent="orange" />
-            )
-          }
+          icon={!hasDishes && 'eye-off'}
+          accent="orange"
+          leading={hasDishes && !isLargeText && <DishPicture dish={dishes[0]} size={44} />}
           title={term.text}
           subtitle={subtitle}
           {...(hasDishes && { onPress: handlePress })}

@@ -22,7 +22,7 @@ export function BodyPhotoComparison({ bodyPhotos }) {
 
   return (
     <Card role="group" aria-label={title} title={title} trailing={interval} style={styles.card}>
-      <Grid columnCount={2}>
+      <Grid columnCount={2} largeTextColumnCount={2}>
         {bodyPhotos.map((bodyPhoto) => (
           <BodyPhotoPane key={bodyPhoto.id} bodyPhoto={bodyPhoto} />
         ))}

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { createStylesHook, useTheme } from '../../hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -21,11 +22,13 @@ export function Button({
   isCompact,
   isLoading,
   isDisabled,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasIcon = !useIsLargeText() && Boolean(icon);
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -35,11 +38,12 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {!isLoading && Boolean(icon) && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+      {!isLoading && hasIcon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
       <AppText
         variant={isCompact ? 'captionStrong' : 'section'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}
@@ -51,15 +55,16 @@ export function Button({
 const useStyles = createStylesHook(({ colors }) => ({
   button: {
     minHeight: SIZES.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.ms,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm,
   },
-  compact: { minHeight: SIZES.touchTarget, gap: 6, paddingHorizontal: SPACING.ms },
+  compact: { minHeight: SIZES.touchTarget, gap: 6 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.primary },
   tonal: { backgroundColor: colors.primaryTint },

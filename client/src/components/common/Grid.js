@@ -1,16 +1,19 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-
-/** Above this text size, a third of a phone's width no longer holds a label. */
-const MAX_NORMAL_FONT_SCALE = 1.2;
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 
 /**
  * Lays `children` out in `columnCount` equal columns, or `largeTextColumnCount` at a large text
- * size. A child with `flexGrow: 1` fills its row.
+ * size (by default one fewer). A child with `flexGrow: 1` fills its row.
  */
-export function Grid({ columnCount, largeTextColumnCount = columnCount, children, ...viewProps }) {
-  const isLargeText = useWindowDimensions().fontScale > MAX_NORMAL_FONT_SCALE;
+export function Grid({
+  columnCount,
+  largeTextColumnCount = Math.max(1, columnCount - 1),
+  children,
+  ...viewProps
+}) {
+  const isLargeText = useIsLargeText();
   const width = `${Math.floor(10_000 / (isLargeText ? largeTextColumnCount : columnCount)) / 100}%`;
   return (
     <View style={styles.grid} {...viewProps}>

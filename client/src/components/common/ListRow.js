@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { AppText } from './AppText.js';
 import { Fill } from './Fill.js';
 import { Icon } from './Icon.js';
@@ -8,15 +9,19 @@ import { Touchable } from './Touchable.js';
 
 /**
  * A row with an `icon` or a `leading` element, a `title`, a `subtitle` and a `trailing` element.
- * With `onPress` it is a button, and `trailing` defaults to a chevron.
+ * With `onPress` it is a button, and `trailing` defaults to a chevron. Large text takes the width
+ * of the icon and the chevron, and wraps a wide `trailing` below itself.
  */
 export function ListRow({ icon, accent, leading, title, subtitle, trailing, style, ...rowProps }) {
+  const isLargeText = useIsLargeText();
   const isButton = Boolean(rowProps.onPress);
   const Container = isButton ? Touchable : View;
+  const badge = !isLargeText && <IconBadge icon={icon} accent={accent} size={40} />;
+  const hasChevron = isButton && !isLargeText;
   return (
-    <Container style={[styles.row, style]} {...rowProps}>
-      {icon ? <IconBadge icon={icon} accent={accent} size={40} /> : leading}
-      <Fill>
+    <Container style={[styles.row, isLargeText && styles.wrapping, style]} {...rowProps}>
+      {icon ? badge : leading}
+      <Fill style={isLargeText && styles.largeText}>
         <AppText variant="bodyStrong">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="caption" color="textSecondary">
@@ -24,7 +29,7 @@ export function ListRow({ icon, accent, leading, title, subtitle, trailing, styl
           </AppText>
         )}
       </Fill>
-      {trailing ?? (isButton && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      {trailing ?? (hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </Container>
   );
 }
@@ -37,4 +42,6 @@ const styles = StyleSheet.create({
     gap: SPACING.ms,
     paddingVertical: SPACING.xs,
   },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs },
+  largeText: { minWidth: '55%' },
 });

@@ -1,5 +1,5 @@
-import { Children, useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { Children } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 
 const getPlainText = (children) =>
@@ -7,18 +7,8 @@ const getPlainText = (children) =>
     .map((child) => (child.props ? getPlainText(child.props.children) : child))
     .join('');
 
-/**
- * An `AppText` that a screen reader speaks when it changes and, with `isAlert`, when it appears.
- * React Native's `Text` ignores `aria-live`, and iOS has no live regions.
- */
+/** An `AppText` that a screen reader speaks when it changes and, with `isAlert`, when it appears. */
 export function LiveText({ isAlert, ...textProps }) {
-  const text = getPlainText(textProps.children);
-  const announcedTextRef = useRef(isAlert ? null : text);
-
-  useEffect(() => {
-    if (text !== announcedTextRef.current) AccessibilityInfo.announceForAccessibility(text);
-    announcedTextRef.current = text;
-  }, [text]);
-
+  useAnnouncement(getPlainText(textProps.children), { isSpokenOnMount: isAlert });
   return <AppText role={isAlert ? 'alert' : undefined} aria-live="polite" {...textProps} />;
 }

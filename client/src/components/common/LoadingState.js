@@ -10,7 +10,10 @@ export function LoadingState({ message }) {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+      {/* On a phone `ActivityIndicator` ignores `aria-label`. */}
+      <View accessible role="progressbar" aria-label={t('common.loading')}>
+        <ActivityIndicator size="large" color={colors.primary} aria-hidden />
+      </View>
       {Boolean(message) && (
         <AppText aria-live="polite" color="textOnBackground" align="center">
           {message}

@@ -14,7 +14,7 @@ import { Fill } from './Fill.js';
  * @param {React.ReactNode} [props.header] Replaces the top bar.
  * @param {boolean} [props.isTab] A tab's screen has the menu button and ends at the tab bar.
  * @param {boolean} [props.isScrollable] With false, `children` fill the screen without padding,
- *   for a screen that has its own list.
+ *   for a screen that has its own list; see `useListEndPadding`.
  * @param {boolean} [props.isCentered] Centres short content vertically.
  * @param {boolean} [props.isWide] Lifts the limit on the content's width.
  */
@@ -42,9 +42,7 @@ export function Screen(props) {
             <FadeIn style={[columnStyle, styles.content]}>{props.children}</FadeIn>
           </ScrollView>
         ) : (
-          <FadeIn style={[columnStyle, styles.fill, !footer && bottomInset]}>
-            {props.children}
-          </FadeIn>
+          <FadeIn style={[columnStyle, styles.fill]}>{props.children}</FadeIn>
         )}
         {Boolean(footer) && (
           <View style={[styles.footer, bottomInset]}>

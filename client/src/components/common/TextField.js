@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { MAX_FONT_SCALE, SPACING } from '../../constants/theme.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useTextStyles } from '../../hooks/useTextStyles.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { AppText } from './AppText.js';
@@ -25,6 +26,7 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const textStyles = useTextStyles();
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -44,15 +46,17 @@ export function TextField({
         {Boolean(icon) && <Icon name={icon} size={20} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint || undefined}
           aria-invalid={Boolean(error)}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[
             textStyles.input,
             styles.input,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [styles.multiline, isLargeText && styles.largeMultiline],
             { color: colors.text },
           ]}
           {...inputProps}
@@ -75,4 +79,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
+  largeMultiline: { minHeight: 152 },
 });

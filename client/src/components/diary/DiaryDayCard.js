@@ -4,6 +4,7 @@ import { SIZES, SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Card } from '../common/Card.js';
+import { EmptyState } from '../common/EmptyState.js';
 import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Row.js';
 import { DiaryExerciseRow } from './DiaryExerciseRow.js';
@@ -14,8 +15,17 @@ import { DiaryMealRow } from './DiaryMealRow.js';
  * `onSelectMeal(meal)`, `onSelectExercise()` and `onAdd(day)`. `isPartial` hides the total of a day
  * that lists only some of its meals.
  */
-export function DiaryDayCard({ day, title, isPartial, onSelectMeal, onSelectExercise, onAdd }) {
+export function DiaryDayCard({
+  day,
+  title,
+  isPartial,
+  isOnlyDay,
+  onSelectMeal,
+  onSelectExercise,
+  onAdd,
+}) {
   const { t, formatKcal } = useTranslation();
+  const emptyText = t(onAdd ? 'diary.emptyDay' : 'addSheet.noPreviousMeal');
   const items = day.meals.flatMap((meal) => meal.loggedItems);
 
   return (
@@ -49,11 +59,12 @@ export function DiaryDayCard({ day, title, isPartial, onSelectMeal, onSelectExer
           onPress={onSelectMeal && (() => onSelectMeal(meal))}
         />
       ))}
-      {day.meals.length === 0 && (
-        <AppText color="textSecondary">
-          {t(onAdd ? 'diary.emptyDay' : 'addSheet.noPreviousMeal')}
-        </AppText>
-      )}
+      {day.meals.length === 0 &&
+        (isOnlyDay ? (
+          <EmptyState icon="reader" title={emptyText} />
+        ) : (
+          <AppText color="textSecondary">{emptyText}</AppText>
+        ))}
       {day.exerciseLogs.map((log) => (
         <DiaryExerciseRow key={log.id} log={log} onPress={onSelectExercise} />
       ))}

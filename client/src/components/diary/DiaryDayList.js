@@ -19,6 +19,7 @@ export function DiaryDayList({ days, isLoading, isPartial, onAdd, ...listProps }
         day={day}
         title={formatDay(day.date, today)}
         isPartial={isPartial}
+        isOnlyDay={days.length === 1 && !isLoading}
         onSelectMeal={({ date, slot }) => navigation.navigate('MealDetail', { date, slot })}
         onSelectExercise={() => navigation.navigate('Exercise', { date: day.date })}
         onAdd={onAdd}

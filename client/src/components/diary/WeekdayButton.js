@@ -8,13 +8,14 @@ import { Touchable } from '../common/Touchable.js';
 /** One `date` of the week selector, with a dot if it `hasRecords`. */
 export function WeekdayButton({ date, isSelected, hasRecords, onPress }) {
   const styles = useStyles();
-  const { formatDate } = useTranslation();
+  const { t, formatDate } = useTranslation();
   const dotStyle = isSelected ? styles.selectedDot : styles.filledDot;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={formatDate(date)}
+      accessibilityHint={hasRecords ? undefined : t('meal.empty')}
       onPress={onPress}
       style={[styles.button, isSelected && styles.selected]}
     >

@@ -69,13 +69,13 @@ export function ExercisePickerSheet({ onSelect, onClose }) {
         value={query}
         onChangeText={(text) => setFilter({ query: text })}
       />
-      <View>
+      <View style={styles.categoryScroller}>
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
         >
-          <Row role="radiogroup" aria-label={t('exercise.category')}>
+          <Row role="radiogroup" aria-label={t('exercise.category')} style={styles.categories}>
             {['all', ...EXERCISE_CATEGORIES].map((name) => (
               <Chip
                 key={name}
@@ -106,5 +106,7 @@ export function ExercisePickerSheet({ onSelect, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  categoryScroller: { marginHorizontal: -SPACING.md },
+  categories: { paddingHorizontal: SPACING.md },
   header: { paddingTop: SPACING.ms, paddingBottom: SPACING.xs },
 });

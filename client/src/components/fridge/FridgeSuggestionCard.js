@@ -2,6 +2,7 @@ import { joinNames } from '@tsugimeshi/core';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useAiActions } from '../../hooks/useAiActions.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useOverlay, useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
@@ -19,6 +20,7 @@ export function FridgeSuggestionCard({ suggestion, defaultTarget: { date, slot }
   const { openSheet } = useOverlay();
   const { addItemsToPlan } = useAiActions();
   const today = useToday();
+  const pictureHeight = useIsWideLayout() ? 320 : 168;
   const isComplete = missingIngredients.length === 0;
 
   const handlePlan = () =>
@@ -50,7 +52,7 @@ export function FridgeSuggestionCard({ suggestion, defaultTarget: { date, slot }
     <DishCard
       dish={suggestion}
       badge={isComplete && t('fridge.complete')}
-      pictureHeight={168}
+      pictureHeight={pictureHeight}
       onPress={handlePlan}
     >
       <View style={styles.ingredients}>

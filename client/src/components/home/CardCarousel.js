@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -26,7 +26,7 @@ const PRELOADED_CARD_COUNT = 2;
  */
 export function CardCarousel({ label, dishes, renderCard }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t, formatKcal } = useTranslation();
   const containerWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
   // In a wide window no screen edge cuts the next card off, so one card fills the column.
   const isWide = useIsWideLayout();
@@ -43,6 +43,12 @@ export function CardCarousel({ label, dishes, renderCard }) {
   useEffect(() => {
     offset.set(withTiming(-index * stepWidth, SNAP_ANIMATION));
   }, [offset, index, stepWidth]);
+
+  function handleStep(step) {
+    const { name, kcal } = dishes[index + step];
+    AccessibilityInfo.announceForAccessibility(`${name}, ${formatKcal(kcal)}`);
+    setIndex(index + step);
+  }
 
   function handlePanStart() {
     isPanningRef.current = true;
@@ -75,6 +81,10 @@ export function CardCarousel({ label, dishes, renderCard }) {
             {dishes.slice(0, index + 1 + PRELOADED_CARD_COUNT).map((dish, cardIndex) => (
               <View
                 key={dish.id}
+                // VoiceOver and TalkBack would otherwise walk through the cards that are off the screen.
+                accessibilityElementsHidden={cardIndex !== index}
+                importantForAccessibility={cardIndex === index ? 'auto' : 'no-hide-descendants'}
+                collapsable={false}
                 style={[styles.cell, isWide && styles.wideCell, { width: stepWidth }]}
               >
                 {renderCard(dish, {
@@ -92,7 +102,7 @@ export function CardCarousel({ label, dishes, renderCard }) {
           icon="chevron-back"
           size={20}
           label={t('home.previousCard')}
-          onPress={() => setIndex(index - 1)}
+          onPress={() => handleStep(-1)}
           style={[styles.arrow, isWide && styles.wideArrow, { left: arrowInset }]}
         />
       )}
@@ -101,7 +111,7 @@ export function CardCarousel({ label, dishes, renderCard }) {
           icon="chevron-forward"
           size={20}
           label={t('home.nextCard')}
-          onPress={() => setIndex(index + 1)}
+          onPress={() => handleStep(1)}
           style={[styles.arrow, isWide && styles.wideArrow, { right: arrowInset }]}
         />
       )}

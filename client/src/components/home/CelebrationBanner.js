@@ -1,4 +1,5 @@
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useCelebration } from '../../hooks/useCelebration.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -11,9 +12,10 @@ export function CelebrationBanner() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isVisible, dismiss } = useCelebration();
+  useAnnouncement(isVisible && t('home.celebration.title'), { isSpokenOnMount: true });
   if (!isVisible) return null;
   return (
-    <FadeIn role="alert" aria-live="polite" style={styles.banner}>
+    <FadeIn role="alert" style={styles.banner}>
       <ListRow
         icon="sparkles"
         accent="orange"

@@ -8,14 +8,19 @@ const FIXED_CONTENT_HEIGHT = 512;
 /** The height of the name, kcal and buttons under the picture. */
 const CARD_BODY_HEIGHT = 136;
 const PICTURE_HEIGHT_RANGE = { min: 124, max: 280 };
+/** A wide window that has room for this picture puts it above the name, as a phone does. */
+const TABLET_PICTURE_HEIGHT = 420;
 
 /** A `DishCard` whose picture takes the height that the rest of Home leaves. */
 export function HomeDishCard(props) {
-  const isHorizontal = useIsWideLayout();
+  const isWide = useIsWideLayout();
   const contentHeight =
     useWindowDimensions().height - useSafeAreaInsets().top - FIXED_CONTENT_HEIGHT;
-  const freeHeight = contentHeight - (isHorizontal ? 0 : CARD_BODY_HEIGHT);
+  if (isWide && contentHeight >= TABLET_PICTURE_HEIGHT + CARD_BODY_HEIGHT) {
+    return <DishCard pictureHeight={TABLET_PICTURE_HEIGHT} {...props} />;
+  }
+  const freeHeight = contentHeight - (isWide ? 0 : CARD_BODY_HEIGHT);
   const { min, max } = PICTURE_HEIGHT_RANGE;
   const pictureHeight = Math.max(min, Math.min(max, freeHeight));
-  return <DishCard isHorizontal={isHorizontal} pictureHeight={pictureHeight} {...props} />;
+  return <DishCard isHorizontal={isWide} pictureHeight={pictureHeight} {...props} />;
 }

@@ -5,8 +5,7 @@ import { useMealActions } from '../../hooks/useMealActions.js';
 import { useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
-import { Fill } from '../common/Fill.js';
-import { Row } from '../common/Row.js';
+import { Grid } from '../common/Grid.js';
 import { HomeDishCard } from './HomeDishCard.js';
 
 /** The planned dishes of `meal` as one card, with "Ate" and "Change". */
@@ -24,16 +23,12 @@ export function PlanCard({ meal, onChange }) {
       badge={t(plan.origin === 'treat' ? 'navigation.treatDay' : 'meal.status.planned')}
       onPress={() => navigation.navigate('MealDetail', { date, slot })}
     >
-      <Row>
-        <Fill>
-          <Button variant="secondary" label={t('home.change')} onPress={onChange} />
-        </Fill>
+      <Grid columnCount={date <= today ? 2 : 1}>
+        <Button variant="secondary" label={t('home.change')} onPress={onChange} />
         {date <= today && (
-          <Fill>
-            <Button icon="checkmark" label={t('meal.ate')} onPress={() => eatPlan(meal)} />
-          </Fill>
+          <Button icon="checkmark" label={t('meal.ate')} onPress={() => eatPlan(meal)} />
         )}
-      </Row>
+      </Grid>
     </HomeDishCard>
   );
 }

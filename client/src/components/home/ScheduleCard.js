@@ -28,5 +28,5 @@ export function ScheduleCard({ days, displayedMeal }) {
 
 const styles = StyleSheet.create({
   card: { gap: 6, padding: 10 },
-  bars: { flexDirection: 'row', gap: SPACING.xs },
+  bars: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

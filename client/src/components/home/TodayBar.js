@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { describeItems } from '@tsugimeshi/catalog';
 import { canEatPlan, isSlotPast } from '@tsugimeshi/core';
 import { View } from 'react-native';
-import { RADIUS, SLOT_APPEARANCES, SPACING } from '../../constants/theme.js';
+import { getGraphicColor, RADIUS, SLOT_APPEARANCES, SPACING } from '../../constants/theme.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useMealActions } from '../../hooks/useMealActions.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useDevice } from '../../hooks/useRuntime.js';
@@ -26,6 +27,7 @@ export function TodayBar({ meal, isDisplayed }) {
   const { eatPlan } = useMealActions();
   const { mealTimes } = useProfile();
   const isPast = useDevice((now) => isSlotPast(meal, now, mealTimes));
+  const isLargeText = useIsLargeText();
   const { date, slot, status, plan } = meal;
   const { icon, accent } = SLOT_APPEARANCES[slot];
   const slotLabel = t(`common.slot.${slot}`);
@@ -34,13 +36,14 @@ export function TodayBar({ meal, isDisplayed }) {
     status === 'planned'
       ? describeItems(plan.items ?? [], language) || plan.eventNote
       : describeItems(meal.loggedItems, language);
+  const accentColor = getGraphicColor(colors, accent);
   const indicatorStyles = {
-    planned: { borderColor: colors[accent], backgroundColor: colors[`${accent}Tint`] },
-    eaten: { borderColor: colors[accent], backgroundColor: colors[accent] },
+    planned: { borderColor: accentColor, backgroundColor: colors[`${accent}Tint`] },
+    eaten: { borderColor: accentColor, backgroundColor: accentColor },
   };
 
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isLargeText && styles.fullWidth]}>
       <Touchable
         aria-label={[slotLabel, statusLabel, summary].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('MealDetail', { date, slot })}
@@ -70,6 +73,7 @@ export function TodayBar({ meal, isDisplayed }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   column: { flex: 1, gap: SPACING.xs },
+  fullWidth: { minWidth: '100%' },
   bar: { gap: 2, padding: 7, borderRadius: RADIUS.sm, backgroundColor: colors.tile },
   indicator: {
     height: 6,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { SLOTS } from '@tsugimeshi/core';
 import { View } from 'react-native';
-import { RADIUS, SIZES, SLOT_APPEARANCES } from '../../constants/theme.js';
+import { getGraphicColor, RADIUS, SIZES, SLOT_APPEARANCES } from '../../constants/theme.js';
 import { createStylesHook, useTheme } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
@@ -40,7 +40,9 @@ export function WeekStrip({ days }) {
               key={meal.slot}
               style={[
                 styles.dot,
-                isFilled(meal) && { backgroundColor: colors[SLOT_APPEARANCES[meal.slot].accent] },
+                isFilled(meal) && {
+                  backgroundColor: getGraphicColor(colors, SLOT_APPEARANCES[meal.slot].accent),
+                },
               ]}
             />
           ))}

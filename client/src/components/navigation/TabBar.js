@@ -32,7 +32,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         style={styles.tab}
       >
         <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
-        <AppText variant="tiny" color={color} align="center" maxFontSizeMultiplier={1.3}>
+        <AppText variant="tiny" color={color} align="center" maxFontSizeMultiplier={1.15}>
           {title}
         </AppText>
       </Touchable>

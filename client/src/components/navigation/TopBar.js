@@ -31,7 +31,7 @@ export function TopBar({ title, action, isTab }) {
         variant="barTitle"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+
         style={styles.title}
       >
         {title}

@@ -24,7 +24,7 @@ export function GuideSummary({ form }) {
         <AppText variant="bodyStrong" color="primary">
           {t('guide.today')}
         </AppText>
-        <AppText variant="hero" color="primary" maxFontSizeMultiplier={1.4}>
+        <AppText variant="hero" color="primary">
           {formatNumber(guideKcal)}
         </AppText>
         <AppText variant="bodyStrong" color="primary">

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { BlurCard } from '../common/BlurCard.js';
@@ -17,12 +18,14 @@ import { StepHeader } from './StepHeader.js';
 export function OnboardingStep({ step, stepNumber, stepCount, values, onContinue, onBack }) {
   const { name, Content, validatedNames = [], canContinue, buttonKey = 'common.continue' } = step;
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const form = useGoalForm({ defaultValues: values, validatedNames });
   const handleBack = onBack && (() => onBack(form.getValues()));
   useBackHandler(Boolean(onBack), handleBack);
 
   return (
     <Screen
+      isCentered={isWide}
       header={<StepHeader stepNumber={stepNumber} stepCount={stepCount} onBack={handleBack} />}
       footer={
         <Button

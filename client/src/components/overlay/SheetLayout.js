@@ -37,7 +37,12 @@ export function SheetLayout({ title, subtitle, footer, isFullHeight, children })
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.subtitle}
+            >
               {subtitle}
             </AppText>
           )}
@@ -65,7 +70,8 @@ export function SheetLayout({ title, subtitle, footer, isFullHeight, children })
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  header: { paddingLeft: 20, paddingRight: SPACING.ms, paddingBottom: SPACING.sm },
+  header: { paddingLeft: SPACING.md, paddingRight: SPACING.sm, paddingBottom: SPACING.sm },
+  subtitle: { marginBottom: SPACING.xs },
   body: { gap: SPACING.ms, paddingHorizontal: SPACING.md },
   scrollContent: { paddingBottom: SPACING.md },
   footer: {

@@ -3,7 +3,8 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
-import { useOverlay } from '../../hooks/useRuntime.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useOverlay, useServices } from '../../hooks/useRuntime.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
@@ -19,16 +20,17 @@ export function Toast() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { store, hideToast } = useOverlay();
+  const { startAccessibleTimer } = useServices();
   const toast = useStore(store, (state) => state.toast);
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = toast.onUndo || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(hideToast, durationMs);
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
+    return startAccessibleTimer(hideToast, durationMs);
+  }, [toast, hideToast, startAccessibleTimer]);
 
   function handleUndo() {
     hideToast();
@@ -36,7 +38,10 @@ export function Toast() {
   }
 
   return (
-    <View role="status" style={[styles.container, { top: insets.top + 6 }]}>
+    <View
+      role="status"
+      style={[styles.container, isLargeText && styles.wideContainer, { top: insets.top + 6 }]}
+    >
       {toast && (
         <FadeIn key={toast.id} style={styles.pill}>
           <Pressable accessible={false} tabIndex={-1} onPress={hideToast} style={styles.content}>
@@ -70,6 +75,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  wideContainer: { left: SPACING.sm, right: SPACING.sm },
   pill: {
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,

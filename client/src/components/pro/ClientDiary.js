@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useClientDiary } from '../../hooks/useClientRecords.js';
+import { useListEndPadding } from '../../hooks/useListEndPadding.js';
 import { useIsOnline, useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
@@ -14,6 +15,7 @@ import { ClientMealSheet } from './ClientMealSheet.js';
 export function ClientDiary({ clientId, today }) {
   const { t, formatDay } = useTranslation();
   const { openSheet } = useOverlay();
+  const endPadding = useListEndPadding();
   const isOnline = useIsOnline();
   const query = useClientDiary(clientId, today);
   const { data: days, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
@@ -57,7 +59,7 @@ export function ClientDiary({ clientId, today }) {
           ListEmptyComponent={emptyState}
           ListFooterComponent={hasNextPage ? loadMoreButton : null}
           onEndReached={handleLoadMore}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, endPadding]}
         />
       )}
     </>
@@ -66,6 +68,6 @@ export function ClientDiary({ clientId, today }) {
 
 const styles = StyleSheet.create({
   status: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
-  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.md },
   item: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { CLIENT_SORT_ORDERS, searchClients, sortClients } from '@tsugimeshi/core';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Fill } from '../common/Fill.js';
 import { QueryStatus } from '../common/QueryStatus.js';
@@ -18,6 +20,7 @@ import { RoleSwitchButton } from './RoleSwitchButton.js';
 export function ClientList({ query, selectedId, onSelect }) {
   const { t, language } = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const [sortOrder, setSortOrder] = useState(CLIENT_SORT_ORDERS[0]);
   const clients = useMemo(
@@ -67,12 +70,17 @@ export function ClientList({ query, selectedId, onSelect }) {
             <PendingCodesRow onPress={handleAdd} />
           </View>
         }
-        ListEmptyComponent={query.data ? emptyState : null}
+        ListEmptyComponent={query.data ? <Card>{emptyState}</Card> : null}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <Button icon="person-add" label={t('pro.add')} onPress={handleAdd} style={styles.addButton} />
+      <Button
+        icon="person-add"
+        label={t('pro.add')}
+        onPress={handleAdd}
+        style={[styles.addButton, { marginBottom: insets.bottom + SPACING.ms }]}
+      />
     </Fill>
   );
 }
@@ -81,5 +89,5 @@ const styles = StyleSheet.create({
   controls: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: SPACING.ms },
   content: { paddingHorizontal: SPACING.md },
   header: { gap: SPACING.sm, paddingVertical: SPACING.sm },
-  addButton: { marginHorizontal: SPACING.md, marginVertical: SPACING.ms },
+  addButton: { marginHorizontal: SPACING.md, marginTop: SPACING.ms },
 });

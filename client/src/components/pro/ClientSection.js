@@ -1,9 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useListEndPadding } from '../../hooks/useListEndPadding.js';
 
 /** The scrolling column of one section of the viewer. */
 export function ClientSection({ children }) {
-  return <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>;
+  const endPadding = useListEndPadding();
+  return <ScrollView contentContainerStyle={[styles.content, endPadding]}>{children}</ScrollView>;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useOverlay, useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -16,6 +17,7 @@ export function LatestWeightCard({ latestLog }) {
   const today = useToday();
   const profile = useProfile();
   const { formatWeight, formatChange } = useWeightFormat(profile);
+  const isLargeText = useIsLargeText();
   const kg = latestLog?.kg ?? profile.startWeightKg;
   const dayText = latestLog ? formatDay(latestLog.date, today) : t('goal.startWeight');
 
@@ -37,7 +39,7 @@ export function LatestWeightCard({ latestLog }) {
         {!profile.hideWeight &&
           renderFigure(t('progress.sinceStart'), formatChange(kg), {
             variant: 'heading',
-            align: 'right',
+            align: isLargeText ? 'left' : 'right',
           })}
       </Row>
       <Button icon="add" label={t('progress.logWeight')} onPress={() => openSheet(WeightSheet)} />

@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText.js';
 import { Fill } from '../common/Fill.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
+import { LiveText } from '../common/LiveText.js';
 import { Row } from '../common/Row.js';
 
 /** The week, text and idea of one stored `review`, with buttons to its neighbours. */
@@ -25,9 +26,9 @@ export function ReviewPage({ review, hasEarlier, hasLater, onEarlier, onLater })
           onPress={onEarlier}
         />
         <Fill>
-          <AppText aria-live="polite" variant="bodyStrong" align="center">
+          <LiveText variant="bodyStrong" align="center">
             {formatWeek(review.id, useToday())}
-          </AppText>
+          </LiveText>
         </Fill>
         <IconButton
           icon="chevron-forward"

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Fill } from '../common/Fill.js';
@@ -10,8 +11,10 @@ import { formatAmount } from './formatShoppingList.js';
 /** One checkable `entry` of the shopping list. */
 export function ShoppingRow({ entry, onToggle }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isChecked = entry.missingAmount === 0;
   const isPartlyPurchased = !isChecked && entry.missingAmount < entry.amount;
+  const amount = <AppText color="textSecondary">{formatAmount(entry, entry.amount, t)}</AppText>;
 
   return (
     <Touchable
@@ -40,8 +43,9 @@ export function ShoppingRow({ entry, onToggle }) {
             })}
           </AppText>
         )}
+        {isLargeText && amount}
       </Fill>
-      <AppText color="textSecondary">{formatAmount(entry, entry.amount, t)}</AppText>
+      {!isLargeText && amount}
     </Touchable>
   );
 }

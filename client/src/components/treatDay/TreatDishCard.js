@@ -1,5 +1,6 @@
 import { describeItems } from '@tsugimeshi/catalog';
 import { sumKcal } from '@tsugimeshi/core';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
@@ -12,6 +13,7 @@ import { DishPickerSheet } from '../dish/DishPickerSheet.js';
 export function TreatDishCard({ items, slot, onChange }) {
   const { t, language } = useTranslation();
   const { openSheet } = useOverlay();
+  const pictureHeight = useIsWideLayout() ? 320 : 160;
 
   const handlePick = () =>
     openSheet(DishPickerSheet, {
@@ -37,7 +39,7 @@ export function TreatDishCard({ items, slot, onChange }) {
   }
   const dish = { name: describeItems(items, language), kcal: sumKcal(items), items };
   return (
-    <DishCard dish={dish} pictureHeight={160} onPress={handlePick}>
+    <DishCard dish={dish} pictureHeight={pictureHeight} onPress={handlePick}>
       <Button variant="tonal" isCompact icon="sync" label={t('home.change')} onPress={handlePick} />
     </DishCard>
   );
