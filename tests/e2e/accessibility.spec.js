@@ -65,3 +65,29 @@ test('the keyboard alone chooses the second card', async ({ createDieter, openAp
   await page.keyboard.press('Enter');
   await expect(getTodayBar(page, 'Lunch')).toHaveAccessibleName(`Lunch, Planned, ${expectedName}`);
 });
+
+test('under reduced motion no screen, sheet, panel or toast starts an animation', async ({
+  createDieter,
+  openApp,
+}) => {
+  const animationNames = [];
+  async function preparePage(page) {
+    await page.exposeFunction('recordAnimation', (name) => animationNames.push(name));
+    await page.addInitScript(() =>
+      window.addEventListener('animationstart', (event) => {
+        // A spinner is the sign of loading, so it stays.
+        if (!event.target.closest('[role=progressbar]'))
+          window.recordAnimation(event.animationName);
+      }),
+    );
+  }
+  const page = await openApp({
+    account: await createDieter(),
+    reducedMotion: 'reduce',
+    preparePage,
+  });
+  for (const name of ['Add what I ate', 'Close', 'Menu', 'Close', 'Choose this', 'Undo']) {
+    await getButton(page, name).first().click();
+  }
+  expect(animationNames).toEqual([]);
+});

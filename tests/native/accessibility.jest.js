@@ -59,3 +59,21 @@ test("a screen reader speaks a field's error", async () => {
     expect.stringMatching(/^Enter an email address/),
   );
 });
+
+test('under a screen reader, Undo outlasts its six seconds', async () => {
+  await renderDieterApp();
+  const [chooseButton, ...otherButtons] = await screen.findAllByText('Choose this');
+  // The cards that are off the screen are hidden from it.
+  expect(otherButtons).toHaveLength(0);
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(
+    async (timeoutMs) => timeoutMs,
+  );
+  fireEvent.press(chooseButton);
+  await finishAnimations();
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  expect(screen.queryByText('Undo')).toBeNull();
+});

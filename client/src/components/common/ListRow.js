@@ -10,14 +10,14 @@ import { Touchable } from './Touchable.js';
 /**
  * A row with an `icon` or a `leading` element, a `title`, a `subtitle` and a `trailing` element.
  * With `onPress` it is a button, and `trailing` defaults to a chevron. Large text takes the width
- * of the icon and the chevron, and wraps a wide `trailing` below itself.
+ * of the icon, and wraps a wide `trailing` below itself.
  */
 export function ListRow({ icon, accent, leading, title, subtitle, trailing, style, ...rowProps }) {
   const isLargeText = useIsLargeText();
   const isButton = Boolean(rowProps.onPress);
   const Container = isButton ? Touchable : View;
   const badge = !isLargeText && <IconBadge icon={icon} accent={accent} size={40} />;
-  const hasChevron = isButton && !isLargeText;
+
   return (
     <Container style={[styles.row, isLargeText && styles.wrapping, style]} {...rowProps}>
       {icon ? badge : leading}
@@ -29,7 +29,7 @@ export function ListRow({ icon, accent, leading, title, subtitle, trailing, styl
           </AppText>
         )}
       </Fill>
-      {trailing ?? (hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      {trailing ?? (isButton && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </Container>
   );
 }

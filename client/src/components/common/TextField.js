@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
-  largeMultiline: { minHeight: 152 },
+  largeMultiline: { minHeight: 188 },
 });

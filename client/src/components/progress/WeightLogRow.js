@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useOverlay, useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -11,15 +12,17 @@ import { WeightSheet } from './WeightSheet.js';
 export function WeightLogRow({ log, style }) {
   const { formatDay } = useTranslation();
   const { openSheet } = useOverlay();
+  const isLargeText = useIsLargeText();
   const dayText = formatDay(log.date, useToday());
   const weightText = useWeightFormat(useProfile()).formatWeight(log.kg);
   return (
     <ListRow
       aria-label={`${dayText}, ${weightText}`}
       title={dayText}
+      subtitle={isLargeText && weightText}
       trailing={
         <>
-          <AppText color="textSecondary">{weightText}</AppText>
+          {!isLargeText && <AppText color="textSecondary">{weightText}</AppText>}
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </>
       }
