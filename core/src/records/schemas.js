@@ -72,7 +72,7 @@ export const itemSchema = z.object({
 });
 const items = z.array(itemSchema).max(MAX_ITEMS_PER_MEAL);
 
-/** The schema of `data` for each record type. A field that the spec does not name is optional. */
+/** The schema of `data` for each record type. A new field of a released type must be optional. */
 export const RECORD_SCHEMAS = {
   profile: z
     .object({
