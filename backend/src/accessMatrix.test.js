@@ -11,11 +11,11 @@ import { listRoutes } from '../../tests/support/listRoutes.js';
 
 // An outcome is an error status, `visible` (success, and the reply holds data of the owner) or `ok`
 // (success without any).
-const createOutcomes = (anonymous, owner, linkedPro, stranger) => ({
+const createOutcomes = (anonymous, owner, linkedPro, unrelatedUser) => ({
   anonymous,
-  otherDieter: stranger,
-  revokedPro: stranger,
-  unlinkedPro: stranger,
+  otherDieter: unrelatedUser,
+  revokedPro: unrelatedUser,
+  unlinkedPro: unrelatedUser,
   linkedPro,
   owner,
 });

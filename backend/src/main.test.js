@@ -1,16 +1,15 @@
-import { execFile, spawn } from 'node:child_process';
-import { on, once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { execFile } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { FAKE_RECEIPTS } from '../../dev/fakeReceipts.js';
-import { startInbox } from '../../dev/server/startInbox.js';
-import { formatOutcome, requestAi } from '../../tests/support/aiRequests.js';
+import { requestAi } from '../../tests/support/aiRequests.js';
 import { createWeightChange } from '../../tests/support/changeFixtures.js';
+import { createDeployment } from '../../tests/support/createDeployment.js';
+import { createTemporaryDirectory } from '../../tests/support/createTemporaryDirectory.js';
+import { formatOutcome } from '../../tests/support/formatOutcome.js';
 import { createImage, uploadPhoto } from '../../tests/support/imageFixtures.js';
 import {
   createTestDatabase,
@@ -19,6 +18,7 @@ import {
   signIn,
   startTestBackend,
 } from '../../tests/support/index.js';
+import { startServerProcess } from '../../tests/support/startServerProcess.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { parseSettings } from './settings.js';
 
@@ -27,41 +27,23 @@ const REVOKE_SCRIPT_PATH = fileURLToPath(new URL('../scripts/revokeAllAccess.js'
 
 const runScript = (path, options) => promisify(execFile)(process.execPath, [path], options);
 
-async function createWorkingDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), 'tsugimeshi-main-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return directory;
-}
-
+/** Starts the production entry with its settings in a .env file. */
 async function startProductionServer() {
-  const [database, inbox, cwd] = await Promise.all([
-    createTestDatabase(),
-    startInbox(),
-    createWorkingDirectory(),
-  ]);
+  const { inbox, workingDirectory, createDatabase } = await createDeployment();
   const variables = [
-    `DATABASE_URL=${database.url}`,
+    `DATABASE_URL=${(await createDatabase()).url}`,
     `SMTP_URL=${inbox.smtpUrl}`,
-    'PORT=0',
     'CORS_ORIGINS=https://app.example.com',
   ];
-  await writeFile(join(cwd, '.env'), variables.join('\n'));
-  const child = spawn(process.execPath, [MAIN_PATH], {
-    cwd,
-    env: {},
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  onTestFinished(() => Promise.all([child.kill('SIGKILL'), inbox.close(), database.drop()]));
-  for await (const [line] of on(createInterface(child.stdout), 'line', { close: ['close'] })) {
-    const { port } = JSON.parse(line);
-    if (port) return { child, inbox, url: `http://127.0.0.1:${port}` };
-  }
-  throw new Error('The server exited before listening');
+  await writeFile(join(workingDirectory, '.env'), variables.join('\n'));
+  const server = await startServerProcess({ workingDirectory });
+  onTestFinished(server.kill);
+  return { ...server, inbox };
 }
 
 test('the production entry refuses to start without DATABASE_URL and SMTP_URL', async () => {
   await expect(
-    runScript(MAIN_PATH, { cwd: await createWorkingDirectory(), env: {} }),
+    runScript(MAIN_PATH, { cwd: await createTemporaryDirectory(), env: {} }),
   ).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringMatching(/DATABASE_URL: required.*SMTP_URL: required/s),
@@ -101,12 +83,11 @@ test('the production entry reads .env, serves the API and finishes a request aft
     ]);
   }
 
-  const exitPromise = once(server.child, 'exit');
-  server.inbox.addMessageListener(() => server.child.kill('SIGTERM'));
+  server.inbox.addMessageListener(() => server.sendSignal('SIGTERM'));
   expect((await account.request('POST', '/auth/code', { email: 'late@example.com' })).status).toBe(
     204,
   );
-  expect(await exitPromise).toEqual([0, null]);
+  expect(await server.exitPromise).toEqual([0, null]);
 });
 
 test("the production entry refuses the fake's receipts and reads no sample photo", async () => {

@@ -1,17 +1,14 @@
+import { MS_PER_DAY, toOffsetWallClock } from '@tsugimeshi/core';
 import { DateTime } from 'luxon';
-
-const DAY_MS = 86_400_000;
 
 const toZonedTime = (instant, timeZone) => DateTime.fromJSDate(instant, { zone: timeZone });
 
-/** Returns `{date, time}` (YYYY-MM-DD and HH:mm) of the Date `instant` in `timeZone`. */
-export function toZonedWallClock(instant, timeZone) {
-  const [date, time] = toZonedTime(instant, timeZone).toISO().split('T');
-  return { date, time: time.slice(0, 5) };
-}
-
 /** Returns the minutes by which `timeZone` is ahead of UTC at the Date `instant`. */
 export const getUtcOffsetMinutes = (instant, timeZone) => toZonedTime(instant, timeZone).offset;
+
+/** Returns `{date, time}` (YYYY-MM-DD and HH:mm) of the Date `instant` in `timeZone`. */
+export const toZonedWallClock = (instant, timeZone) =>
+  toOffsetWallClock(instant, getUtcOffsetMinutes(instant, timeZone));
 
 /**
  * Returns the Date at which the premium day that contains `now` ends: the next midnight in
@@ -23,6 +20,6 @@ export function getNextQuotaReset(previousReset, now, timeZone) {
   const getMidnight = (dayCount) =>
     toZonedTime(now, timeZone).plus({ days: dayCount }).startOf('day').toJSDate();
   // In an unchanged zone the day of a daylight-saving change may have 23 hours.
-  const isShortened = previousReset > getMidnight(0) && getMidnight(1) - previousReset < DAY_MS;
+  const isShortened = previousReset > getMidnight(0) && getMidnight(1) - previousReset < MS_PER_DAY;
   return getMidnight(isShortened ? 2 : 1);
 }

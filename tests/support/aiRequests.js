@@ -17,7 +17,3 @@ export function requestAi(account, feature, fields) {
 /** Returns the number of AI uses that count against the quota of `account`. */
 export const countAiUses = async (account) =>
   (await account.request('GET', '/account')).body.aiUsage.used;
-
-/** Returns the status of a reply, followed by its error code if it has one. */
-export const formatOutcome = ({ status, body }) =>
-  body.error ? `${status} ${body.error.code}` : `${status}`;

@@ -1,6 +1,6 @@
 import { listDishes } from '@tsugimeshi/catalog';
 import { unzipSync } from 'fflate';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import {
   createBodyPhotoChange,
   createDishChange,
@@ -20,6 +20,7 @@ import {
   signIn,
   startTestBackend,
 } from '../../../tests/support/index.js';
+import { startAdditionalInstance } from '../../../tests/support/startAdditionalInstance.js';
 import { hashSecret } from '../secrets.js';
 
 const clock = createFakeClock();
@@ -36,15 +37,8 @@ const patchAccount = async (fields) => (await account.request('PATCH', '/account
 const listOwnMediaPaths = async () =>
   (await backend.listMediaPaths()).filter((path) => path.includes(account.user.id));
 
-async function startInstance(overrides) {
-  const instance = await startTestBackend({
-    databaseUrl: backend.databaseUrl,
-    settings: { logLevel: 'silent' },
-    ...overrides,
-  });
-  onTestFinished(() => instance.close());
-  return instance;
-}
+const startInstance = (overrides) =>
+  startAdditionalInstance(backend, { settings: { logLevel: 'silent' }, ...overrides });
 
 async function downloadExport(query = '') {
   const entries = unzipSync((await account.request('GET', `/account/export${query}`)).body);

@@ -2,14 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { getDish } from '@tsugimeshi/catalog';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { renderMenu } from '../../../ai/evaluation/renderMenu.js';
-import { countAiUses, formatOutcome, requestAi } from '../../../tests/support/aiRequests.js';
+import { countAiUses, requestAi } from '../../../tests/support/aiRequests.js';
 import {
+  createChange,
+  createDishChange,
   createExerciseChange,
   createMealLogChange,
   createPlanChange,
   createProfileChange,
   createWeightChange,
 } from '../../../tests/support/changeFixtures.js';
+import { formatOutcome } from '../../../tests/support/formatOutcome.js';
 import { createImage } from '../../../tests/support/imageFixtures.js';
 import {
   createFakeClock,
@@ -30,20 +33,8 @@ beforeEach(async () => {
   account = await signIn(backend, { timeZone: 'Asia/Tokyo' });
 });
 
-const createChange = (type, data, id = randomUUID()) => ({
-  ...createWeightChange(),
-  type,
-  id,
-  data,
-});
-
 test("a sentence resolves against the user's own dishes, and its items can be stored", async () => {
-  const dish = createChange('dish', {
-    name: "Mum's green curry",
-    kcal: 480,
-    slots: ['dinner'],
-    source: 'user',
-  });
+  const dish = createDishChange({ name: "Mum's green curry", kcal: 480 });
   await pushChanges(account, dish);
   const text = "half of mum's green curry and two bananas";
   const { body } = await requestAi(account, 'sentence', { text });
@@ -106,7 +97,7 @@ test('the fridge suggests for the next open meal and leaves out avoided foods', 
   expect(reply.body).toMatchObject({ date: '2025-01-08', slot: 'lunch', extractor: 'builtIn' });
   expect(listDishIds(reply)).toContain('oyakodon');
 
-  await pushChanges(account, createChange('avoidTerm', { text: 'chicken' }));
+  await pushChanges(account, createChange('avoidTerm', randomUUID(), { text: 'chicken' }));
   expect(listDishIds(await requestAi(account, 'fridge', { text, language: 'ja' }))).not.toContain(
     'oyakodon',
   );
@@ -138,7 +129,7 @@ test('a review states the synced week, and rereading the kept one is free', asyn
   const { extractor, quotaUsage, ...review } = (await requestAi(account, 'review')).body;
   expect(review.date).toBe('2025-01-02');
   expect(review.text).toMatch(/2 meals.*Oyakodon.*30 min.*eased down/);
-  await pushChanges(account, createChange('weeklyReview', review, review.date));
+  await pushChanges(account, createChange('weeklyReview', review.date, review));
   expect((await requestAi(account, 'review')).body).toEqual({
     ...review,
     quotaUsage,

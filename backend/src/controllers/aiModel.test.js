@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import sharp from 'sharp';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import {
-  countAiUses,
-  createAiForm,
-  formatOutcome,
-  requestAi,
-} from '../../../tests/support/aiRequests.js';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { countAiUses, createAiForm, requestAi } from '../../../tests/support/aiRequests.js';
 import {
   createMealLogChange,
   createProfileChange,
   createWeightChange,
 } from '../../../tests/support/changeFixtures.js';
+import { formatOutcome } from '../../../tests/support/formatOutcome.js';
 import { createImage } from '../../../tests/support/imageFixtures.js';
 import { pushChanges, signIn, startTestBackend } from '../../../tests/support/index.js';
+import { startAdditionalInstance } from '../../../tests/support/startAdditionalInstance.js';
 import {
   createModelItem,
   startFakeModelServer,
@@ -34,13 +31,13 @@ beforeEach(async () => {
   account = await signIn(backend);
 });
 
-const writeSentence = (fields) => requestAi(account, 'sentence', { text: 'lunch', ...fields });
-const answerWithItem = (fields) => ({ content: { items: [createModelItem('Gyudon', fields)] } });
+const postSentence = (fields) => requestAi(account, 'sentence', { text: 'lunch', ...fields });
+const createItemAnswer = (fields) => ({ content: { items: [createModelItem('Gyudon', fields)] } });
 const waitForModelRequests = (count) =>
   vi.waitFor(() => expect(modelServer.requests).toHaveLength(count), { timeout: 30_000 });
 
-/** Makes the model hold its answers. Returns the function that releases them. */
-function holdAnswers() {
+/** Defers the model's answers. Returns the function that releases them. */
+function deferAnswers() {
   let releaseAnswers;
   const answer = new Promise((resolve) => (releaseAnswers = () => resolve(BANANA_ANSWER)));
   modelServer.createAnswer = () => answer;
@@ -55,41 +52,39 @@ test.each([
   ],
   ['prose', { content: 'That looks delicious!' }, '422 ai_unreadable'],
   ['an empty list', { content: { items: [] } }, '422 ai_unreadable'],
-  ['negative kcal', answerWithItem({ kcal: -500 }), '422 ai_unreadable'],
-  ['90,000 kcal', answerWithItem({ kcal: 90_000 }), '422 ai_unreadable'],
-  ['a negative amount', answerWithItem({ count: -1 }), '422 ai_unreadable'],
-  ['an amount worth 90,000 kcal', answerWithItem({ count: 130 }), '422 ai_unreadable'],
-  ['a blank name', answerWithItem({ name: '\0 ', englishName: ' ' }), '422 ai_unreadable'],
+  ['negative kcal', createItemAnswer({ kcal: -500 }), '422 ai_unreadable'],
+  ['90,000 kcal', createItemAnswer({ kcal: 90_000 }), '422 ai_unreadable'],
+  ['a negative amount', createItemAnswer({ count: -1 }), '422 ai_unreadable'],
+  ['an amount worth 90,000 kcal', createItemAnswer({ count: 130 }), '422 ai_unreadable'],
+  ['a blank name', createItemAnswer({ name: '\0 ', englishName: ' ' }), '422 ai_unreadable'],
   ['HTTP 503 while loading', { content: '', status: 503 }, '503 ai_unavailable'],
 ])('an answer with %s saves nothing and counts nothing', async (_, answer, expectedOutcome) => {
   modelServer.createAnswer = () => answer;
   const requestId = randomUUID();
-  expect(formatOutcome(await writeSentence({ requestId }))).toBe(expectedOutcome);
+  expect(formatOutcome(await postSentence({ requestId }))).toBe(expectedOutcome);
   expect(await countAiUses(account)).toBe(0);
   expect((await account.request('GET', `/ai/results/${requestId}`)).status).toBe(404);
   expect((await account.request('GET', '/sync')).body.changes).toEqual([]);
 });
 
 test('a timeout counts nothing, and the same requestId can be retried', async () => {
-  const otherBackend = await startTestBackend({
+  const otherBackend = await startAdditionalInstance(backend, {
     environment,
-    databaseUrl: backend.databaseUrl,
     settings: { aiTimeoutMs: 300 },
   });
-  onTestFinished(() => otherBackend.close());
   const session = await signIn(otherBackend, { email: account.user.email });
   const fields = { requestId: randomUUID(), text: 'lunch' };
-  const releaseAnswers = holdAnswers();
+  const releaseAnswers = deferAnswers();
   expect(formatOutcome(await requestAi(session, 'sentence', fields))).toBe('504 ai_timeout');
   expect(await countAiUses(account)).toBe(0);
   releaseAnswers();
-  expect((await writeSentence(fields)).body.quotaUsage.used).toBe(1);
+  expect((await postSentence(fields)).body.quotaUsage.used).toBe(1);
 });
 
 test('a requestId that is repeated while it runs asks the model once', async () => {
-  const releaseAnswers = holdAnswers();
+  const releaseAnswers = deferAnswers();
   const requestId = randomUUID();
-  const replies = Promise.all([1, 2, 3].map(() => writeSentence({ requestId })));
+  const replies = Promise.all([1, 2, 3].map(() => postSentence({ requestId })));
   await waitForModelRequests(1);
   releaseAnswers();
   expect((await replies).map(({ body }) => body.items[0].dishId)).toEqual(Array(3).fill('banana'));
@@ -97,15 +92,17 @@ test('a requestId that is repeated while it runs asks the model once', async () 
 });
 
 test('the model gets two requests at a time', async () => {
-  let [runningCount, maxRunningCount] = [0, 0];
+  let runningCount = 0;
+  let maxRunningCount = 0;
   modelServer.createAnswer = async () => {
-    maxRunningCount = Math.max(maxRunningCount, (runningCount += 1));
+    runningCount += 1;
+    maxRunningCount = Math.max(maxRunningCount, runningCount);
     await vi.waitUntil(() => modelServer.requests.length >= 2, { timeout: 15_000 });
     await delay(150);
     runningCount -= 1;
     return BANANA_ANSWER;
   };
-  await Promise.all(Array.from({ length: 6 }, () => writeSentence()));
+  await Promise.all(Array.from({ length: 6 }, () => postSentence()));
   expect([maxRunningCount, await countAiUses(account)]).toEqual([2, 6]);
 });
 
@@ -121,7 +118,7 @@ test('a photo sent at 200 kbit/s whose reply is lost is read once and costs one 
       yield await delay(100, bytes.subarray(offset, offset + 2500));
     }
   }
-  const releaseAnswers = holdAnswers();
+  const releaseAnswers = deferAnswers();
   const connection = new AbortController();
   const lostReply = fetch(`${backend.url}/ai/photo`, {
     method: 'POST',

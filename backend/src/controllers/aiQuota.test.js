@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { MS_PER_HOUR } from '@tsugimeshi/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { FAKE_RECEIPTS } from '../../../dev/fakeReceipts.js';
-import { countAiUses, formatOutcome, requestAi } from '../../../tests/support/aiRequests.js';
+import { countAiUses, requestAi } from '../../../tests/support/aiRequests.js';
+import { formatOutcome } from '../../../tests/support/formatOutcome.js';
 import { createFakeClock, signIn, startTestBackend } from '../../../tests/support/index.js';
+import { startAdditionalInstance } from '../../../tests/support/startAdditionalInstance.js';
 
-const HOUR_MS = 3_600_000;
 const clock = createFakeClock(Date.UTC(2027, 0, 7));
 let backend;
 beforeAll(async () => {
@@ -13,7 +15,7 @@ beforeAll(async () => {
 afterAll(() => backend.close());
 
 const setTime = (isoTime) => clock.advanceTime(Date.parse(isoTime) - clock.now());
-const writeSentence = (account, fields) =>
+const postSentence = (account, fields) =>
   requestAi(account, 'sentence', { text: 'a banana', ...fields });
 
 async function signInWithPremium(timeZone) {
@@ -24,18 +26,17 @@ async function signInWithPremium(timeZone) {
 
 async function exhaustQuota(account) {
   let admittedCount = 0;
-  while ((await writeSentence(account)).status === 200) admittedCount += 1;
+  while ((await postSentence(account)).status === 200) admittedCount += 1;
   return admittedCount;
 }
 
 test('fifty concurrent requests with ten uses left admit ten, across two instances', async () => {
-  const otherBackend = await startTestBackend({ clock, databaseUrl: backend.databaseUrl });
-  onTestFinished(() => otherBackend.close());
+  const otherBackend = await startAdditionalInstance(backend, { clock });
   const account = await signIn(backend);
   const sessions = [account, await signIn(otherBackend, { email: account.user.email })];
 
   const replies = await Promise.all(
-    Array.from({ length: 50 }, (_, index) => writeSentence(sessions[index % 2])),
+    Array.from({ length: 50 }, (_, index) => postSentence(sessions[index % 2])),
   );
   expect(replies.map(formatOutcome).sort()).toEqual([
     ...Array(10).fill('200'),
@@ -47,10 +48,10 @@ test('fifty concurrent requests with ten uses left admit ten, across two instanc
 test('uses are recorded by local date and feature, and failures are not', async () => {
   setTime('2027-01-07T16:00Z');
   const account = await signIn(backend, { timeZone: 'Asia/Tokyo' });
-  await writeSentence(account);
-  await writeSentence(account);
+  await postSentence(account);
+  await postSentence(account);
   await requestAi(account, 'fridge', { text: 'eggs' });
-  expect(formatOutcome(await writeSentence(account, { text: '?!' }))).toBe('422 ai_unreadable');
+  expect(formatOutcome(await postSentence(account, { text: '?!' }))).toBe('422 ai_unreadable');
   expect(
     await backend.queryRows(
       'select date::text, feature, count from ai_usage where user_id = $1 order by count',
@@ -65,10 +66,10 @@ test('uses are recorded by local date and feature, and failures are not', async 
 test('a repeated requestId returns the stored result for a day, also at the limit', async () => {
   const [account, otherAccount] = [await signIn(backend), await signIn(backend)];
   const requestId = randomUUID();
-  const { body: firstReply } = await writeSentence(account, { requestId });
+  const { body: firstReply } = await postSentence(account, { requestId });
   await exhaustQuota(account);
 
-  const { body: repeatedReply } = await writeSentence(account, { requestId, text: 'an apple' });
+  const { body: repeatedReply } = await postSentence(account, { requestId, text: 'an apple' });
   expect(repeatedReply).toEqual({
     ...firstReply,
     quotaUsage: { used: 10, limit: 10, period: 'total' },
@@ -79,8 +80,8 @@ test('a repeated requestId returns the stored result for a day, also at the limi
     '409 request_id_reused',
   );
 
-  clock.advanceTime(24 * HOUR_MS);
-  expect(formatOutcome(await writeSentence(account, { requestId }))).toBe('429 ai_free_limit');
+  clock.advanceTime(24 * MS_PER_HOUR);
+  expect(formatOutcome(await postSentence(account, { requestId }))).toBe('429 ai_free_limit');
 });
 
 test('the reservation of a crashed instance expires without costing a use', async () => {
@@ -89,7 +90,7 @@ test('the reservation of a crashed instance expires without costing a use', asyn
     account.user.id,
     new Date(clock.now() - 60_000),
   ]);
-  expect((await writeSentence(account, { requestId: 'crashed' })).status).toBe(200);
+  expect((await postSentence(account, { requestId: 'crashed' })).status).toBe(200);
   expect(await exhaustQuota(account)).toBe(9);
 });
 
@@ -97,14 +98,14 @@ test("premium has twenty uses until midnight in the account's time zone", async 
   setTime('2027-02-01T23:00+09:00');
   const account = await signInWithPremium('Asia/Tokyo');
   expect(await exhaustQuota(account)).toBe(20);
-  const refusal = await writeSentence(account);
+  const refusal = await postSentence(account);
   expect([formatOutcome(refusal), refusal.headers.get('retry-after')]).toEqual([
     '429 ai_daily_limit',
     '3600',
   ]);
 
   setTime('2027-02-02T00:00+09:00');
-  expect((await writeSentence(account)).body.quotaUsage).toEqual({
+  expect((await postSentence(account)).body.quotaUsage).toEqual({
     used: 1,
     limit: 20,
     period: 'day',
@@ -115,36 +116,36 @@ test("premium has twenty uses until midnight in the account's time zone", async 
 test('changing the time zone grants no extra uses', async () => {
   setTime('2027-03-01T21:30+09:00');
   const account = await signInWithPremium('Asia/Tokyo');
-  const moveTo = (timeZone) => account.request('PATCH', '/account', { timeZone });
+  const setTimeZone = (timeZone) => account.request('PATCH', '/account', { timeZone });
   await exhaustQuota(account);
 
   // It is already tomorrow in Auckland.
-  await moveTo('Pacific/Auckland');
+  await setTimeZone('Pacific/Auckland');
   expect(await exhaustQuota(account)).toBe(0);
 
   // Shanghai's midnight comes one hour after Tokyo's.
   setTime('2027-03-02T00:00+09:00');
-  await moveTo('Asia/Shanghai');
+  await setTimeZone('Asia/Shanghai');
   expect(await exhaustQuota(account)).toBe(20);
   setTime('2027-03-02T00:00+08:00');
   expect(await exhaustQuota(account)).toBe(0);
   setTime('2027-03-03T00:00+08:00');
-  expect((await writeSentence(account)).status).toBe(200);
+  expect((await postSentence(account)).status).toBe(200);
 });
 
 test('the 23-hour day of a daylight-saving change ends at its midnight', async () => {
   setTime('2027-03-13T12:00-05:00');
   const account = await signInWithPremium('America/New_York');
-  await writeSentence(account);
+  await postSentence(account);
   setTime('2027-03-14T12:00-04:00');
-  expect((await writeSentence(account)).body.quotaUsage.resetsAt).toBe('2027-03-15T04:00:00.000Z');
+  expect((await postSentence(account)).body.quotaUsage.resetsAt).toBe('2027-03-15T04:00:00.000Z');
 });
 
 test('premium uses leave the free uses untouched', async () => {
   const account = await signInWithPremium('UTC');
-  await writeSentence(account);
+  await postSentence(account);
   await account.request('POST', '/entitlement', { receipt: FAKE_RECEIPTS.expired });
-  expect((await writeSentence(account)).body.quotaUsage).toEqual({
+  expect((await postSentence(account)).body.quotaUsage).toEqual({
     used: 1,
     limit: 10,
     period: 'total',

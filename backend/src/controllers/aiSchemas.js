@@ -2,35 +2,27 @@ import { z } from '@hono/zod-openapi';
 import {
   addDays,
   AMOUNTS,
-  countCharacters,
+  DAYS_PER_WEEK,
   DISH_CATEGORIES,
-  isStorableText,
   isValidDate,
   MAX_NOTE_LENGTH,
   SLOTS,
 } from '@tsugimeshi/core';
-import { aiUsageSchema, languageSchema } from './commonSchemas.js';
+import { aiUsageSchema, createTextSchema, languageSchema } from './commonSchemas.js';
 
 export const requestIdSchema = z
   .string()
   .regex(/^[\w.:-]{1,100}$/, 'must be 1 to 100 letters, digits or "_.:-", such as a UUID');
 export const aiRequestSchema = z.object({ requestId: requestIdSchema, language: languageSchema });
 export const slotSchema = z.enum(SLOTS);
+// A feature reads the week from this date, so the end of that week must be valid too.
 export const dateSchema = z
   .string()
   .refine(
-    (date) => isValidDate(date) && isValidDate(addDays(date, 7)),
+    (date) => isValidDate(date) && isValidDate(addDays(date, DAYS_PER_WEEK)),
     'must be a YYYY-MM-DD date',
   );
-export const sentenceSchema = z
-  .string()
-  .trim()
-  .min(1, 'must not be blank')
-  .refine(isStorableText, 'must not contain NUL or a lone surrogate')
-  .refine(
-    (text) => text.length <= 2 * MAX_NOTE_LENGTH && countCharacters(text) <= MAX_NOTE_LENGTH,
-    `must be at most ${MAX_NOTE_LENGTH} characters`,
-  );
+export const sentenceSchema = createTextSchema(MAX_NOTE_LENGTH).min(1, 'must not be blank');
 
 const itemSchema = z
   .looseObject({

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { LANGUAGES } from '@tsugimeshi/core';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { LANGUAGES, MS_PER_MINUTE } from '@tsugimeshi/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
   createFakeClock,
   createRequester,
   signIn,
   startTestBackend,
 } from '../../../tests/support/index.js';
+import { startAdditionalInstance } from '../../../tests/support/startAdditionalInstance.js';
 
 const clock = createFakeClock();
 let backend;
@@ -84,7 +85,7 @@ test('concurrent requests can use a code only once', async () => {
 
 test('a code is valid for ten minutes', async () => {
   const [first, second] = await runConcurrently(2, () => requestCode());
-  clock.advanceTime(10 * 60_000 - 1);
+  clock.advanceTime(10 * MS_PER_MINUTE - 1);
   expect((await verifyCode(first)).status).toBe(200);
   clock.advanceTime(1);
   expect((await verifyCode(second)).body.error.code).toBe('invalid_code');
@@ -119,8 +120,7 @@ test('codes that were used count towards the limit', async () => {
 
 test('the IP limit counts the address that the trusted proxy reports', async () => {
   const settings = { trustedProxyCount: 1, signInCodesPerIpPerHour: 1 };
-  const instance = await startTestBackend({ databaseUrl: backend.databaseUrl, settings });
-  onTestFinished(() => instance.close());
+  const instance = await startAdditionalInstance(backend, { settings });
   async function postCodeFrom(forwardedFor) {
     const response = await fetch(`${instance.url}/auth/code`, {
       method: 'POST',
@@ -136,8 +136,7 @@ test('the IP limit counts the address that the trusted proxy reports', async () 
 });
 
 test('signing out revokes that session at once on another instance, and no other', async () => {
-  const instance = await startTestBackend({ databaseUrl: backend.databaseUrl });
-  onTestFinished(() => instance.close());
+  const instance = await startAdditionalInstance(backend);
   const first = await signIn(backend);
   const second = await signIn(backend, { email: first.user.email });
   const requestInstance = createRequester(instance, first.token);

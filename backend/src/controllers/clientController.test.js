@@ -1,3 +1,4 @@
+import { toRecord } from '@tsugimeshi/core';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { insertClients, insertMealLogs } from '../../../tests/support/bulkRows.js';
 import {
@@ -30,7 +31,6 @@ beforeEach(async () => {
 });
 afterAll(() => backend.close());
 
-const toRecord = ({ id, data }) => ({ id, ...data });
 const readClient = async (path) =>
   (await pro.request('GET', `/clients/${dieter.user.id}/${path}`)).body;
 const listClients = async () => (await pro.request('GET', '/clients')).body.clients;
@@ -98,7 +98,7 @@ test('a meal photo is shared only while a live log names it', async () => {
   expect(await getPhotoStatus(photoKey)).toBe(404);
 });
 
-test("naming a body, dish or stranger's photo in a meal log does not share it", async () => {
+test("naming a body, dish or unrelated user's photo in a meal log does not share it", async () => {
   const photoKeys = [
     await uploadPhoto(dieter, { purpose: 'meal' }),
     await uploadPhoto(dieter, { purpose: 'body' }),

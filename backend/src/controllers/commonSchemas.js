@@ -27,14 +27,18 @@ export const timeZoneSchema = z
   .max(100, { abort: true })
   .refine(isValidTimeZone, 'must be an IANA time zone');
 
-export const shortTextSchema = z
-  .string()
-  .trim()
-  .refine(isStorableText, 'must not contain NUL or a lone surrogate')
-  .refine(
-    (text) => countCharacters(text) <= MAX_NAME_LENGTH,
-    `must be at most ${MAX_NAME_LENGTH} characters`,
-  );
+/** Returns the schema of trimmed, storable text of at most `maxLength` code points. */
+export const createTextSchema = (maxLength) =>
+  z
+    .string()
+    .trim()
+    .refine(isStorableText, 'must not contain NUL or a lone surrogate')
+    .refine(
+      // A code point has at most two UTF-16 units, so a longer text needs no counting.
+      (text) => text.length <= 2 * maxLength && countCharacters(text) <= maxLength,
+      `must be at most ${maxLength} characters`,
+    );
+export const shortTextSchema = createTextSchema(MAX_NAME_LENGTH);
 export const displayNameSchema = shortTextSchema.min(1, 'must not be blank');
 
 export const userSchema = z

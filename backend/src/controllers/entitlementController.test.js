@@ -1,12 +1,12 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { MS_PER_DAY } from '@tsugimeshi/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { formatOutcome } from '../../../tests/support/aiRequests.js';
+import { formatOutcome } from '../../../tests/support/formatOutcome.js';
 import { createFakeClock, signIn, startTestBackend } from '../../../tests/support/index.js';
 
 const SCRIPT_PATH = fileURLToPath(new URL('../../scripts/issuePremiumCodes.js', import.meta.url));
-const DAY_MS = 86_400_000;
 const clock = createFakeClock();
 let backend, codes;
 
@@ -23,7 +23,7 @@ afterAll(() => backend.close());
 
 const redeemCode = (account, receipt) => account.request('POST', '/entitlement', { receipt });
 const getEntitlement = async (account) => (await account.request('GET', '/entitlement')).body;
-const getTimeAfter = (dayCount) => new Date(clock.now() + dayCount * DAY_MS).toISOString();
+const getTimeAfter = (dayCount) => new Date(clock.now() + dayCount * MS_PER_DAY).toISOString();
 
 test('a code, however it is typed, gives thirty days; a second one extends them', async () => {
   const account = await signIn(backend);
@@ -37,7 +37,7 @@ test('a code, however it is typed, gives thirty days; a second one extends them'
 
   const expiresAt = getTimeAfter(60);
   expect((await redeemCode(account, codes.pop())).body).toEqual({ premium: true, expiresAt });
-  clock.advanceTime(60 * DAY_MS);
+  clock.advanceTime(60 * MS_PER_DAY);
   expect(await getEntitlement(account)).toEqual({ premium: false, expiresAt });
 });
 

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@tsugimeshi/core';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import {
   createFakeClock,
@@ -6,7 +7,7 @@ import {
   startTestBackend,
 } from '../../../tests/support/index.js';
 
-const SEVEN_DAYS_MS = 7 * 86_400_000;
+const SEVEN_DAYS_MS = 7 * MS_PER_DAY;
 const clock = createFakeClock();
 let backend, dieter, pro;
 beforeAll(async () => {

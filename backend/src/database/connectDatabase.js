@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 const CLOSE_TIMEOUT_MS = 1000;
 // Linux's default is two hours, during which a LISTEN connection lost in a failover gets no events.
 const KEEP_ALIVE_DELAY_MS = 30_000;

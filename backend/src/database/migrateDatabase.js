@@ -2,10 +2,10 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { CONNECTION_TIMEOUT_MS } from './connectDatabase.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('./migrations', import.meta.url));
 const MIGRATION_LOCK_ID = 7_468_001;
-const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Applies pending migrations. An advisory lock serialises instances that start together. */
 export async function migrateDatabase(databaseUrl) {

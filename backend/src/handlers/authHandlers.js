@@ -1,4 +1,4 @@
-import { isValidEmail, normalizeCode, normalizeEmail } from '@tsugimeshi/core';
+import { isValidEmail, MS_PER_MINUTE, normalizeCode, normalizeEmail } from '@tsugimeshi/core';
 import { ApiError, createAccountDeletedError } from '../ApiError.js';
 import { generateSessionToken, generateSignInCode, hashSecret } from '../secrets.js';
 import { composeSignInMail } from '../services/mail/composeSignInMail.js';
@@ -31,7 +31,7 @@ export async function sendSignInCode({ repositories, mailer, clock }, request) {
     await repositories.rateLimits.refundPoint('signInDaily', email);
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the mail', { cause });
   }
-  const expiresAt = new Date(clock.now() + lifetimeMinutes * 60_000);
+  const expiresAt = new Date(clock.now() + lifetimeMinutes * MS_PER_MINUTE);
   await repositories.signInCodes.replaceCode({ email, code, language, expiresAt });
 }
 

@@ -1,8 +1,8 @@
-import { isStorableText, LINK_CODE_LENGTH, normalizeCode } from '@tsugimeshi/core';
+import { isStorableText, LINK_CODE_LENGTH, MS_PER_DAY, normalizeCode } from '@tsugimeshi/core';
 import { ApiError } from '../ApiError.js';
 import { generateReadableCode } from '../secrets.js';
 
-const LINK_CODE_LIFETIME_MS = 7 * 86_400_000;
+const LINK_CODE_LIFETIME_MS = 7 * MS_PER_DAY;
 
 function requireLink(link) {
   if (!link) throw new ApiError('not_found', 'id: no such link');

@@ -1,9 +1,10 @@
+import { MS_PER_DAY, MS_PER_HOUR } from '@tsugimeshi/core';
 import { deleteScheduledFiles } from './mediaHandlers.js';
 
-const MAINTENANCE_INTERVAL_MS = 3_600_000;
-const UNREFERENCED_PHOTO_LIFETIME_MS = 30 * 86_400_000;
+const MAINTENANCE_INTERVAL_MS = MS_PER_HOUR;
+const UNREFERENCED_PHOTO_LIFETIME_MS = 30 * MS_PER_DAY;
 // Until then an old code is reported as expired, not as unknown.
-const EXPIRED_LINK_CODE_LIFETIME_MS = 365 * 86_400_000;
+const EXPIRED_LINK_CODE_LIFETIME_MS = 365 * MS_PER_DAY;
 
 /**
  * Removes expired rows and files, and finishes interrupted deletions. Each task is idempotent, so

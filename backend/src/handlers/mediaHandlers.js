@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { MS_PER_HOUR } from '@tsugimeshi/core';
 import { ApiError } from '../ApiError.js';
 import { encodePhoto } from '../services/media/encodePhoto.js';
 import { publishLinkChange } from './linkHandlers.js';
 
-const INCOMPLETE_UPLOAD_LIFETIME_MS = 3_600_000;
+const INCOMPLETE_UPLOAD_LIFETIME_MS = MS_PER_HOUR;
 
 /** Returns the media store path of a photo's `size`, which is `full` or `thumbnail`. */
 export const getPhotoPath = (storagePrefix, size) => `${storagePrefix}/${size}.jpg`;

@@ -1,16 +1,15 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { formatOutcome } from '../../../tests/support/formatOutcome.js';
 import { createImage, createPhotoForm, uploadPhoto } from '../../../tests/support/imageFixtures.js';
 import { signIn, startTestBackend } from '../../../tests/support/index.js';
 
-const MIB = 1024 * 1024;
+const BYTES_PER_MIB = 1024 * 1024;
 let backend, account;
 beforeAll(async () => {
   backend = await startTestBackend();
   account = await signIn(backend);
 });
 afterAll(() => backend.close());
-
-const formatResult = (status, { error }) => (error ? `${status} ${error.code}` : `${status}`);
 
 async function postJson(body) {
   const headers = { authorization: `Bearer ${account.token}`, 'content-type': 'application/json' };
@@ -20,12 +19,11 @@ async function postJson(body) {
     body,
     duplex: 'half',
   });
-  return formatResult(response.status, await response.json());
+  return formatOutcome({ status: response.status, body: await response.json() });
 }
 
 async function postForm(form, { request } = account) {
-  const { status, body } = await request('POST', '/media', form);
-  return formatResult(status, body);
+  return formatOutcome(await request('POST', '/media', form));
 }
 
 const postImage = async (bytes) => postForm(await createPhotoForm({ bytes }));
@@ -35,8 +33,8 @@ test.each([
   ['chunked encoding', (text) => new Blob([text]).stream()],
 ])('a JSON body with %s holds 2 MiB', async (_, createBody) => {
   const json = '{"changes":[]}';
-  expect(await postJson(createBody(json.padEnd(2 * MIB)))).toBe('200');
-  expect(await postJson(createBody(json.padEnd(2 * MIB + 1)))).toBe('413 body_too_large');
+  expect(await postJson(createBody(json.padEnd(2 * BYTES_PER_MIB)))).toBe('200');
+  expect(await postJson(createBody(json.padEnd(2 * BYTES_PER_MIB + 1)))).toBe('413 body_too_large');
 });
 
 test('JSON nests 32 levels, not counting brackets in strings', async () => {
@@ -48,9 +46,9 @@ test('JSON nests 32 levels, not counting brackets in strings', async () => {
 
 test('an upload holds 20 MiB', async () => {
   const jpeg = await createImage().jpeg().toBuffer();
-  expect(await postImage(Buffer.concat([jpeg], 20 * MIB))).toBe('200');
-  expect(await postImage(Buffer.concat([jpeg], 20 * MIB + 1))).toBe('413 body_too_large');
-  expect(await postImage(Buffer.concat([jpeg], 25 * MIB))).toBe('413 body_too_large');
+  expect(await postImage(Buffer.concat([jpeg], 20 * BYTES_PER_MIB))).toBe('200');
+  expect(await postImage(Buffer.concat([jpeg], 20 * BYTES_PER_MIB + 1))).toBe('413 body_too_large');
+  expect(await postImage(Buffer.concat([jpeg], 25 * BYTES_PER_MIB))).toBe('413 body_too_large');
 });
 
 test('an image holds 64 megapixels', async () => {
@@ -74,7 +72,7 @@ test('a user stores 10 GiB of photos', async () => {
   // Leaves room for exactly one more photo of the same size.
   await backend.queryRows('update photos set byte_count = $2 - byte_count where photo_key = $1', [
     await uploadPhoto(owner),
-    10 * 1024 * MIB,
+    10 * 1024 * BYTES_PER_MIB,
   ]);
   expect(await postForm(await createPhotoForm(), owner)).toBe('200');
   expect(await postForm(await createPhotoForm(), owner)).toBe('413 storage_full');

@@ -1,13 +1,13 @@
 // A use is reserved by a row of `ai_results` without a result, and counted when the result is
 // stored. A failure deletes the row, and after a crash it expires, so neither needs a refund.
-import { AI_TIMEOUT_MS } from '@tsugimeshi/core';
+import { AI_TIMEOUT_MS, MS_PER_DAY } from '@tsugimeshi/core';
 import { and, eq, gt, isNotNull, isNull, not, or, sql } from 'drizzle-orm';
 import { aiQuotaCounters, aiResults, aiUsage } from '../database/schema/ai.js';
 import { getNextQuotaReset, toZonedWallClock } from '../timeZones.js';
 import { runWithUserLock } from './runWithUserLock.js';
 
 const RESERVATION_LIFETIME_MS = AI_TIMEOUT_MS + 10_000;
-const RESULT_LIFETIME_MS = 86_400_000;
+const RESULT_LIFETIME_MS = MS_PER_DAY;
 
 const isRequest = (userId, requestId) =>
   and(eq(aiResults.userId, userId), eq(aiResults.requestId, requestId));

@@ -1,10 +1,9 @@
+import { MS_PER_DAY } from '@tsugimeshi/core';
 import { eq } from 'drizzle-orm';
 import { ApiError } from '../ApiError.js';
 import { entitlements, premiumCodes } from '../database/schema/entitlements.js';
 import { hashSecret } from '../secrets.js';
 import { runWithUserLock } from './runWithUserLock.js';
-
-const DAY_MS = 86_400_000;
 
 async function selectEntitlement(db, userId, now) {
   const [row] = await db.select().from(entitlements).where(eq(entitlements.userId, userId));
@@ -58,7 +57,7 @@ export function createEntitlementRepository(db) {
         const startMs = (premium ? expiresAt : now).getTime();
         await upsertEntitlement(transaction, userId, {
           premium: true,
-          expiresAt: new Date(startMs + row.durationDays * DAY_MS),
+          expiresAt: new Date(startMs + row.durationDays * MS_PER_DAY),
         });
       }),
   };

@@ -4,31 +4,36 @@ import { ApiError } from '../ApiError.js';
 import { rateLimits } from '../database/schema/accounts.js';
 import { hashSecret } from '../secrets.js';
 
-const HOUR_SECONDS = 3600;
-const DAY_SECONDS = 24 * HOUR_SECONDS;
+const SECONDS_PER_HOUR = 3600;
+const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
 
 const listRules = ({ signInCodesPerIpPerHour }) => [
   {
     name: 'signInIp',
     points: signInCodesPerIpPerHour,
-    duration: HOUR_SECONDS,
+    duration: SECONDS_PER_HOUR,
     unit: 'codes an hour for an IP address',
   },
   {
     name: 'signInHourly',
     points: 5,
-    duration: HOUR_SECONDS,
+    duration: SECONDS_PER_HOUR,
     unit: 'codes an hour for an email address',
   },
   {
     name: 'signInDaily',
     points: 20,
-    duration: DAY_SECONDS,
+    duration: SECONDS_PER_DAY,
     unit: 'codes a day for an email address',
   },
-  { name: 'linkCode', points: 10, duration: HOUR_SECONDS, unit: 'failed link codes an hour' },
-  { name: 'premiumCode', points: 10, duration: HOUR_SECONDS, unit: 'failed premium codes an hour' },
-  { name: 'aiAttempt', points: 120, duration: HOUR_SECONDS, unit: 'AI attempts an hour' },
+  { name: 'linkCode', points: 10, duration: SECONDS_PER_HOUR, unit: 'failed link codes an hour' },
+  {
+    name: 'premiumCode',
+    points: 10,
+    duration: SECONDS_PER_HOUR,
+    unit: 'failed premium codes an hour',
+  },
+  { name: 'aiAttempt', points: 120, duration: SECONDS_PER_HOUR, unit: 'AI attempts an hour' },
 ];
 
 /** Returns fixed-window counters that all instances share. Subjects are stored as hashes. */

@@ -1,3 +1,4 @@
+import { toRecord } from '@tsugimeshi/core';
 import { and, between, desc, eq, gt, isNotNull, lte, max, sql } from 'drizzle-orm';
 import { photos } from '../database/schema/media.js';
 import { records } from '../database/schema/records.js';
@@ -6,8 +7,6 @@ import { selectRecordPage, toPage } from './selectRecordPage.js';
 /** The most JSON that one list of records holds. A single record can have 0.5 MB. */
 export const MAX_LIST_BYTES = 8 * 1024 * 1024;
 const ITERATION_PAGE_SIZE = { limit: 250, maxBytes: 256 * 1024 };
-
-const toRecord = ({ id, data }) => ({ id, ...data });
 
 const isLiveRecord = (userId, type) =>
   and(eq(records.userId, userId), eq(records.type, type), isNotNull(records.data));

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { countAiUses, formatOutcome, requestAi } from '../../../tests/support/aiRequests.js';
+import { countAiUses, requestAi } from '../../../tests/support/aiRequests.js';
 import { createMealLogChange, createWeightChange } from '../../../tests/support/changeFixtures.js';
+import { formatOutcome } from '../../../tests/support/formatOutcome.js';
 import { createPhotoForm, uploadPhoto } from '../../../tests/support/imageFixtures.js';
 import { createRequester, signIn, startTestBackend } from '../../../tests/support/index.js';
+import { startAdditionalInstance } from '../../../tests/support/startAdditionalInstance.js';
 import { createLogger } from './createLogger.js';
 
 const FAULTS = [
@@ -19,15 +21,8 @@ beforeAll(async () => {
 });
 afterAll(() => backend.close());
 
-async function startInstance(overrides) {
-  const instance = await startTestBackend({
-    databaseUrl: backend.databaseUrl,
-    logger: backend.dependencies.logger,
-    ...overrides,
-  });
-  onTestFinished(() => instance.close());
-  return instance;
-}
+const startInstance = (overrides) =>
+  startAdditionalInstance(backend, { logger: backend.dependencies.logger, ...overrides });
 
 /** Starts a TCP server on loopback. It closes only if the backend leaves no connection open. */
 async function startFaultyServer(handleConnection) {

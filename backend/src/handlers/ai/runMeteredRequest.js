@@ -37,7 +37,7 @@ async function waitForRequest({ repositories, clock, settings }, userId, request
   throw createTimeoutError(settings);
 }
 
-async function runReserved(dependencies, reservation, computeResult, signal) {
+async function runReservedRequest(dependencies, reservation, computeResult, signal) {
   const { repositories, clock, settings } = dependencies;
   try {
     // A failure uses no quota but does use the server, so attempts have a limit of their own.
@@ -98,7 +98,7 @@ export async function runMeteredRequest(
     const outcome = await repositories.aiQuota.reserveUse(reservation);
     if (outcome === 'exhausted') throw createQuotaError(aiUsage, clock.now());
     if (outcome === 'reserved') {
-      const result = await runReserved(
+      const result = await runReservedRequest(
         dependencies,
         reservation,
         () => computeResult({ user, signal }),

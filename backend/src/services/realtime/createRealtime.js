@@ -1,9 +1,10 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { MS_PER_MINUTE } from '@tsugimeshi/core';
 import PQueue from 'p-queue';
 import { Server } from 'socket.io';
 import { ApiError } from '../../ApiError.js';
 
-const SOCKET_RENEWAL_INTERVAL_MS = 5 * 60_000;
+const SOCKET_RENEWAL_INTERVAL_MS = 5 * MS_PER_MINUTE;
 // A client sends nothing but its handshake.
 const MAX_MESSAGE_BYTES = 4096;
 
