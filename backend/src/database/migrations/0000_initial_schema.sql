@@ -130,6 +130,7 @@ CREATE TABLE "records" (
 	"data" jsonb,
 	"photo_keys" uuid[],
 	"revision" bigint NOT NULL,
+	"data_bytes" integer GENERATED ALWAYS AS (coalesce(octet_length(data::text), 0)) STORED NOT NULL,
 	CONSTRAINT "records_user_id_type_id_pk" PRIMARY KEY("user_id","type","id")
 );
 --> statement-breakpoint

@@ -1,1 +1,0 @@
-ALTER TABLE "records" ADD COLUMN "data_bytes" integer GENERATED ALWAYS AS (coalesce(octet_length(data::text), 0)) STORED NOT NULL;
