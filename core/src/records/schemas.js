@@ -10,8 +10,8 @@ import {
   SLOTS,
   UNIT_SYSTEMS,
 } from '../constants.js';
-import { isValidDate } from '../dates/dates.js';
 import {
+  DATE_RANGE,
   EXERCISE_MINUTES_RANGE,
   HEIGHT_CM_RANGE,
   ITEM_KCAL_RANGE,
@@ -23,22 +23,24 @@ import {
   QUANTITY_RANGE,
   WEIGHT_KG_RANGE,
 } from '../limits.js';
-import { countCharacters, isStorableText } from '../text/foldText.js';
+import { STORABLE_TEXT_PATTERN } from '../text/foldText.js';
 
 const MAX_TIMESTAMP_MS = Date.UTC(3000, 0);
 
 const createRangeSchema = ({ min, max }) => z.number().min(min).max(max);
+// zod/v3's `refine` allocates an accessor on each call, which keeps the whole input alive until a
+// full garbage collection. Frequent fields therefore use built-in checks only.
 const createTextSchema = (maxLength) =>
   z
     .string()
-    .refine(isStorableText, 'must not contain NUL or a lone surrogate')
-    .refine(
-      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
-      `must be at most ${maxLength} characters`,
-    );
+    .regex(STORABLE_TEXT_PATTERN, 'must not contain NUL or a lone surrogate')
+    .regex(new RegExp(`^[^]{0,${maxLength}}$`, 'u'), `must be at most ${maxLength} characters`);
 
-const name = createTextSchema(MAX_NAME_LENGTH).refine((text) => text.trim(), 'must not be blank');
-const date = z.string().refine(isValidDate, 'must be a YYYY-MM-DD date');
+const name = createTextSchema(MAX_NAME_LENGTH).regex(/\S/, 'must not be blank');
+const date = z
+  .string()
+  .date('must be a YYYY-MM-DD date')
+  .regex(/^(19|2)/, `must be from ${DATE_RANGE.min} to ${DATE_RANGE.max}`);
 const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be an HH:mm time');
 const timestamp = z.union([
   z.number().int().min(0).max(MAX_TIMESTAMP_MS),

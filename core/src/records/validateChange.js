@@ -65,5 +65,5 @@ export function validateChange(input, nowMs) {
   if (envelope.updatedAt > nowMs + MAX_CLOCK_SKEW_MS) {
     return createFailure('clock_skew', `updatedAt: more than ${MAX_CLOCK_SKEW_MS} ms ahead`);
   }
-  return { change: data ? { ...envelope, data } : envelope };
+  return { change: data ? { data, ...envelope } : envelope };
 }

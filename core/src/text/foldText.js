@@ -26,9 +26,10 @@ export const removeAccents = (foldedText) =>
 export const countCharacters = (text) => Array.from(text).length;
 
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
+export const STORABLE_TEXT_PATTERN = /^[^\0\p{Surrogate}]*$/u;
 
 /** Returns whether `text` is free of NUL and lone surrogates, which PostgreSQL rejects. */
-export const isStorableText = (text) => text.search(UNSTORABLE_CHARACTERS) === -1;
+export const isStorableText = (text) => STORABLE_TEXT_PATTERN.test(text);
 
 /** Prepares typed or pasted `text` for saving: trims it and removes NUL and lone surrogates. */
 export const sanitizeText = (text) => text.replace(UNSTORABLE_CHARACTERS, '').trim();
