@@ -8,7 +8,7 @@ import {
   fromWallClock,
   getDatedRecordId,
   getWeekday,
-  hashText,
+  hashToFraction,
   isCardCandidate,
   isInRange,
   listDates,
@@ -73,7 +73,7 @@ export function generateHistory(options) {
   const totalLossKg = Math.min(MAX_WEIGHT_LOSS_KG, dayCount * WEIGHT_LOSS_KG_PER_DAY);
 
   return listDates(addDays(today, -dayCount), dayCount).flatMap((date, dayIndex) => {
-    const getRandom = (label) => hashText(`${label}:${date}:${seed}`) / 2 ** 32;
+    const getRandom = (label) => hashToFraction(`${label}:${date}:${seed}`);
     const createId = (label) => getDatedRecordId(date, deriveUuid(`${label}:${date}:${seed}`));
     // The exponent favours the first elements, which become the favourites.
     const selectElement = (label, elements) =>

@@ -19,7 +19,7 @@ export const listMessageTexts = (language) =>
   );
 
 /** Returns the result of `listMessageTexts` with the permission prompts and the sign-in mail. */
-export function listUserTexts(language) {
+function listUserTexts(language) {
   const promptsUrl = new URL(`../../../client/locales/${language}.json`, import.meta.url);
   const { ios: prompts } = JSON.parse(readFileSync(promptsUrl, 'utf8'));
   const mail = composeSignInMail({ code: '123456', language, lifetimeMinutes: 10 });
