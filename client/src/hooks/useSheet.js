@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 export const SheetContext = createContext(null);
 
 /**
- * Returns the enclosing sheet: `{maxHeight, close, requestClose, setCloseGuard}`. While a guard
- * function is set, `requestClose` calls it instead of closing.
+ * Returns the enclosing sheet: `{id, maxHeight, requestClose}`. `requestClose` asks first while the
+ * sheet holds unsaved input.
  */
 export const useSheet = () => useContext(SheetContext);

@@ -20,7 +20,7 @@ export function createOverlayStore() {
 
     /** Opens `Component` in a sheet above any open one. It receives `props` and `onClose`. */
     openSheet(Component, props) {
-      const sheet = { id: (lastId += 1), Component, props, isClosing: false };
+      const sheet = { id: (lastId += 1), Component, props, isClosing: false, isDirty: false };
       hideSuccessToast();
       store.setState(({ sheets }) => {
         // A double tap opens one sheet.
@@ -28,6 +28,9 @@ export function createOverlayStore() {
         return { sheets: isOpen ? sheets : [...sheets, sheet] };
       });
     },
+    /** Records whether the sheet `id` holds unsaved input. */
+    setSheetDirty: (id, isDirty) => updateSheets((sheet) => sheet.id === id, { isDirty }),
+    hasDirtySheet: () => store.getState().sheets.some((sheet) => sheet.isDirty && !sheet.isClosing),
     closeSheet: (id) => updateSheets((sheet) => sheet.id === id, { isClosing: true }),
     closeAllSheets: () => updateSheets(() => true, { isClosing: true }),
     removeSheet: (id) =>

@@ -10,3 +10,15 @@ it.each([
   openSheet(() => null);
   expect(store.getState().toast?.message).toBe(expectedMessage);
 });
+
+it('reports a dirty sheet below the top one until that sheet closes', () => {
+  const { store, openSheet, closeSheet, setSheetDirty, hasDirtySheet } = createOverlayStore();
+  openSheet(() => null);
+  openSheet(() => null);
+  const [{ id }] = store.getState().sheets;
+  expect(hasDirtySheet()).toBe(false);
+  setSheetDirty(id, true);
+  expect(hasDirtySheet()).toBe(true);
+  closeSheet(id);
+  expect(hasDirtySheet()).toBe(false);
+});

@@ -9,6 +9,7 @@ import { useOverlay } from '../../hooks/useRuntime.js';
 import { SheetContext } from '../../hooks/useSheet.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { Scrim } from './Scrim.js';
+import { useConfirmDiscard } from './useDiscardGuard.js';
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 const HANDLE_HEIGHT = 22;
@@ -23,21 +24,21 @@ function SheetBackground({ style }) {
 }
 
 /** One entry of the sheet stack. It is as high as its content and stays above the keyboard. */
-export function Sheet({ sheet: { id, Component, props, isClosing }, isTop }) {
+export function Sheet({ sheet: { id, Component, props, isClosing, isDirty }, isTop }) {
   const styles = useStyles();
   const { closeSheet, removeSheet } = useOverlay();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
-  const [closeGuard, setCloseGuard] = useState(null);
+  const confirmDiscard = useConfirmDiscard();
 
   const close = useCallback(() => closeSheet(id), [closeSheet, id]);
-  const requestClose = closeGuard ?? close;
-  const maxHeight = containerHeight - insets.top - HANDLE_HEIGHT - SPACING.md;
-  const context = useMemo(
-    () => ({ maxHeight, close, requestClose, setCloseGuard }),
-    [maxHeight, close, requestClose],
+  const requestClose = useCallback(
+    () => (isDirty ? confirmDiscard(close) : close()),
+    [isDirty, confirmDiscard, close],
   );
+  const maxHeight = containerHeight - insets.top - HANDLE_HEIGHT - SPACING.md;
+  const context = useMemo(() => ({ id, maxHeight, requestClose }), [id, maxHeight, requestClose]);
   const content = useMemo(
     () => createElement(Component, { ...props, onClose: close }),
     [Component, props, close],
@@ -72,7 +73,7 @@ export function Sheet({ sheet: { id, Component, props, isClosing }, isTop }) {
             enableContentPanningGesture={false}
             enableOverDrag={false}
             overDragResistanceFactor={0}
-            enablePanDownToClose={!closeGuard}
+            enablePanDownToClose={!isDirty}
             onClose={close}
           >
             <BottomSheetView>

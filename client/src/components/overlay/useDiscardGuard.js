@@ -5,7 +5,8 @@ import { useSheet } from '../../hooks/useSheet.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { ConfirmSheet } from './ConfirmSheet.js';
 
-function useConfirmDiscard() {
+/** Returns `confirmDiscard(onConfirm)`, which asks whether to discard unsaved input. */
+export function useConfirmDiscard() {
   const { openSheet } = useOverlay();
   const { t } = useTranslation();
   return useCallback(
@@ -23,12 +24,13 @@ function useConfirmDiscard() {
 
 /** While `isDirty`, dismissing the enclosing sheet asks first. Its `onClose` prop never asks. */
 export function useSheetDiscardGuard(isDirty) {
-  const { close, setCloseGuard } = useSheet();
-  const confirmDiscard = useConfirmDiscard();
+  const { id } = useSheet();
+  const { setSheetDirty } = useOverlay();
   useEffect(() => {
-    const guard = isDirty ? () => confirmDiscard(close) : null;
-    setCloseGuard(() => guard);
-  }, [isDirty, close, confirmDiscard, setCloseGuard]);
+    if (!isDirty) return undefined;
+    setSheetDirty(id, true);
+    return () => setSheetDirty(id, false);
+  }, [id, isDirty, setSheetDirty]);
 }
 
 /** While `isDirty`, leaving the screen asks first. Returns a function that goes back without asking. */
