@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText.js';
 import { Button } from '../components/common/Button.js';
+import { waitForDoubleTapInterval } from '../components/common/DoubleTapGuard.js';
 import { Fill } from '../components/common/Fill.js';
 import { IconButton } from '../components/common/IconButton.js';
 import { Row } from '../components/common/Row.js';
@@ -37,7 +38,9 @@ export function PhotoViewerScreen({ navigation, route }) {
   const handleStep = (step) => photos[index + step] && setIndex(index + step);
 
   async function handleRemove() {
-    if (await removePhoto(photo)) navigation.goBack();
+    // Leaving at once would pass a double tap's second tap to the screen below.
+    const [isRemoved] = await Promise.all([removePhoto(photo), waitForDoubleTapInterval()]);
+    if (isRemoved && navigation.isFocused()) navigation.goBack();
   }
 
   const errorContent = (

@@ -3,6 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
+/** Resolves once a further tap can no longer be the second one of a double tap. */
+export const waitForDoubleTapInterval = () =>
+  new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+
 /**
  * Covers its parent for a moment after `contentKey` changes, so that the second tap of a double tap
  * does not press the control that replaced the first one.
