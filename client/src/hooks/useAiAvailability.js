@@ -1,6 +1,5 @@
 import { countAvailableAiUses, getAiRefusalCode } from '@tsugimeshi/core';
-import { useEffect } from 'react';
-import { useDevice, useRuntime, useServices } from './useRuntime.js';
+import { useDevice, useServices } from './useRuntime.js';
 import { useSession } from './useSession.js';
 
 /**
@@ -17,13 +16,4 @@ export function useAiAvailability({ needsPhotoReader } = {}) {
   );
   const availableCount = useDevice(() => aiUsage && countAvailableAiUses(aiUsage, getNowMs()));
   return { refusalCode, availableCount, period: aiUsage?.period };
-}
-
-/** Refetches the account on mount, since another phone or the clock can change its quota. */
-export function useAccountRefresh() {
-  const { session, device } = useRuntime();
-  useEffect(() => {
-    // The last known account applies until a later attempt succeeds.
-    if (device.store.getState().isOnline) session.refreshAccount().catch(() => {});
-  }, [session, device]);
 }

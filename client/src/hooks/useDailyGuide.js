@@ -1,12 +1,6 @@
-import { calculateGuideBreakdown, getWeightOnDate, sumKcal } from '@tsugimeshi/core';
+import { calculateGuideBreakdown, sumKcal } from '@tsugimeshi/core';
 import { useProfile, useRecords } from './useRecords.js';
-
-/** Returns the weight in kg that applies on `date`. */
-export function useWeightOnDate(date) {
-  const profile = useProfile();
-  const { records: weightLogs } = useRecords('weightLog', { to: date, monthCount: 1 });
-  return getWeightOnDate({ profile, weightLogs, date });
-}
+import { useWeightOnDate } from './useWeightOnDate.js';
 
 /** Returns the result of `calculateGuideBreakdown` for `date`. */
 export function useDailyGuide(date) {

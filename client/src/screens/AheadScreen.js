@@ -1,12 +1,12 @@
 import { DAYS_PER_WEEK, getMealContent } from '@tsugimeshi/core';
-import { PlanToolbar } from '../components/ahead/PlanToolbar.js';
+import { BoardLegend } from '../components/ahead/BoardLegend.js';
 import { PlanningLinks } from '../components/ahead/PlanningLinks.js';
+import { PlanToolbar } from '../components/ahead/PlanToolbar.js';
 import { SlotEditorSheet } from '../components/ahead/SlotEditorSheet.js';
 import { WeekBoard } from '../components/ahead/WeekBoard.js';
-import { WeekSelector } from '../components/ahead/WeekSelector.js';
-import { BoardLegend } from '../components/ahead/BoardLegend.js';
 import { LoadingState } from '../components/common/LoadingState.js';
 import { Screen } from '../components/common/Screen.js';
+import { WeekStepper } from '../components/common/WeekStepper.js';
 import { useMealsOfDays } from '../hooks/useDayMeals.js';
 import { useOverlay, useToday } from '../hooks/useRuntime.js';
 import { useTranslation } from '../hooks/useTranslation.js';
@@ -31,7 +31,7 @@ export function AheadScreen({ navigation }) {
 
   return (
     <Screen title={t('navigation.ahead')} isTab>
-      <WeekSelector startDate={startDate} today={today} onChange={setStartDate} />
+      <WeekStepper startDate={startDate} today={today} onChange={setStartDate} />
       {!isWeekPast && <PlanToolbar startDate={startDate} />}
       {isLoading ? (
         <LoadingState />

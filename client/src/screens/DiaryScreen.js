@@ -6,9 +6,9 @@ import { IconButton } from '../components/common/IconButton.js';
 import { Row } from '../components/common/Row.js';
 import { Screen } from '../components/common/Screen.js';
 import { SearchField } from '../components/common/SearchField.js';
+import { DiaryDateSelector } from '../components/diary/DiaryDateSelector.js';
 import { DiarySearchResults } from '../components/diary/DiarySearchResults.js';
 import { DiaryTimeline } from '../components/diary/DiaryTimeline.js';
-import { WeekSelector } from '../components/diary/WeekSelector.js';
 import { RADIUS, SPACING } from '../constants/theme.js';
 import { useToday } from '../hooks/useRuntime.js';
 import { createStylesHook } from '../hooks/useTheme.js';
@@ -29,7 +29,7 @@ export function DiaryScreen() {
     <Screen title={t('navigation.diary')} isTab isScrollable={false}>
       <View style={styles.toolbar}>
         {query === null ? (
-          <WeekSelector
+          <DiaryDateSelector
             value={date}
             onChange={(newDate) => setPastDate(newDate < today ? newDate : null)}
             action={

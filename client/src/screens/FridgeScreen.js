@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { AiButton } from '../components/ai/AiButton.js';
 import { AiStatus } from '../components/ai/AiStatus.js';
 import { InputPhotos } from '../components/ai/InputPhotos.js';
-import { useInputPhotos } from '../components/ai/useInputPhotos.js';
 import { Button } from '../components/common/Button.js';
 import { Card } from '../components/common/Card.js';
 import { EmptyState } from '../components/common/EmptyState.js';
@@ -16,6 +15,7 @@ import { useScreenDiscardGuard } from '../components/overlay/useDiscardGuard.js'
 import { SPACING } from '../constants/theme.js';
 import { useAiAvailability } from '../hooks/useAiAvailability.js';
 import { useAiRequest } from '../hooks/useAiRequest.js';
+import { useInputPhotos } from '../hooks/useInputPhotos.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import { useValidators } from '../hooks/useValidators.js';
 

@@ -8,15 +8,16 @@ import { Screen } from '../components/common/Screen.js';
 import { ActivityField } from '../components/goal/ActivityField.js';
 import { BodyFields } from '../components/goal/BodyFields.js';
 import { GoalFields } from '../components/goal/GoalFields.js';
-import { useGoalForm } from '../components/goal/useGoalForm.js';
 import { WeightField } from '../components/goal/WeightField.js';
 import { useScreenDiscardGuard } from '../components/overlay/useDiscardGuard.js';
 import { SPACING } from '../constants/theme.js';
 import { useCommit } from '../hooks/useCommit.js';
-import { useDailyGuide, useWeightOnDate } from '../hooks/useDailyGuide.js';
+import { useDailyGuide } from '../hooks/useDailyGuide.js';
+import { useGoalForm } from '../hooks/useGoalForm.js';
 import { useProfile } from '../hooks/useRecords.js';
 import { useToday } from '../hooks/useRuntime.js';
 import { useTranslation } from '../hooks/useTranslation.js';
+import { useWeightOnDate } from '../hooks/useWeightOnDate.js';
 
 /** Edits the goal, body and activity level with the fields and checks of onboarding. */
 export function GoalScreen() {

@@ -5,10 +5,10 @@ import { Screen } from '../components/common/Screen.js';
 import { DiaryWeightGraphCard } from '../components/progress/DiaryWeightGraphCard.js';
 import { KeepOfferCard } from '../components/progress/KeepOfferCard.js';
 import { LatestWeightCard } from '../components/progress/LatestWeightCard.js';
-import { useWeightLogs } from '../components/progress/useWeightLogs.js';
 import { WeightLogRow } from '../components/progress/WeightLogRow.js';
 import { WeeklyReviewCard } from '../components/review/WeeklyReviewCard.js';
 import { useTranslation } from '../hooks/useTranslation.js';
+import { useWeightLogs } from '../hooks/useWeightLogs.js';
 
 const RECENT_MONTH_COUNT = 2;
 const RECENT_LOG_COUNT = 3;

@@ -1,4 +1,3 @@
-import { WeekSelector } from '../components/ahead/WeekSelector.js';
 import { AppText } from '../components/common/AppText.js';
 import { Button } from '../components/common/Button.js';
 import { Card } from '../components/common/Card.js';
@@ -6,6 +5,7 @@ import { EmptyState } from '../components/common/EmptyState.js';
 import { IconButton } from '../components/common/IconButton.js';
 import { LoadingState } from '../components/common/LoadingState.js';
 import { Screen } from '../components/common/Screen.js';
+import { WeekStepper } from '../components/common/WeekStepper.js';
 import { AisleCard } from '../components/shoppingList/AisleCard.js';
 import { formatShoppingList } from '../components/shoppingList/formatShoppingList.js';
 import { useErrorToast } from '../hooks/useErrorToast.js';
@@ -64,7 +64,7 @@ export function ShoppingListScreen({ navigation }) {
 
   return (
     <Screen title={t('navigation.shoppingList')} action={shareButton}>
-      <WeekSelector startDate={startDate} today={today} isPastDisabled onChange={setStartDate} />
+      <WeekStepper startDate={startDate} today={today} isPastDisabled onChange={setStartDate} />
       {renderList()}
     </Screen>
   );

@@ -7,7 +7,6 @@ import { LoadingState } from '../components/common/LoadingState.js';
 import { RecyclerList } from '../components/common/RecyclerList.js';
 import { Screen } from '../components/common/Screen.js';
 import { SectionHeader } from '../components/common/SectionHeader.js';
-import { useWeightLogs } from '../components/progress/useWeightLogs.js';
 import { WeightLogRow } from '../components/progress/WeightLogRow.js';
 import { WeightSheet } from '../components/progress/WeightSheet.js';
 import { RADIUS, SPACING } from '../constants/theme.js';
@@ -15,6 +14,7 @@ import { useListEndPadding } from '../hooks/useListEndPadding.js';
 import { useOverlay } from '../hooks/useRuntime.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
+import { useWeightLogs } from '../hooks/useWeightLogs.js';
 
 const MONTHS_PER_PAGE = 12;
 

@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@tsugimeshi/core';
 import { useState } from 'react';
 import { useAiRequest } from '../../hooks/useAiRequest.js';
+import { useInputPhotos } from '../../hooks/useInputPhotos.js';
 import { useMealLabel } from '../../hooks/useMealLabel.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -8,12 +9,11 @@ import { LANGUAGE_NAMES } from '../../i18n/languageNames.js';
 import { AiButton } from '../ai/AiButton.js';
 import { AiStatus } from '../ai/AiStatus.js';
 import { InputPhotos } from '../ai/InputPhotos.js';
-import { useInputPhotos } from '../ai/useInputPhotos.js';
 import { AiResultSheet } from '../aiResult/AiResultSheet.js';
 import { AppText } from '../common/AppText.js';
+import { OptionRow } from '../common/OptionRow.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 import { useSheetDiscardGuard } from '../overlay/useDiscardGuard.js';
-import { OptionRow } from '../settings/OptionRow.js';
 import { WriteAndPickButtons } from './WriteAndPickButtons.js';
 
 export const PRINTED_MENU_METHOD = {

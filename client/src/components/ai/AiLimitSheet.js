@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { useAccountRefresh, useAiAvailability } from '../../hooks/useAiAvailability.js';
+import { useAccountRefresh } from '../../hooks/useAccountRefresh.js';
+import { useAiAvailability } from '../../hooks/useAiAvailability.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { EmptyState } from '../common/EmptyState.js';

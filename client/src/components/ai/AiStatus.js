@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useAccountRefresh, useAiAvailability } from '../../hooks/useAiAvailability.js';
+import { useAccountRefresh } from '../../hooks/useAccountRefresh.js';
+import { useAiAvailability } from '../../hooks/useAiAvailability.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';

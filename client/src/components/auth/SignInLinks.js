@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useLanguageOptions } from '../../hooks/usePreferenceOptions.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames.js';
 import { Button } from '../common/Button.js';
 import { Row } from '../common/Row.js';
-import { OptionSheet } from '../settings/OptionSheet.js';
-import { useLanguageOptions } from '../settings/usePreferenceOptions.js';
+import { OptionSheet } from '../overlay/OptionSheet.js';
 
 /** The language choice and the link to Privacy, for someone who has no account yet. */
 export function SignInLinks() {

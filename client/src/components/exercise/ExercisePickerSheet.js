@@ -3,6 +3,7 @@ import { searchExercises } from '@tsugimeshi/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useRecentExercises } from '../../hooks/useRecentExercises.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Chip } from '../common/Chip.js';
 import { EmptyState } from '../common/EmptyState.js';
@@ -13,7 +14,6 @@ import { SearchField } from '../common/SearchField.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 import { getExerciseAppearance } from './exerciseAppearances.js';
-import { useRecentExercises } from './useRecentExercises.js';
 
 /** Returns the list entries of one section: its header, then its exercises. */
 const listSectionEntries = (title, exercises) =>

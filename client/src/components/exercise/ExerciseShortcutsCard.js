@@ -1,10 +1,10 @@
 import { getExercise } from '@tsugimeshi/catalog';
+import { useRecentExercises } from '../../hooks/useRecentExercises.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../common/Card.js';
 import { Grid } from '../common/Grid.js';
 import { Tile } from '../common/Tile.js';
 import { getExerciseAppearance } from './exerciseAppearances.js';
-import { useRecentExercises } from './useRecentExercises.js';
 
 const COMMON_EXERCISE_IDS = [
   'walking',

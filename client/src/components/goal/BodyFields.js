@@ -1,8 +1,8 @@
 import { convertGoalValues, SEXES, UNIT_SYSTEMS } from '@tsugimeshi/core';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { ChipGroup } from '../common/ChipGroup.js';
 import { FieldFrame } from '../common/FieldFrame.js';
 import { FormTextField } from '../common/FormTextField.js';
-import { ChipGroup } from './ChipGroup.js';
 import { ChoiceField } from './ChoiceField.js';
 import { HeightField } from './HeightField.js';
 import { WeightField } from './WeightField.js';

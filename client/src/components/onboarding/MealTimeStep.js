@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useErrorToast } from '../../hooks/useErrorToast.js';
 import { useServices } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { ChipGroup } from '../common/ChipGroup.js';
 import { FieldFrame } from '../common/FieldFrame.js';
 import { Notice } from '../common/Notice.js';
-import { ChipGroup } from '../goal/ChipGroup.js';
 import { MealTimeFields } from './MealTimeFields.js';
 
 /** Meal times, and the choice of reminders, which asks for the system's permission. */

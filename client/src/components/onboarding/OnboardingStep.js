@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
+import { useGoalForm } from '../../hooks/useGoalForm.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { BlurCard } from '../common/BlurCard.js';
 import { Button } from '../common/Button.js';
 import { Screen } from '../common/Screen.js';
-import { useGoalForm } from '../goal/useGoalForm.js';
 import { AccountActions } from './AccountActions.js';
 import { StepHeader } from './StepHeader.js';
 

@@ -4,9 +4,9 @@ import { useClientWeek } from '../../hooks/useClientRecords.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { WeekBoard } from '../ahead/WeekBoard.js';
-import { WeekSelector } from '../ahead/WeekSelector.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { QueryStatus } from '../common/QueryStatus.js';
+import { WeekStepper } from '../common/WeekStepper.js';
 import { ClientMealSheet } from './ClientMealSheet.js';
 import { ClientSection } from './ClientSection.js';
 
@@ -29,7 +29,7 @@ export function ClientPlans({ clientId, today }) {
 
   return (
     <ClientSection>
-      <WeekSelector startDate={startDate} today={today} onChange={setSelectedDate} />
+      <WeekStepper startDate={startDate} today={today} onChange={setSelectedDate} />
       <QueryStatus query={query} />
       {isEmpty && (
         <EmptyState

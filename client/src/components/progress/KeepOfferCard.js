@@ -1,9 +1,9 @@
 import { answerKeepOffer, isKeepOfferDue, putRecord } from '@tsugimeshi/core';
 import { useCommit } from '../../hooks/useCommit.js';
-import { useWeightOnDate } from '../../hooks/useDailyGuide.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { useWeightOnDate } from '../../hooks/useWeightOnDate.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { EmptyState } from '../common/EmptyState.js';

@@ -12,10 +12,10 @@ import { useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useWeightFormat } from '../../hooks/useWeightFormat.js';
 import { DateStepper } from '../common/DateStepper.js';
+import { EditorButtons } from '../common/EditorButtons.js';
 import { WeightField } from '../goal/WeightField.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 import { useSheetDiscardGuard } from '../overlay/useDiscardGuard.js';
-import { EditorButtons } from './EditorButtons.js';
 
 /** Logs a weigh-in for any date up to today, or edits, moves or deletes `editedLog`. */
 export function WeightSheet({ editedLog, onClose }) {

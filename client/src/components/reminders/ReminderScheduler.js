@@ -1,5 +1,5 @@
-import { useReminderResponses } from './useReminderResponses.js';
-import { useReminderSchedule } from './useReminderSchedule.js';
+import { useReminderResponses } from '../../hooks/useReminderResponses.js';
+import { useReminderSchedule } from '../../hooks/useReminderSchedule.js';
 
 /** Keeps the dieter's reminders scheduled and handles presses on them. Renders nothing. */
 export function ReminderScheduler() {

@@ -1,9 +1,9 @@
+import { useAppearanceOptions, useLanguageOptions } from '../../hooks/usePreferenceOptions.js';
 import { useDiary } from '../../hooks/useSession.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../common/Card.js';
-import { OptionRow } from './OptionRow.js';
+import { OptionRow } from '../common/OptionRow.js';
 import { SyncStatusRow } from './SyncStatusRow.js';
-import { useAppearanceOptions, useLanguageOptions } from './usePreferenceOptions.js';
 
 /** The settings of this phone: language, appearance and, for a dieter, sync. */
 export function AppSettingsCard() {

@@ -5,8 +5,8 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
 import { Card } from '../common/Card.js';
 import { ListRow } from '../common/ListRow.js';
+import { OptionRow } from '../common/OptionRow.js';
 import { SwitchRow } from '../common/SwitchRow.js';
-import { OptionRow } from './OptionRow.js';
 
 /** The dieter's goal, units and Hide weight. */
 export function BodySettingsCard() {

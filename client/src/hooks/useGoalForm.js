@@ -1,8 +1,8 @@
 import { parseGoalValues } from '@tsugimeshi/core';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useToday } from '../../hooks/useRuntime.js';
-import { useTranslation } from '../../hooks/useTranslation.js';
+import { useToday } from './useRuntime.js';
+import { useTranslation } from './useTranslation.js';
 
 /**
  * Returns the react-hook-form object that the goal field groups take as `form`, plus its current

@@ -2,14 +2,14 @@ import { addDays, DAYS_PER_WEEK } from '@tsugimeshi/core';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { Chip } from '../common/Chip.js';
-import { Fill } from '../common/Fill.js';
-import { IconButton } from '../common/IconButton.js';
-import { LiveText } from '../common/LiveText.js';
-import { Row } from '../common/Row.js';
+import { Chip } from './Chip.js';
+import { Fill } from './Fill.js';
+import { IconButton } from './IconButton.js';
+import { LiveText } from './LiveText.js';
+import { Row } from './Row.js';
 
 /** Pages the seven days from `startDate`, with a way back to `today`. `onChange` gets the new start. */
-export function WeekSelector({ startDate, today, isPastDisabled, onChange }) {
+export function WeekStepper({ startDate, today, isPastDisabled, onChange }) {
   const { t, formatWeek } = useTranslation();
 
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { Button } from '../common/Button.js';
-import { Grid } from '../common/Grid.js';
+import { Button } from './Button.js';
+import { Grid } from './Grid.js';
 
 /** The footer of a record's editor: Save, and Delete if `onDelete` is given. */
 export function EditorButtons({ onSave, onDelete }) {

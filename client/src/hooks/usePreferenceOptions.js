@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@tsugimeshi/core';
-import { useErrorToast } from '../../hooks/useErrorToast.js';
-import { usePreferences, useRuntime } from '../../hooks/useRuntime.js';
-import { useTranslation } from '../../hooks/useTranslation.js';
-import { LANGUAGE_NAMES } from '../../i18n/languageNames.js';
+import { LANGUAGE_NAMES } from '../i18n/languageNames.js';
+import { useErrorToast } from './useErrorToast.js';
+import { usePreferences, useRuntime } from './useRuntime.js';
+import { useTranslation } from './useTranslation.js';
 
 const APPEARANCE_ICONS = { system: 'phone-portrait', light: 'sunny', dark: 'moon' };
 

@@ -1,5 +1,5 @@
 import { OptionList } from '../common/OptionList.js';
-import { SheetLayout } from '../overlay/SheetLayout.js';
+import { SheetLayout } from './SheetLayout.js';
 
 /** A sheet with one choice among `options` (see `OptionList`). Choosing closes it. */
 export function OptionSheet({ title, options, value, onChange, onClose }) {

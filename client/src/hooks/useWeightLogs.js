@@ -1,6 +1,6 @@
 import { sortWeightLogs } from '@tsugimeshi/core';
 import { useMemo } from 'react';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from './useRecords.js';
 
 /** Returns `{weightLogs, isLoading}` for the `monthCount` latest months with any, newest first. */
 export function useWeightLogs(monthCount) {

@@ -13,7 +13,7 @@ import { WeekdayButton } from './WeekdayButton.js';
  * Chooses a date up to today: from the seven days around `value`, week by week, or in the date
  * picker. Weeks count back from today, so every cell can hold records. `action` ends the top row.
  */
-export function WeekSelector({ value, action, onChange }) {
+export function DiaryDateSelector({ value, action, onChange }) {
   const { t, formatDate } = useTranslation();
   const { DateTimePicker } = useServices();
   const today = useToday();

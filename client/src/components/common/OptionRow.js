@@ -1,6 +1,6 @@
 import { useOverlay } from '../../hooks/useRuntime.js';
-import { ListRow } from '../common/ListRow.js';
-import { OptionSheet } from './OptionSheet.js';
+import { OptionSheet } from '../overlay/OptionSheet.js';
+import { ListRow } from './ListRow.js';
 
 /** A row that shows the chosen one of `options` and opens an `OptionSheet` to change it. */
 export function OptionRow({ icon, accent, ...sheetProps }) {

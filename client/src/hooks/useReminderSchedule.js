@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useRuntime } from '../../hooks/useRuntime.js';
-import { useDiary } from '../../hooks/useSession.js';
-import { useTranslation } from '../../hooks/useTranslation.js';
-import { loadReminderSchedule } from '../../store/reminderQueries.js';
+import { loadReminderSchedule } from '../store/reminderQueries.js';
+import { useRuntime } from './useRuntime.js';
+import { useDiary } from './useSession.js';
+import { useTranslation } from './useTranslation.js';
 
 /** Lets a tap and its animation finish first, and turns a burst of changes into one update. */
 const UPDATE_DELAY_MS = 800;

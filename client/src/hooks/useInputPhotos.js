@@ -1,6 +1,6 @@
 import { MAX_PHOTOS_PER_AI_REQUEST } from '@tsugimeshi/core';
 import { useState } from 'react';
-import { usePhotoCapture } from '../../hooks/usePhotoCapture.js';
+import { usePhotoCapture } from './usePhotoCapture.js';
 
 /** Returns `{photos, capture, onRemove}`, the props of `InputPhotos`. The photos are never saved. */
 export function useInputPhotos() {

@@ -1,5 +1,5 @@
-import { Chip } from '../common/Chip.js';
-import { Row } from '../common/Row.js';
+import { Chip } from './Chip.js';
+import { Row } from './Row.js';
 
 /** A single choice among `options` (`{value, label}`) as wrapping chips; `label` names the group. */
 export function ChipGroup({ label, options, value, onChange }) {

@@ -1,8 +1,8 @@
 import { getExercise } from '@tsugimeshi/catalog';
 import { listLatestExerciseLogs } from '@tsugimeshi/core';
 import { useMemo } from 'react';
-import { useRecords } from '../../hooks/useRecords.js';
-import { useTranslation } from '../../hooks/useTranslation.js';
+import { useRecords } from './useRecords.js';
+import { useTranslation } from './useTranslation.js';
 
 const RECENT_MONTH_COUNT = 2;
 const MAX_RECENT_COUNT = 6;

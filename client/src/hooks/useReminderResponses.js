@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useErrorToast } from '../../hooks/useErrorToast.js';
-import { useMealActions } from '../../hooks/useMealActions.js';
-import { useServices } from '../../hooks/useRuntime.js';
-import { useDiary, useSession } from '../../hooks/useSession.js';
-import { loadMeal } from '../../store/mealQueries.js';
-import { hashPlannedDishes } from '../../store/reminderQueries.js';
-import { createMutex } from '../../sync/mutex.js';
+import { loadMeal } from '../store/mealQueries.js';
+import { hashPlannedDishes } from '../store/reminderQueries.js';
+import { createMutex } from '../sync/mutex.js';
+import { useErrorToast } from './useErrorToast.js';
+import { useMealActions } from './useMealActions.js';
+import { useServices } from './useRuntime.js';
+import { useDiary, useSession } from './useSession.js';
 
 const HANDLED_IDS_KEY = 'handledNotificationIds';
 const MAX_HANDLED_ID_COUNT = 100;
