@@ -1,32 +1,26 @@
 import { isValidEmail, normalizeEmail } from '@tsugimeshi/core';
-import { useForm } from 'react-hook-form';
 import { useRuntime } from '../../hooks/useRuntime.js';
+import { useTextForm } from '../../hooks/useTextForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { FormTextField } from '../common/FormTextField.js';
 
 /** Asks for the email address and mails a code to it, then calls `onSent(email)`. */
 export function EmailForm({ initialEmail, onSent }) {
-  const { t, language, describeError } = useTranslation();
+  const { t, language } = useTranslation();
   const { session } = useRuntime();
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: { email: initialEmail },
-  });
-
-  const handleSend = handleSubmit(async ({ email }) => {
-    try {
+  const { fieldProps, submitForm, isSubmitting } = useTextForm({
+    initialText: initialEmail,
+    async onSubmit(email) {
       await session.requestSignInCode({ email, language });
       onSent(normalizeEmail(email));
-    } catch (error) {
-      setError('email', { message: describeError(error) });
-    }
+    },
   });
 
   return (
     <>
       <FormTextField
-        control={control}
-        name="email"
+        {...fieldProps}
         label={t('auth.email')}
         hint={t('auth.emailHint')}
         icon="mail-outline"
@@ -36,9 +30,9 @@ export function EmailForm({ initialEmail, onSent }) {
         autoCorrect={false}
         enterKeyHint="send"
         validate={(text) => (isValidEmail(text) ? undefined : t('errors.code.invalid_email'))}
-        onSubmitEditing={handleSend}
+        onSubmitEditing={submitForm}
       />
-      <Button label={t('auth.sendCode')} isLoading={formState.isSubmitting} onPress={handleSend} />
+      <Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );
 }

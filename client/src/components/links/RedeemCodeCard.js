@@ -1,7 +1,7 @@
 import { isValidLinkCode, normalizeCode } from '@tsugimeshi/core';
-import { useForm } from 'react-hook-form';
 import { useLinkActions } from '../../hooks/useLinks.js';
 import { useIsOnline, useOverlay } from '../../hooks/useRuntime.js';
+import { useTextForm } from '../../hooks/useTextForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
@@ -10,33 +10,30 @@ import { useConsent } from './useConsent.js';
 
 /** The form for a code that the other role issued. `onLink(link)` runs once it is redeemed. */
 export function RedeemCodeCard({ fieldLabel, onLink }) {
-  const { t, describeError } = useTranslation();
+  const { t } = useTranslation();
   const { showToast } = useOverlay();
   const { redeemCode } = useLinkActions();
   const runWithConsent = useConsent();
   const isOnline = useIsOnline();
-  const { control, formState, handleSubmit, reset, setError } = useForm({
-    defaultValues: { code: '' },
+  const { fieldProps, submitForm, resetForm, showError, isSubmitting } = useTextForm({
+    onSubmit: (code) => runWithConsent(() => submitCode(code)),
   });
 
   async function submitCode(code) {
     try {
       const link = await redeemCode(normalizeCode(code));
-      reset();
+      resetForm();
       showToast(t('links.redeem.done', { name: link.displayName ?? t('links.unnamed') }));
       onLink?.(link);
     } catch (error) {
-      setError('code', { message: describeError(error) });
+      showError(error);
     }
   }
-
-  const handleLink = handleSubmit(({ code }) => runWithConsent(() => submitCode(code)));
 
   return (
     <Card title={t('links.redeem.title')}>
       <FormTextField
-        control={control}
-        name="code"
+        {...fieldProps}
         label={fieldLabel}
         placeholder="XXXX-XXXX"
         autoCapitalize="characters"
@@ -45,14 +42,14 @@ export function RedeemCodeCard({ fieldLabel, onLink }) {
         keyboardType="ascii-capable"
         enterKeyHint="go"
         validate={(text) => (isValidLinkCode(text) ? undefined : t('links.redeem.invalid'))}
-        onSubmitEditing={handleLink}
+        onSubmitEditing={submitForm}
       />
       <Button
         icon="link"
         label={t('links.redeem.submit')}
-        isLoading={formState.isSubmitting}
+        isLoading={isSubmitting}
         isDisabled={!isOnline}
-        onPress={handleLink}
+        onPress={submitForm}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH, sanitizeText } from '@tsugimeshi/core';
-import { useForm } from 'react-hook-form';
 import { useLinkActions } from '../../hooks/useLinks.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
+import { useTextForm } from '../../hooks/useTextForm.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useValidators } from '../../hooks/useValidators.js';
 import { Button } from '../common/Button.js';
@@ -12,36 +12,27 @@ import { useSheetDiscardGuard } from '../overlay/useDiscardGuard.js';
 
 /** Edits the private label of `client`, or ends the link. */
 export function ClientOptionsSheet({ client: { linkId, label }, name, subtitle, onClose }) {
-  const { t, describeError } = useTranslation();
+  const { t } = useTranslation();
   const { openSheet } = useOverlay();
   const { updateLabel } = useLinkActions();
   const { validateLength } = useValidators();
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: { label: label ?? '' },
+  const { fieldProps, submitForm, isDirty, isSubmitting } = useTextForm({
+    initialText: label,
+    onSubmit: (text) => updateLabel(linkId, sanitizeText(text)).then(onClose),
   });
-  useSheetDiscardGuard(formState.isDirty);
-
-  const handleSave = handleSubmit(async (values) => {
-    try {
-      await updateLabel(linkId, sanitizeText(values.label));
-      onClose();
-    } catch (error) {
-      setError('label', { message: describeError(error) });
-    }
-  });
+  useSheetDiscardGuard(isDirty);
 
   return (
     <SheetLayout title={name} subtitle={subtitle}>
       <FormTextField
-        control={control}
-        name="label"
+        {...fieldProps}
         label={t('pro.label')}
         hint={t('pro.labelHint')}
         enterKeyHint="done"
         validate={(text) => validateLength(text, MAX_NAME_LENGTH)}
-        onSubmitEditing={handleSave}
+        onSubmitEditing={submitForm}
       />
-      <Button label={t('common.save')} isLoading={formState.isSubmitting} onPress={handleSave} />
+      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />
       <Button
         variant="caution"
         label={t('links.end.action')}
