@@ -47,3 +47,21 @@ test("Album shows only meal photos by month and shares another device's photo", 
     width: 640,
   });
 });
+
+test('a double tap on Remove in the viewer presses nothing in Album', async ({
+  createDieter,
+  openApp,
+}) => {
+  const photoKeys = [randomUUID(), randomUUID()];
+  const account = await createDieter({ mutations: [putMealLog({ slot: 'lunch', photoKeys })] });
+  await Promise.all(
+    photoKeys.map((photoKey) => uploadPhoto(account, { photoKey, purpose: 'meal' })),
+  );
+  const page = await openApp({ account });
+  await openFromMenu(page, 'Album');
+  const thumbnails = getButton(page, 'January 7, 2027, Lunch');
+  await thumbnails.first().click();
+  await getButton(page, 'Remove photo').dblclick({ delay: 80 });
+  await expect(thumbnails).toHaveCount(1);
+  await expect(getButton(page, 'Take a photo')).toHaveCount(0);
+});

@@ -48,6 +48,24 @@ test('acceptance check 9: at the free limit Photo shows the upgrade message and 
   expect(await countAiUses(account)).toBe(10);
 });
 
+test('See Premium asks before it discards typed text', async ({ createDieter, openApp }) => {
+  const account = await createDieter();
+  const page = await openApp({ account });
+  await waitForQuota(page);
+  const accountResponse = page.waitForResponse(/\/account$/);
+  await openLogMethod(page, 'Write');
+  await accountResponse;
+  await spendAiUses(account, 10);
+  await submitSentence(page, 'a banana');
+
+  await getButton(page, 'See Premium').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(getTextbox(page, 'What did you eat?')).toHaveValue('a banana');
+  await getButton(page, 'See Premium').click();
+  await getButton(page, 'Discard').click();
+  await expect(getGroup(page, 'Your plan')).toBeVisible();
+});
+
 test('a purchase lifts the limit, applies offline, and the limit returns at expiry', async ({
   createDieter,
   openApp,
