@@ -3,7 +3,7 @@ import { groupItemsByDish } from '@tsugimeshi/core';
 import { View } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { DoubleTapGuard } from '../common/DoubleTapGuard.js';
-import { IconButton } from '../common/IconButton.js';
+import { RemoveButton } from '../common/RemoveButton.js';
 import { DishRow } from '../dish/DishRow.js';
 
 /** Lists `items` as the dishes that they were added as. With `onChange`, each can be removed. */
@@ -12,11 +12,8 @@ export function SlotDishList({ items, onChange }) {
   const dishes = groupItemsByDish(localizeItems(items, language));
 
   const renderRemoveButton = (dish) => (
-    <IconButton
-      icon="trash-outline"
-      size={20}
-      color="textSecondary"
-      label={t('common.removeNamed', { name: dish.name })}
+    <RemoveButton
+      name={dish.name}
       onPress={() => onChange(dishes.flatMap((other) => (other === dish ? [] : other.items)))}
     />
   );

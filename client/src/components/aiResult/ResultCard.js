@@ -10,6 +10,7 @@ import { Fill } from '../common/Fill.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 import { ListRow } from '../common/ListRow.js';
+import { RemoveButton } from '../common/RemoveButton.js';
 import { Row } from '../common/Row.js';
 import { ItemEditorSheet } from '../meal/ItemEditorSheet.js';
 import { ItemRow } from '../meal/ItemRow.js';
@@ -70,13 +71,7 @@ export function ResultCard({ entry, target, isCollapsible, onReplace, onSwap, on
             onPress={() => setIsExpanded(true)}
           />
         )}
-        <IconButton
-          icon="trash-outline"
-          size={20}
-          color="textSecondary"
-          label={t('common.removeNamed', { name: item.name })}
-          onPress={onRemove}
-        />
+        <RemoveButton name={item.name} onPress={onRemove} />
       </Row>
       {(match === 'nearest' || match === 'ingredients') && (
         <AppText variant="caption" color="blue">

@@ -3,8 +3,8 @@ import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Fill } from '../common/Fill.js';
-import { IconButton } from '../common/IconButton.js';
 import { ListRow } from '../common/ListRow.js';
+import { RemoveButton } from '../common/RemoveButton.js';
 import { Row } from '../common/Row.js';
 import { DishPicture } from '../dish/DishPicture.js';
 import { AvoidedDishesSheet } from './AvoidedDishesSheet.js';
@@ -33,13 +33,7 @@ export function AvoidTermRow({ term, onRemove }) {
           {...(hasDishes && { onPress: handlePress })}
         />
       </Fill>
-      <IconButton
-        icon="trash-outline"
-        size={20}
-        color="textSecondary"
-        label={t('common.removeNamed', { name: term.text })}
-        onPress={() => onRemove(term)}
-      />
+      <RemoveButton name={term.text} onPress={() => onRemove(term)} />
     </Row>
   );
 }

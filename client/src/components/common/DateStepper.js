@@ -5,8 +5,7 @@ import { useServices, useToday } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
-import { IconButton } from './IconButton.js';
-import { Row } from './Row.js';
+import { Stepper } from './Stepper.js';
 
 /** A date with previous and next buttons; pressing the date opens the picker. */
 export function DateStepper({ value, minDate, maxDate, onChange }) {
@@ -14,14 +13,18 @@ export function DateStepper({ value, minDate, maxDate, onChange }) {
   const { t, formatDay } = useTranslation();
   const valueText = formatDay(value, useToday());
   return (
-    <Row>
-      <IconButton
-        icon="chevron-back"
-        size={20}
-        label={t('common.previousDay')}
-        isDisabled={value <= minDate}
-        onPress={() => onChange(addDays(value, -1))}
-      />
+    <Stepper
+      previous={{
+        label: t('common.previousDay'),
+        isDisabled: value <= minDate,
+        onPress: () => onChange(addDays(value, -1)),
+      }}
+      next={{
+        label: t('common.nextDay'),
+        isDisabled: value >= maxDate,
+        onPress: () => onChange(addDays(value, 1)),
+      }}
+    >
       <DateTimePicker
         mode="date"
         label={t('common.date')}
@@ -37,14 +40,7 @@ export function DateStepper({ value, minDate, maxDate, onChange }) {
           {valueText}
         </AppText>
       </DateTimePicker>
-      <IconButton
-        icon="chevron-forward"
-        size={20}
-        label={t('common.nextDay')}
-        isDisabled={value >= maxDate}
-        onPress={() => onChange(addDays(value, 1))}
-      />
-    </Row>
+    </Stepper>
   );
 }
 

@@ -4,23 +4,28 @@ import { SPACING } from '../../constants/theme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Chip } from './Chip.js';
 import { Fill } from './Fill.js';
-import { IconButton } from './IconButton.js';
 import { LiveText } from './LiveText.js';
-import { Row } from './Row.js';
+import { Stepper } from './Stepper.js';
 
 /** Pages the seven days from `startDate`, with a way back to `today`. `onChange` gets the new start. */
 export function WeekStepper({ startDate, today, isPastDisabled, onChange }) {
   const { t, formatWeek } = useTranslation();
 
   return (
-    <Row gap="xs" style={styles.row}>
-      <IconButton
-        icon="chevron-back"
-        size={22}
-        label={t('common.previousWeek')}
-        isDisabled={isPastDisabled && startDate <= today}
-        onPress={() => onChange(addDays(startDate, -DAYS_PER_WEEK))}
-      />
+    <Stepper
+      previous={{
+        label: t('common.previousWeek'),
+        isDisabled: isPastDisabled && startDate <= today,
+        onPress: () => onChange(addDays(startDate, -DAYS_PER_WEEK)),
+      }}
+      next={{
+        label: t('common.nextWeek'),
+        onPress: () => onChange(addDays(startDate, DAYS_PER_WEEK)),
+      }}
+      iconSize={22}
+      gap="xs"
+      style={styles.row}
+    >
       <Fill>
         <LiveText role="heading" aria-level={2} variant="section" align="center">
           {formatWeek(startDate, today)}
@@ -29,13 +34,7 @@ export function WeekStepper({ startDate, today, isPastDisabled, onChange }) {
       {startDate !== today && (
         <Chip role="button" label={t('common.today')} onPress={() => onChange(today)} />
       )}
-      <IconButton
-        icon="chevron-forward"
-        size={22}
-        label={t('common.nextWeek')}
-        onPress={() => onChange(addDays(startDate, DAYS_PER_WEEK))}
-      />
-    </Row>
+    </Stepper>
   );
 }
 

@@ -2,10 +2,11 @@ import { View } from 'react-native';
 import { RADIUS } from '../../constants/theme.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { AppText } from '../common/AppText.js';
+import { DayNumberText } from '../common/DayNumberText.js';
 import { Touchable } from '../common/Touchable.js';
+import { WeekdayText } from '../common/WeekdayText.js';
 
-/** One `date` of the week selector, with a dot if it `hasRecords`. */
+/** One `date` of `DiaryDateSelector`, with a dot if it `hasRecords`. */
 export function WeekdayButton({ date, isSelected, hasRecords, onPress }) {
   const styles = useStyles();
   const { t, formatDate } = useTranslation();
@@ -19,20 +20,8 @@ export function WeekdayButton({ date, isSelected, hasRecords, onPress }) {
       onPress={onPress}
       style={[styles.button, isSelected && styles.selected]}
     >
-      <AppText
-        variant="tiny"
-        color={isSelected ? 'onPrimary' : 'textSecondary'}
-        maxFontSizeMultiplier={1.2}
-      >
-        {formatDate(date, 'weekday')}
-      </AppText>
-      <AppText
-        variant="section"
-        color={isSelected ? 'onPrimary' : 'text'}
-        maxFontSizeMultiplier={1.5}
-      >
-        {Number(date.slice(8))}
-      </AppText>
+      <WeekdayText date={date} color={isSelected ? 'onPrimary' : 'textSecondary'} />
+      <DayNumberText date={date} variant="section" color={isSelected ? 'onPrimary' : 'text'} />
       <View style={[styles.dot, hasRecords && dotStyle]} />
     </Touchable>
   );

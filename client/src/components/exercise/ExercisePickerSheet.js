@@ -1,15 +1,14 @@
 import { EXERCISE_CATEGORIES, listExercises } from '@tsugimeshi/catalog';
 import { searchExercises } from '@tsugimeshi/core';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useRecentExercises } from '../../hooks/useRecentExercises.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { Chip } from '../common/Chip.js';
+import { ChipScroller } from '../common/ChipScroller.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { ListRow } from '../common/ListRow.js';
 import { RecyclerList } from '../common/RecyclerList.js';
-import { Row } from '../common/Row.js';
 import { SearchField } from '../common/SearchField.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
@@ -69,24 +68,15 @@ export function ExercisePickerSheet({ onSelect, onClose }) {
         value={query}
         onChangeText={(text) => setFilter({ query: text })}
       />
-      <View style={styles.categoryScroller}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-        >
-          <Row role="radiogroup" aria-label={t('exercise.category')} style={styles.categories}>
-            {['all', ...EXERCISE_CATEGORIES].map((name) => (
-              <Chip
-                key={name}
-                label={getCategoryName(name)}
-                isSelected={name === category}
-                onPress={() => setFilter({ category: name })}
-              />
-            ))}
-          </Row>
-        </ScrollView>
-      </View>
+      <ChipScroller
+        label={t('exercise.category')}
+        options={['all', ...EXERCISE_CATEGORIES].map((value) => ({
+          value,
+          label: getCategoryName(value),
+        }))}
+        value={category}
+        onChange={(value) => setFilter({ category: value })}
+      />
       <RecyclerList
         key={`${category}:${query}`}
         data={entries}
@@ -106,7 +96,5 @@ export function ExercisePickerSheet({ onSelect, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  categoryScroller: { marginHorizontal: -SPACING.md },
-  categories: { paddingHorizontal: SPACING.md },
   header: { paddingTop: SPACING.ms, paddingBottom: SPACING.xs },
 });

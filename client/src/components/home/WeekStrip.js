@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { getGraphicColor, RADIUS, SIZES, SLOT_APPEARANCES } from '../../constants/theme.js';
 import { createStylesHook, useTheme } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { AppText } from '../common/AppText.js';
+import { DayNumberText } from '../common/DayNumberText.js';
 import { Touchable } from '../common/Touchable.js';
+import { WeekdayText } from '../common/WeekdayText.js';
 
 const isFilled = ({ status }) => status === 'planned' || status === 'eaten';
 
@@ -28,12 +29,8 @@ export function WeekStrip({ days }) {
         onPress={() => navigation.navigate('Ahead', { date })}
         style={[styles.cell, index === 0 && styles.todayCell]}
       >
-        <AppText variant="tiny" color="textSecondary" maxFontSizeMultiplier={1.2}>
-          {formatDate(date, 'weekday')}
-        </AppText>
-        <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={1.5}>
-          {Number(date.slice(8))}
-        </AppText>
+        <WeekdayText date={date} />
+        <DayNumberText date={date} color={color} />
         <View style={styles.dots}>
           {meals.map((meal) => (
             <View

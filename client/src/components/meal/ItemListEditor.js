@@ -5,7 +5,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { DoubleTapGuard } from '../common/DoubleTapGuard.js';
 import { Fill } from '../common/Fill.js';
 import { Icon } from '../common/Icon.js';
-import { IconButton } from '../common/IconButton.js';
+import { RemoveButton } from '../common/RemoveButton.js';
 import { Row } from '../common/Row.js';
 import { ItemEditorSheet } from './ItemEditorSheet.js';
 import { ItemRow } from './ItemRow.js';
@@ -35,13 +35,7 @@ export function ItemListEditor({ items, onChange }) {
               onPress={() => handleEdit(item, index)}
             />
           </Fill>
-          <IconButton
-            icon="trash-outline"
-            size={20}
-            color="textSecondary"
-            label={t('common.removeNamed', { name: item.name })}
-            onPress={() => handleRemove(index)}
-          />
+          <RemoveButton name={item.name} onPress={() => handleRemove(index)} />
         </Row>
       ))}
       <DoubleTapGuard contentKey={items.length} />

@@ -3,10 +3,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useDishActions } from '../../hooks/useDishActions.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useValidators } from '../../hooks/useValidators.js';
-import { Button } from '../common/Button.js';
+import { EditorButtons } from '../common/EditorButtons.js';
 import { FieldFrame } from '../common/FieldFrame.js';
 import { FormTextField } from '../common/FormTextField.js';
-import { Grid } from '../common/Grid.js';
 import { SegmentedControl } from '../common/SegmentedControl.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 import { useSheetDiscardGuard } from '../overlay/useDiscardGuard.js';
@@ -60,18 +59,8 @@ export function DishFormSheet({ dish, initialFields = dish, onClose }) {
     return closeAfter(dish ? updateDish(dish, fields) : createDish(fields));
   });
 
-  const footer = (
-    <Grid columnCount={dish ? 2 : 1}>
-      {dish && (
-        <Button
-          variant="caution"
-          label={t('common.delete')}
-          onPress={() => closeAfter(deleteDish(dish))}
-        />
-      )}
-      <Button label={t('common.save')} onPress={handleSave} />
-    </Grid>
-  );
+  const handleDelete = () => closeAfter(deleteDish(dish));
+  const footer = <EditorButtons onSave={handleSave} onDelete={dish && handleDelete} />;
 
   return (
     <SheetLayout title={t(dish ? 'myMenu.edit' : 'myMenu.create')} footer={footer}>

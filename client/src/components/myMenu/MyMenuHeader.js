@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinNames } from '@tsugimeshi/core';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useAvoidTerms } from '../../hooks/useAvoidTerms.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../common/Card.js';
-import { Chip } from '../common/Chip.js';
+import { ChipScroller } from '../common/ChipScroller.js';
 import { ListRow } from '../common/ListRow.js';
-import { Row } from '../common/Row.js';
 import { SlotSelector } from '../meal/SlotSelector.js';
 import { DISH_FILTERS } from './dishFilters.js';
 
@@ -29,18 +28,15 @@ export function MyMenuHeader({ slot, filterName, onChangeSlot, onChangeFilter })
         />
       </Card>
       <SlotSelector value={slot} onChange={onChangeSlot} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filterScroller}>
-        <Row role="radiogroup" aria-label={t('myMenu.filters')} style={styles.filters}>
-          {Object.keys(DISH_FILTERS).map((name) => (
-            <Chip
-              key={name}
-              label={t(`myMenu.filter.${name}`)}
-              isSelected={name === filterName}
-              onPress={() => onChangeFilter(name)}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+      <ChipScroller
+        label={t('myMenu.filters')}
+        options={Object.keys(DISH_FILTERS).map((value) => ({
+          value,
+          label: t(`myMenu.filter.${value}`),
+        }))}
+        value={filterName}
+        onChange={onChangeFilter}
+      />
     </View>
   );
 }
@@ -48,6 +44,4 @@ export function MyMenuHeader({ slot, filterName, onChangeSlot, onChangeFilter })
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, padding: SPACING.xs, paddingBottom: SPACING.sm },
   card: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.ms },
-  filterScroller: { marginHorizontal: -SPACING.md },
-  filters: { paddingHorizontal: SPACING.md },
 });

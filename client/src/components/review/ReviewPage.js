@@ -6,9 +6,9 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Fill } from '../common/Fill.js';
 import { Icon } from '../common/Icon.js';
-import { IconButton } from '../common/IconButton.js';
 import { LiveText } from '../common/LiveText.js';
 import { Row } from '../common/Row.js';
+import { Stepper } from '../common/Stepper.js';
 
 /** The week, text and idea of one stored `review`, with buttons to its neighbours. */
 export function ReviewPage({ review, hasEarlier, hasLater, onEarlier, onLater }) {
@@ -17,27 +17,18 @@ export function ReviewPage({ review, hasEarlier, hasLater, onEarlier, onLater })
 
   return (
     <>
-      <Row gap="xs" style={styles.pager}>
-        <IconButton
-          icon="chevron-back"
-          size={20}
-          label={t('review.earlier')}
-          isDisabled={!hasEarlier}
-          onPress={onEarlier}
-        />
+      <Stepper
+        previous={{ label: t('review.earlier'), isDisabled: !hasEarlier, onPress: onEarlier }}
+        next={{ label: t('review.later'), isDisabled: !hasLater, onPress: onLater }}
+        gap="xs"
+        style={styles.pager}
+      >
         <Fill>
           <LiveText variant="bodyStrong" align="center">
             {formatWeek(review.id, useToday())}
           </LiveText>
         </Fill>
-        <IconButton
-          icon="chevron-forward"
-          size={20}
-          label={t('review.later')}
-          isDisabled={!hasLater}
-          onPress={onLater}
-        />
-      </Row>
+      </Stepper>
       <AppText lang={review.language} selectable>
         {review.text}
       </AppText>
