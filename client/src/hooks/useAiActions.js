@@ -5,7 +5,7 @@ import {
   putRecord,
   writeGeneratedPlan,
 } from '@tsugimeshi/core';
-import { loadDays } from '../store/planningQueries.js';
+import { loadDays } from '../store/mealQueries.js';
 import { useCommit } from './useCommit.js';
 import { useDiary } from './useSession.js';
 import { useTranslation } from './useTranslation.js';

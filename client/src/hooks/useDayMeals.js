@@ -1,10 +1,11 @@
-import { addDays, buildDayMeals, listDates } from '@tsugimeshi/core';
+import { buildDayMeals, listDates } from '@tsugimeshi/core';
 import { useMemo } from 'react';
+import { toDateQuery } from '../store/mealQueries.js';
 import { useRecords } from './useRecords.js';
 
 /** Returns `{days, isLoading}`: the result of `buildDayMeals` for `dayCount` dates from `startDate`. */
 export function useMealsOfDays(startDate, dayCount) {
-  const query = { from: startDate, to: addDays(startDate, dayCount - 1) };
+  const query = toDateQuery(startDate, dayCount);
   const { records: mealLogs, isLoading: areLogsLoading } = useRecords('mealLog', query);
   const { records: planEntries, isLoading: arePlansLoading } = useRecords('planEntry', query);
   const days = useMemo(

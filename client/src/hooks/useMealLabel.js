@@ -1,8 +1,5 @@
 import { useToday } from './useRuntime.js';
 import { useTranslation } from './useTranslation.js';
 
-/** Returns the day and slot as one label, such as "Today · Lunch". */
-export function useMealLabel({ date, slot }) {
-  const { t, formatDay } = useTranslation();
-  return `${formatDay(date, useToday())} · ${t(`common.slot.${slot}`)}`;
-}
+/** Returns the result of `formatMealLabel` for the dieter's `target` (`{date, slot}`). */
+export const useMealLabel = (target) => useTranslation().formatMealLabel(target, useToday());

@@ -11,7 +11,8 @@ import {
   toWallClock,
   writeGeneratedPlan,
 } from '@tsugimeshi/core';
-import { loadDailyGuides, loadDays } from '../store/planningQueries.js';
+import { loadDays } from '../store/mealQueries.js';
+import { loadDailyGuides } from '../store/planningQueries.js';
 import { useCommit } from './useCommit.js';
 import { useAvoidFilter, useSlotDishes } from './useDishes.js';
 import { useRecords } from './useRecords.js';

@@ -1,5 +1,4 @@
-import { LANGUAGES } from '@tsugimeshi/core';
-import { LANGUAGE_NAMES } from '../i18n/languageNames.js';
+import { LANGUAGE_OPTIONS } from '../i18n/languageNames.js';
 import { useErrorToast } from './useErrorToast.js';
 import { usePreferences, useRuntime } from './useRuntime.js';
 import { useTranslation } from './useTranslation.js';
@@ -22,7 +21,7 @@ export function useLanguageOptions() {
   return {
     ...usePreference('language'),
     title: t('settings.language'),
-    options: LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAMES[value] })),
+    options: LANGUAGE_OPTIONS,
   };
 }
 

@@ -1,3 +1,5 @@
+import { LANGUAGES } from '@tsugimeshi/core';
+
 /** Each language's name in that language, so that it is recognised whatever the app shows. */
 export const LANGUAGE_NAMES = {
   en: 'English',
@@ -7,3 +9,6 @@ export const LANGUAGE_NAMES = {
   'zh-Hant': '繁體中文',
   vi: 'Tiếng Việt',
 };
+
+/** The languages as the `options` of an `OptionList`. */
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAMES[value] }));

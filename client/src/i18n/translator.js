@@ -41,6 +41,12 @@ function createTranslator(language) {
   const formatters = createFormatters(language);
   const t = createTranslateFunction(language, formatters.formatNumber);
 
+  function formatDay(date, today) {
+    const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    return key ? t(key) : formatters.formatDate(date, isThisYear ? 'weekdayDate' : 'weekdayFull');
+  }
+
   return {
     ...formatters,
     language,
@@ -48,11 +54,10 @@ function createTranslator(language) {
     t,
     formatKcal: (kcal) => t('common.kcal', { kcal }),
     /** Formats `date` as Today, Yesterday, Tomorrow, or with its weekday and, if needed, year. */
-    formatDay(date, today) {
-      const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
-      const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-      return key ? t(key) : formatters.formatDate(date, isThisYear ? 'weekdayDate' : 'weekdayFull');
-    },
+    formatDay,
+    /** Formats the day and slot of a meal as one label, such as "Today · Lunch". */
+    formatMealLabel: ({ date, slot }, today) =>
+      `${formatDay(date, today)} · ${t(`common.slot.${slot}`)}`,
     /** Formats the seven days from `startDate` as a range, with the year if it is far from `today`. */
     formatWeek(startDate, today) {
       const isDistant =

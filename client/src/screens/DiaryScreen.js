@@ -10,7 +10,7 @@ import { DiaryDateSelector } from '../components/diary/DiaryDateSelector.js';
 import { DiarySearchResults } from '../components/diary/DiarySearchResults.js';
 import { DiaryTimeline } from '../components/diary/DiaryTimeline.js';
 import { RADIUS, SPACING } from '../constants/theme.js';
-import { useToday } from '../hooks/useRuntime.js';
+import { useDateUpToToday } from '../hooks/useDateUpToToday.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
@@ -18,12 +18,9 @@ import { useTranslation } from '../hooks/useTranslation.js';
 export function DiaryScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const today = useToday();
-  // Null follows today across midnight.
-  const [pastDate, setPastDate] = useState(null);
+  const [date, setDate] = useDateUpToToday();
   const [query, setQuery] = useState(null);
   const searchText = useDeferredValue(query?.trim());
-  const date = pastDate && pastDate < today ? pastDate : today;
 
   return (
     <Screen title={t('navigation.diary')} isTab isScrollable={false}>
@@ -31,7 +28,7 @@ export function DiaryScreen() {
         {query === null ? (
           <DiaryDateSelector
             value={date}
-            onChange={(newDate) => setPastDate(newDate < today ? newDate : null)}
+            onChange={setDate}
             action={
               <IconButton
                 icon="search"

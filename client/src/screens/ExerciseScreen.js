@@ -1,29 +1,24 @@
-import { useState } from 'react';
 import { Button } from '../components/common/Button.js';
 import { Screen } from '../components/common/Screen.js';
 import { ExerciseDayCard } from '../components/exercise/ExerciseDayCard.js';
 import { ExercisePickerSheet } from '../components/exercise/ExercisePickerSheet.js';
 import { ExerciseSheet } from '../components/exercise/ExerciseSheet.js';
 import { ExerciseShortcutsCard } from '../components/exercise/ExerciseShortcutsCard.js';
-import { useOverlay, useToday } from '../hooks/useRuntime.js';
+import { useDateUpToToday } from '../hooks/useDateUpToToday.js';
+import { useOverlay } from '../hooks/useRuntime.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
 /** The exercise of one date. Route params: `date`, by default today. */
 export function ExerciseScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
-  const today = useToday();
-  // Null stands for today, so that a screen left open overnight moves on to the new date.
-  const [pastDate, setPastDate] = useState(params?.date < today ? params.date : null);
-  const date = pastDate ?? today;
-
-  const handleDateChange = (newDate) => setPastDate(newDate < today ? newDate : null);
+  const [date, setDate] = useDateUpToToday(params?.date);
   const openEditor = (initialExercise, editedLog) =>
     openSheet(ExerciseSheet, {
       initialExercise,
       initialDate: date,
       editedLog,
-      onSaved: handleDateChange,
+      onSaved: setDate,
     });
 
   return (
@@ -37,7 +32,7 @@ export function ExerciseScreen({ route: { params } }) {
         />
       }
     >
-      <ExerciseDayCard date={date} onDateChange={handleDateChange} onEdit={openEditor} />
+      <ExerciseDayCard date={date} onDateChange={setDate} onEdit={openEditor} />
       <ExerciseShortcutsCard onSelect={openEditor} />
     </Screen>
   );

@@ -1,7 +1,5 @@
 import { getDish } from '@tsugimeshi/catalog';
 import {
-  addDays,
-  buildDayMeals,
   calculateDailyGuide,
   createItemsFromDish,
   DEFAULT_TREAT_SLOT,
@@ -9,23 +7,7 @@ import {
   listDates,
   sumKcal,
 } from '@tsugimeshi/core';
-
-const toDateQuery = (startDate, dayCount) => ({
-  from: startDate,
-  to: addDays(startDate, dayCount - 1),
-});
-
-/** Resolves to the result of `buildDayMeals` for `dayCount` dates from `startDate`. */
-export async function loadDays(replica, startDate, dayCount) {
-  const query = toDateQuery(startDate, dayCount);
-  const [mealLogs, planEntries] = await Promise.all([
-    replica.loadRecords('mealLog', query),
-    replica.loadRecords('planEntry', query),
-  ]);
-  return listDates(startDate, dayCount).map((date) =>
-    buildDayMeals({ date, mealLogs, planEntries }),
-  );
-}
+import { toDateQuery } from './mealQueries.js';
 
 /** Resolves to a Map from each of `dayCount` dates from `startDate` to its guide in kcal. */
 export async function loadDailyGuides(replica, startDate, dayCount) {

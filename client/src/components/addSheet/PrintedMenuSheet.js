@@ -1,11 +1,10 @@
-import { LANGUAGES } from '@tsugimeshi/core';
 import { useState } from 'react';
 import { useAiRequest } from '../../hooks/useAiRequest.js';
 import { useInputPhotos } from '../../hooks/useInputPhotos.js';
 import { useMealLabel } from '../../hooks/useMealLabel.js';
 import { useOverlay } from '../../hooks/useRuntime.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { LANGUAGE_NAMES } from '../../i18n/languageNames.js';
+import { LANGUAGE_OPTIONS } from '../../i18n/languageNames.js';
 import { AiButton } from '../ai/AiButton.js';
 import { AiStatus } from '../ai/AiStatus.js';
 import { InputPhotos } from '../ai/InputPhotos.js';
@@ -54,7 +53,7 @@ function PrintedMenuSheet({ target, onLog }) {
         icon="language"
         accent="purple"
         title={t('aiResult.menu.language')}
-        options={LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAMES[value] }))}
+        options={LANGUAGE_OPTIONS}
         value={menuLanguage}
         onChange={setMenuLanguage}
       />

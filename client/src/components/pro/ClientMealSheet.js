@@ -20,7 +20,7 @@ function selectContent({ plan, logs, loggedItems, photoKeys }, isPlan) {
  * It follows the client's edits, and closes if they delete it.
  */
 export function ClientMealSheet({ clientId, meal, today, isPlan, onClose }) {
-  const { t, language, formatDay, formatKcal, formatTime } = useTranslation();
+  const { t, language, formatKcal, formatMealLabel, formatTime } = useTranslation();
   const content = selectContent(useClientMeal(clientId, meal), isPlan);
   const isDeleted = !content;
   const handleDelete = useEffectEvent(onClose);
@@ -37,7 +37,7 @@ export function ClientMealSheet({ clientId, meal, today, isPlan, onClose }) {
 
   return (
     <SheetLayout
-      title={`${formatDay(meal.date, today)} · ${t(`common.slot.${meal.slot}`)}`}
+      title={formatMealLabel(meal, today)}
       subtitle={details.filter(Boolean).join(' · ')}
     >
       {photoKeys.map((photoKey, index) => (
