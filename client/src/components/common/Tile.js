@@ -4,13 +4,13 @@ import { AppText } from './AppText.js';
 import { IconBadge } from './IconBadge.js';
 import { Touchable } from './Touchable.js';
 
-/** A large button for a sheet's `Grid`: a tinted icon circle, a `title` and a `description`. */
-export function Tile({ icon, accent, title, description, ...touchableProps }) {
+/** A large button for a sheet's `Grid`: a tinted icon circle and a `title`. */
+export function Tile({ icon, accent, title, ...touchableProps }) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={title}
-      accessibilityHint={description}
+
       style={styles.tile}
       {...touchableProps}
     >
@@ -18,11 +18,6 @@ export function Tile({ icon, accent, title, description, ...touchableProps }) {
       <AppText variant="bodyStrong" align="center" style={styles.title}>
         {title}
       </AppText>
-      {Boolean(description) && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {description}
-        </AppText>
-      )}
     </Touchable>
   );
 }

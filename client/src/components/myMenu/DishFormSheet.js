@@ -9,8 +9,8 @@ import { FormTextField } from '../common/FormTextField.js';
 import { SegmentedControl } from '../common/SegmentedControl.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 import { useSheetDiscardGuard } from '../overlay/useDiscardGuard.js';
-import { PhotoField } from '../photos/PhotoField.js';
 import { DishContentFields } from './DishContentFields.js';
+import { DishPhotoField } from './DishPhotoField.js';
 import { SlotTagsField } from './SlotTagsField.js';
 
 const toFormValues = ({
@@ -86,7 +86,7 @@ export function DishFormSheet({ dish, initialFields = dish, onClose }) {
           onChange={categoryField.onChange}
         />
       </FieldFrame>
-      <PhotoField photoKey={photoField.value} purpose="dish" onChange={photoField.onChange} />
+      <DishPhotoField photoKey={photoField.value} onChange={photoField.onChange} />
     </SheetLayout>
   );
 }

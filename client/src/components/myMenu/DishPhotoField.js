@@ -3,20 +3,20 @@ import { RADIUS, SPACING } from '../../constants/theme.js';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture.js';
 import { useDiary } from '../../hooks/useSession.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { Photo } from './Photo.js';
-import { PhotoCaptureControls } from './PhotoCaptureControls.js';
-import { PhotoRemoveButton } from './PhotoRemoveButton.js';
+import { Photo } from '../photos/Photo.js';
+import { PhotoCaptureControls } from '../photos/PhotoCaptureControls.js';
+import { PhotoRemoveButton } from '../photos/PhotoRemoveButton.js';
 
 /**
- * Takes, chooses or removes the one photo of a form. A new photo is stored at once with `purpose`
- * (`meal`, `dish` or `body`); `onChange` receives its key, or null on removal.
+ * Takes, chooses or removes the photo of a dish. A new photo is stored at once; `onChange` receives
+ * its key, or null on removal.
  */
-export function PhotoField({ photoKey, purpose, onChange }) {
+export function DishPhotoField({ photoKey, onChange }) {
   const { t } = useTranslation();
   const { photoStore } = useDiary();
   const capture = usePhotoCapture({
     maxCount: 1,
-    onCapture: async ([{ uri }]) => onChange(await photoStore.savePhoto({ uri, purpose })),
+    onCapture: async ([{ uri }]) => onChange(await photoStore.savePhoto({ uri, purpose: 'dish' })),
   });
 
   return (
@@ -27,7 +27,7 @@ export function PhotoField({ photoKey, purpose, onChange }) {
             photoKey={photoKey}
             size="full"
             label={t('photos.photo')}
-            isPrivate={purpose === 'body'}
+
             style={styles.photo}
           />
           <PhotoRemoveButton onPress={() => onChange(null)} />
