@@ -45,7 +45,7 @@ export function useAiRequest(feature, { fields, photos = [], recordCount }) {
     setState({ isPending: true });
     try {
       const reply = await getAiRequester(runtime, diary)(input, controllerRef.current.signal);
-      // A count that cannot be stored must not discard the result that it paid for.
+      // A failure to store `aiUsage` must not discard `reply`.
       runtime.session.mergeAccount({ aiUsage: reply.quotaUsage }).catch(() => {});
       setState({});
       return reply;

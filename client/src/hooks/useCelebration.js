@@ -6,7 +6,7 @@ import { useRecords } from './useRecords.js';
 import { useDevice, useToday } from './useRuntime.js';
 
 /**
- * Returns `{isVisible, dismiss}` for the three-meal celebration. A synced `celebration` record
+ * Returns `{isVisible, dismissCelebration}` for the three-meal celebration. A synced `celebration` record
  * marks a date as celebrated, so it fires once across restarts and devices. A dinner logged as
  * "Last night" completes the previous date.
  */
@@ -33,6 +33,6 @@ export function useCelebration() {
 
   return {
     isVisible: completeDates.includes(celebratedDate),
-    dismiss: () => setCelebratedDate(null),
+    dismissCelebration: () => setCelebratedDate(null),
   };
 }

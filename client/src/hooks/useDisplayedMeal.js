@@ -6,14 +6,14 @@ import { useDevice } from './useRuntime.js';
 /**
  * Returns the meal that Home shows among `days`, which start today, as
  * `{meal, isTomorrowOffered, showMeal}`. It is the next slot until the user calls
- * `showMeal(dayIndex, slot)`; that choice lapses when the next slot moves on.
+ * `showMeal(dayIndex, slot)`; that choice expires when the next slot changes.
  */
 export function useDisplayedMeal(days) {
   const { mealTimes } = useProfile();
   const nextSlot = useDevice((now) => getNextSlot({ dayMeals: days[0], now, mealTimes }));
   const periodKey = `${days[0].dinner.date}:${nextSlot}`;
   const [choice, setChoice] = useState(null);
-  // Dropping a lapsed choice keeps it from returning when Undo restores the earlier next slot.
+  // Dropping an expired choice keeps it from returning when Undo restores the earlier next slot.
   if (choice && choice.periodKey !== periodKey) setChoice(null);
   const { dayIndex, slot } = choice ?? { dayIndex: 0, slot: nextSlot };
 

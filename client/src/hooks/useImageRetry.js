@@ -13,7 +13,7 @@ const INITIAL_STATE = { retryCount: 0, isRetryDue: false, hasFailed: false };
 export function useImageRetry(imageKey) {
   const isOnline = useIsOnline();
   const [state, setState] = useState(null);
-  // A recycled list cell starts afresh with its new image.
+  // A recycled list cell resets this state for its new image.
   const { retryCount, isRetryDue, hasFailed } =
     state?.imageKey === imageKey ? state : INITIAL_STATE;
 

@@ -18,17 +18,17 @@ export function useLinkActions() {
   const { http, queryCache } = useRuntime();
   const linkApi = createLinkApi(http);
 
-  async function refetchAfter(request) {
+  async function refetchAfterRequest(request) {
     const reply = await request;
     await queryCache.refetchLinks();
     return reply;
   }
 
   return {
-    issueCode: () => refetchAfter(linkApi.issueCode()),
-    redeemCode: (code) => refetchAfter(linkApi.redeemCode(code)),
-    updateLabel: (linkId, label) => refetchAfter(linkApi.updateLabel(linkId, label)),
+    issueCode: () => refetchAfterRequest(linkApi.issueCode()),
+    redeemCode: (code) => refetchAfterRequest(linkApi.redeemCode(code)),
+    updateLabel: (linkId, label) => refetchAfterRequest(linkApi.updateLabel(linkId, label)),
     // The other side may have ended the link first.
-    deleteLink: (id) => refetchAfter(linkApi.deleteLink(id).catch(ignoreNotFound)),
+    deleteLink: (id) => refetchAfterRequest(linkApi.deleteLink(id).catch(ignoreNotFound)),
   };
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { Sheet } from '../components/overlay/Sheet.js';
 import { WeightPlot } from '../components/progress/WeightPlot.js';
 
-/** Lets Home's entrance finish, and leaves time for a tap between two modules. */
+/** Lets Home's entrance animation finish, and leaves time for a tap between two modules. */
 const PRELOAD_INTERVAL_MS = 300;
 
 // With Metro's inline requires, the first read of an import runs its module.

@@ -25,7 +25,7 @@ export function MealDraftScreen({ route: { params } }) {
   // The screen still takes presses while it slides away.
   const isDisabled = isSaved || items.length === 0;
 
-  async function leaveAfter(saveResult) {
+  async function leaveIfSaved(saveResult) {
     if (!(await saveResult)) return;
     setIsSaved(true);
     leaveScreen();
@@ -37,14 +37,14 @@ export function MealDraftScreen({ route: { params } }) {
         variant={canLog ? 'secondary' : 'primary'}
         label={t('home.choose')}
         isDisabled={isDisabled}
-        onPress={() => leaveAfter(planMeal(target, { items }))}
+        onPress={() => leaveIfSaved(planMeal(target, { items }))}
       />
       {canLog && (
         <Button
           icon="checkmark"
           label={t('meal.ate')}
           isDisabled={isDisabled}
-          onPress={() => leaveAfter(logMeal(target, { method: 'pick', items }))}
+          onPress={() => leaveIfSaved(logMeal(target, { method: 'pick', items }))}
         />
       )}
     </Grid>

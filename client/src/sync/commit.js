@@ -21,7 +21,7 @@ function createWrite(context, { isDefault, ...mutation }) {
     : Math.max(serverNowMs, previousUpdatedAt + 1);
   const change = { ...mutation, updatedAt, deviceId: metadata.get().deviceId };
 
-  // Only the verdict is used: the change keeps the fields that this release's schema lacks.
+  // Only `error` is used: the change keeps the fields that this release's schema lacks.
   const { error } = validateChange(change, Math.max(updatedAt, serverNowMs));
   if (error) {
     const message = `Invalid ${change.type} "${change.id}": ${error.message}`;

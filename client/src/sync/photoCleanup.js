@@ -23,7 +23,7 @@ async function collectReferencedKeys(replica) {
 
 /**
  * Deletes the local photo files that no record names. It scans at most once a week and deletes
- * only what two consecutive scans found unreferenced, which spares Undo and unsaved forms.
+ * only what two consecutive scans found unreferenced, which keeps those of Undo and unsaved forms.
  */
 export async function deleteUnreferencedPhotos({ photoStore, replica, userStorage, getNowMs }) {
   const previousScan = await userStorage.read(CLEANUP_KEY).catch(() => null);

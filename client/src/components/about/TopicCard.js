@@ -5,7 +5,7 @@ import { IconBadge } from '../common/IconBadge.js';
 import { Row } from '../common/Row.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 
-/** A card of reading matter: an `icon` beside the `title`, then `paragraphs` and `children`. */
+/** A card of text: an `icon` beside the `title`, then `paragraphs` and `children`. */
 export function TopicCard({ icon, accent, title, paragraphs, children }) {
   // Focusable, so that a keyboard can scroll a screen that holds only text.
   return (

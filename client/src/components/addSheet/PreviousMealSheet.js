@@ -10,7 +10,7 @@ import { ListRow } from '../common/ListRow.js';
 import { DishPicture } from '../dish/DishPicture.js';
 import { SheetLayout } from '../overlay/SheetLayout.js';
 
-const THUMBNAIL_SIZE = 60;
+const THUMBNAIL_SIZE_PX = 60;
 
 /** "Same as last time": choosing a slot copies its most recent earlier log to `date`. */
 export function PreviousMealSheet({ date }) {
@@ -31,9 +31,9 @@ export function PreviousMealSheet({ date }) {
             key={slot}
             leading={
               meal ? (
-                <DishPicture items={meal.items} size={THUMBNAIL_SIZE} />
+                <DishPicture items={meal.items} size={THUMBNAIL_SIZE_PX} />
               ) : (
-                <IconBadge {...SLOT_APPEARANCES[slot]} size={THUMBNAIL_SIZE} />
+                <IconBadge {...SLOT_APPEARANCES[slot]} size={THUMBNAIL_SIZE_PX} />
               )
             }
             title={t(`common.slot.${slot}`)}

@@ -7,7 +7,7 @@ import { DishPicture } from '../dish/DishPicture.js';
 import { findEventPreset } from './eventPresets.js';
 import { GlowFrame } from './GlowFrame.js';
 
-const GLOW_WIDTH = 2.5;
+const GLOW_WIDTH_PX = 2.5;
 
 function getBadgeIcon({ kind, origin, items }, eventIcon) {
   if (kind === 'eaten') return { name: 'checkmark', color: 'primary' };
@@ -44,7 +44,7 @@ export function BoardCellPicture({ content, isAddable }) {
 
   return (
     <View style={styles.frame}>
-      {origin === 'user' && <GlowFrame borderRadius={RADIUS.sm + GLOW_WIDTH} />}
+      {origin === 'user' && <GlowFrame borderRadius={RADIUS.sm + GLOW_WIDTH_PX} />}
       {origin === 'proposal' && <View style={styles.proposalFrame} />}
       {renderSurface()}
       {badgeIcon && (
@@ -57,7 +57,7 @@ export function BoardCellPicture({ content, isAddable }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  frame: { width: '100%', aspectRatio: 1.4, padding: GLOW_WIDTH },
+  frame: { width: '100%', aspectRatio: 1.4, padding: GLOW_WIDTH_PX },
   picture: { flex: 1, borderRadius: RADIUS.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
   event: { backgroundColor: colors.orangeTint },
@@ -69,7 +69,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.blueDecoration,
-    borderRadius: RADIUS.sm + GLOW_WIDTH,
+    borderRadius: RADIUS.sm + GLOW_WIDTH_PX,
   },
   badge: {
     position: 'absolute',

@@ -33,7 +33,7 @@ export function SlotEditorSheet({ target, startDate }) {
   const isEaten = content.kind === 'eaten';
   const isPlanned = content.kind === 'planned';
 
-  async function closeAfter(saveResult) {
+  async function closeIfSaved(saveResult) {
     const isSaved = await saveResult;
     if (isSaved) closeAllSheets();
     return isSaved;
@@ -41,7 +41,7 @@ export function SlotEditorSheet({ target, startDate }) {
 
   function handleCopy() {
     const targets = copyDates.map((date) => ({ date, slot: target.slot }));
-    return closeAfter(copyToPlans(content, targets));
+    return closeIfSaved(copyToPlans(content, targets));
   }
 
   const handleMove = () =>
@@ -51,7 +51,7 @@ export function SlotEditorSheet({ target, startDate }) {
       initialTarget: target,
       minDate: today,
       isForPlan: true,
-      onConfirm: (newTarget) => closeAfter(movePlan(target, newTarget)),
+      onConfirm: (newTarget) => closeIfSaved(movePlan(target, newTarget)),
     });
 
   function handleOpenMeal() {
@@ -84,7 +84,7 @@ export function SlotEditorSheet({ target, startDate }) {
             variant="caution"
             icon="close"
             label={t('ahead.clear')}
-            onPress={() => closeAfter(clearPlan(target))}
+            onPress={() => closeIfSaved(clearPlan(target))}
           />
         </Grid>
       )
@@ -100,11 +100,11 @@ export function SlotEditorSheet({ target, startDate }) {
           <PlannedDishesSection
             target={target}
             items={content.items}
-            onPick={(items) => closeAfter(planMeal(target, { items }))}
+            onPick={(items) => closeIfSaved(planMeal(target, { items }))}
           />
           <EventSection
             eventNote={content.eventNote}
-            onChange={(eventNote) => closeAfter(planEvent(target, eventNote))}
+            onChange={(eventNote) => closeIfSaved(planEvent(target, eventNote))}
           />
         </>
       )}

@@ -13,7 +13,7 @@ import { DishRow } from './DishRow.js';
 const DRAW_DISTANCE_PX = 120;
 
 const isHeader = (entry) => typeof entry === 'string';
-const withHeader = (title, dishes) => (dishes.length > 0 ? [title, ...dishes] : []);
+const prependHeader = (title, dishes) => (dishes.length > 0 ? [title, ...dishes] : []);
 
 /** The checkable search results of the dish picker: the user's dishes first. */
 export const DishPickerList = memo(function DishPickerList(props) {
@@ -57,8 +57,8 @@ export const DishPickerList = memo(function DishPickerList(props) {
       ref={listRef}
       drawDistance={DRAW_DISTANCE_PX}
       data={[
-        ...withHeader(t('navigation.myMenu'), ownDishes),
-        ...withHeader(t('picker.standardDishes'), standardDishes),
+        ...prependHeader(t('navigation.myMenu'), ownDishes),
+        ...prependHeader(t('picker.standardDishes'), standardDishes),
       ]}
       keyExtractor={(entry) => entry.id ?? entry}
       getItemType={(entry) => (isHeader(entry) ? 'header' : 'dish')}

@@ -9,13 +9,13 @@ import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconButton } from '../common/IconButton.js';
 
-const MAX_CARD_WIDTH = 400;
-const NEXT_CARD_VISIBLE_WIDTH = 48;
-const PAN_ACTIVATION_DISTANCE = 10;
+const MAX_CARD_WIDTH_PX = 400;
+const NEXT_CARD_VISIBLE_WIDTH_PX = 48;
+const PAN_ACTIVATION_DISTANCE_PX = 10;
 /** How far a release's velocity carries the cards, in seconds of travel. */
 const FLING_PROJECTION_SECONDS = 0.15;
 /** The share of a card's width that a drag must cover to advance by one card. */
-const ADVANCE_THRESHOLD = 0.2;
+const MIN_ADVANCE_FRACTION = 0.2;
 const SNAP_ANIMATION = { duration: 220 };
 const PRELOADED_CARD_COUNT = 2;
 
@@ -32,7 +32,7 @@ export function CardCarousel({ label, dishes, renderCard }) {
   const isWide = useIsWideLayout();
   const stepWidth = isWide
     ? containerWidth - SPACING.md
-    : Math.min(MAX_CARD_WIDTH, containerWidth - SPACING.md - NEXT_CARD_VISIBLE_WIDTH);
+    : Math.min(MAX_CARD_WIDTH_PX, containerWidth - SPACING.md - NEXT_CARD_VISIBLE_WIDTH_PX);
   const arrowInset = isWide ? -SIZES.touchTarget : SPACING.xs;
   const lastIndex = dishes.length - 1;
   const [requestedIndex, setIndex] = useState(0);
@@ -60,12 +60,12 @@ export function CardCarousel({ label, dishes, renderCard }) {
   }
 
   const pan = Gesture.Pan()
-    .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
+    .activeOffsetX([-PAN_ACTIVATION_DISTANCE_PX, PAN_ACTIVATION_DISTANCE_PX])
     .onStart(() => scheduleOnRN(handlePanStart))
     .onChange(({ changeX }) => offset.set(offset.get() + changeX))
     .onEnd(({ translationX, velocityX }) => {
       const distance = -(translationX + velocityX * FLING_PROJECTION_SECONDS) / stepWidth;
-      const step = Math.abs(distance) > ADVANCE_THRESHOLD ? Math.sign(distance) : 0;
+      const step = Math.abs(distance) > MIN_ADVANCE_FRACTION ? Math.sign(distance) : 0;
       const newIndex = Math.max(0, Math.min(lastIndex, index + step));
       offset.set(withTiming(-newIndex * stepWidth, SNAP_ANIMATION));
       scheduleOnRN(handlePanEnd, newIndex);

@@ -11,7 +11,7 @@ import { ListRow } from '../common/ListRow.js';
 export function CelebrationBanner() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isVisible, dismiss } = useCelebration();
+  const { isVisible, dismissCelebration } = useCelebration();
   useAnnouncement(isVisible && t('home.celebration.title'), { isSpokenOnMount: true });
   if (!isVisible) return null;
   return (
@@ -21,7 +21,14 @@ export function CelebrationBanner() {
         accent="orange"
         title={t('home.celebration.title')}
         subtitle={t('home.celebration.message')}
-        trailing={<IconButton icon="close" size={20} label={t('common.close')} onPress={dismiss} />}
+        trailing={
+          <IconButton
+            icon="close"
+            size={20}
+            label={t('common.close')}
+            onPress={dismissCelebration}
+          />
+        }
       />
     </FadeIn>
   );

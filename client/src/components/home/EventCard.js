@@ -9,7 +9,7 @@ import { Card } from '../common/Card.js';
 import { EmptyState } from '../common/EmptyState.js';
 
 /** A plan of `meal` that has only an event note, with the ways to log a meal eaten out. */
-export function EventCard({ meal: { date, slot, plan }, onChange }) {
+export function EventCard({ meal: { date, slot, plan }, onReplacePlan }) {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
   const canLog = date <= useToday();
@@ -33,7 +33,7 @@ export function EventCard({ meal: { date, slot, plan }, onChange }) {
         )}
         {canLog && <Button variant="tonal" {...menuAction} />}
         {canLog && menuAction.isDisabled && <AiOfflineNotice />}
-        <Button variant="plain" isCompact label={t('home.chooseDish')} onPress={onChange} />
+        <Button variant="plain" isCompact label={t('home.chooseDish')} onPress={onReplacePlan} />
       </EmptyState>
     </Card>
   );

@@ -28,7 +28,7 @@ export function NextMealSection({ meal }) {
     if (meal.status === 'skipped') return <EmptyMealCard meal={meal} />;
     if (!isPlanShown) return <SuggestedCards key={mealKey} meal={meal} />;
     const PlanComponent = canEatPlan(meal) ? PlanCard : EventCard;
-    return <PlanComponent meal={meal} onChange={() => setReplacedPlan(meal.plan)} />;
+    return <PlanComponent meal={meal} onReplacePlan={() => setReplacedPlan(meal.plan)} />;
   }
 
   return (

@@ -9,7 +9,7 @@ import { Grid } from '../common/Grid.js';
 import { HomeDishCard } from './HomeDishCard.js';
 
 /** The planned dishes of `meal` as one card, with "Ate" and "Change". */
-export function PlanCard({ meal, onChange }) {
+export function PlanCard({ meal, onReplacePlan }) {
   const { t, language } = useTranslation();
   const navigation = useNavigation();
   const { eatPlan } = useMealActions();
@@ -24,7 +24,7 @@ export function PlanCard({ meal, onChange }) {
       onPress={() => navigation.navigate('MealDetail', { date, slot })}
     >
       <Grid columnCount={date <= today ? 2 : 1}>
-        <Button variant="secondary" label={t('home.change')} onPress={onChange} />
+        <Button variant="secondary" label={t('home.change')} onPress={onReplacePlan} />
         {date <= today && (
           <Button icon="checkmark" label={t('meal.ate')} onPress={() => eatPlan(meal)} />
         )}

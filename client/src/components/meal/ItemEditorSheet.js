@@ -50,7 +50,7 @@ export function ItemEditorSheet({ item, initialName = item?.name ?? '', onSave, 
     setValue(name, String(value), { shouldDirty: true, shouldValidate: formState.isSubmitted });
   }
 
-  function resize(size) {
+  function applySize(size) {
     const resizedItem = resizeItem(sizedItem, size);
     setSizedItem(resizedItem);
     if (resizedItem.kcal !== sizedItem.kcal) setNumber('kcal', resizedItem.kcal);
@@ -58,11 +58,11 @@ export function ItemEditorSheet({ item, initialName = item?.name ?? '', onSave, 
 
   function handleQuantityStep(newQuantity) {
     setNumber('quantity', newQuantity);
-    resize({ quantity: newQuantity });
+    applySize({ quantity: newQuantity });
   }
 
   function handleQuantityText(text) {
-    if (isInRange(parseDecimal(text), QUANTITY_RANGE)) resize({ quantity: parseDecimal(text) });
+    if (isInRange(parseDecimal(text), QUANTITY_RANGE)) applySize({ quantity: parseDecimal(text) });
   }
 
   const handleSave = handleSubmit(async (values) => {
@@ -88,7 +88,7 @@ export function ItemEditorSheet({ item, initialName = item?.name ?? '', onSave, 
           label={t('meal.item.amount')}
           options={AMOUNTS.map((value) => ({ value, label: t(`common.amount.${value}`) }))}
           value={sizedItem.amount ?? 'normal'}
-          onChange={(amount) => resize({ amount })}
+          onChange={(amount) => applySize({ amount })}
         />
       </FieldFrame>
       <FormTextField

@@ -26,7 +26,7 @@ export function RepeatMealSheet({ source, items, onClose }) {
   const targetMeal = useDayMeals(target.date).dayMeals[target.slot];
   const isToday = target.date === today;
 
-  async function closeAfter(saveResult) {
+  async function closeIfSaved(saveResult) {
     if (await saveResult) onClose();
   }
 
@@ -37,14 +37,14 @@ export function RepeatMealSheet({ source, items, onClose }) {
           variant={isToday ? 'secondary' : 'primary'}
           label={t('myMenu.repeat.plan')}
           isDisabled={hasLoggedMainMeal(targetMeal)}
-          onPress={() => closeAfter(planMeal(target, { items }))}
+          onPress={() => closeIfSaved(planMeal(target, { items }))}
         />
       )}
       {target.date <= today && (
         <Button
           icon="checkmark"
           label={t('meal.ate')}
-          onPress={() => closeAfter(logMeal(target, { method: 'same', items }))}
+          onPress={() => closeIfSaved(logMeal(target, { method: 'same', items }))}
         />
       )}
     </Grid>

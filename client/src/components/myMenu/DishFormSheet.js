@@ -50,16 +50,16 @@ export function DishFormSheet({ dish, initialFields = dish, onClose }) {
   const { field: photoField } = useController({ control, name: 'photoKey' });
   useSheetDiscardGuard(formState.isDirty);
 
-  async function closeAfter(saveResult) {
+  async function closeIfSaved(saveResult) {
     if (await saveResult) onClose();
   }
 
   const handleSave = handleSubmit((values) => {
     const fields = toDishFields(values);
-    return closeAfter(dish ? updateDish(dish, fields) : createDish(fields));
+    return closeIfSaved(dish ? updateDish(dish, fields) : createDish(fields));
   });
 
-  const handleDelete = () => closeAfter(deleteDish(dish));
+  const handleDelete = () => closeIfSaved(deleteDish(dish));
   const footer = <EditorButtons onSave={handleSave} onDelete={dish && handleDelete} />;
 
   return (

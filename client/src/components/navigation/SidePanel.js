@@ -17,9 +17,9 @@ import { ListRow } from '../common/ListRow.js';
 import { Row } from '../common/Row.js';
 import { Scrim } from '../overlay/Scrim.js';
 
-const MAX_WIDTH = 360;
+const MAX_WIDTH_PX = 360;
 const ENTRANCE_STYLE = {
-  animationName: { from: { transform: [{ translateX: -MAX_WIDTH }] } },
+  animationName: { from: { transform: [{ translateX: -MAX_WIDTH_PX }] } },
   animationDuration: 220,
   animationTimingFunction: 'ease-out',
 };
@@ -98,7 +98,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   panel: {
     flex: 1,
     width: '75%',
-    maxWidth: MAX_WIDTH,
+    maxWidth: MAX_WIDTH_PX,
     borderTopRightRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,

@@ -10,7 +10,7 @@ import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 import { Touchable } from '../common/Touchable.js';
 
-const MIN_ROW_HEIGHT = 60;
+const MIN_ROW_HEIGHT_PX = 60;
 
 /** The bottom tabs, with the raised Add button in the middle. Each tab has `title` and `icon` options. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -39,7 +39,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
     );
   });
   const middleIndex = tabs.length / 2;
-  const minHeight = Math.max(MIN_ROW_HEIGHT, SIZES.tabBar - insets.bottom);
+  const minHeight = Math.max(MIN_ROW_HEIGHT_PX, SIZES.tabBar - insets.bottom);
 
   return (
     <View role="navigation" aria-label={t('navigation.tabs')}>

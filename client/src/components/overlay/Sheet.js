@@ -12,7 +12,7 @@ import { Scrim } from './Scrim.js';
 import { useConfirmDiscard } from './useDiscardGuard.js';
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
-const HANDLE_HEIGHT = 22;
+const HANDLE_HEIGHT_PX = 22;
 
 // The library's own handle and background carry English-only accessibility labels.
 function SheetHandle() {
@@ -37,7 +37,7 @@ export function Sheet({ sheet: { id, Component, props, isClosing, isDirty }, isT
     () => (isDirty ? confirmDiscard(close) : close()),
     [isDirty, confirmDiscard, close],
   );
-  const maxHeight = containerHeight - insets.top - HANDLE_HEIGHT - SPACING.md;
+  const maxHeight = containerHeight - insets.top - HANDLE_HEIGHT_PX - SPACING.md;
   const context = useMemo(() => ({ id, maxHeight, requestClose }), [id, maxHeight, requestClose]);
   const content = useMemo(
     () => createElement(Component, { ...props, onClose: close }),
@@ -107,7 +107,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     width: 48,
     height: 6,
     alignSelf: 'center',
-    marginVertical: (HANDLE_HEIGHT - 6) / 2,
+    marginVertical: (HANDLE_HEIGHT_PX - 6) / 2,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.divider,
   },

@@ -13,7 +13,7 @@ import { Notice } from '../common/Notice.js';
 import { Row } from '../common/Row.js';
 import { Touchable } from '../common/Touchable.js';
 
-const SHUTTER_SIZE = 76;
+const SHUTTER_SIZE_PX = 76;
 
 /**
  * The full-screen camera. It is a modal, not a route, so that it also opens above a sheet.
@@ -93,8 +93,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   controls: { justifyContent: 'space-evenly', paddingVertical: SPACING.lg },
   shutter: {
-    width: SHUTTER_SIZE,
-    height: SHUTTER_SIZE,
+    width: SHUTTER_SIZE_PX,
+    height: SHUTTER_SIZE_PX,
     padding: SPACING.xs,
     borderWidth: 4,
     borderColor: colors.onMedia,

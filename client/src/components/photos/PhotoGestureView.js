@@ -23,7 +23,7 @@ export function PhotoGestureView({ onSwipe, children }) {
   const viewSize = useSharedValue({ width: 0, height: 0 });
 
   /** Animates to `newScale`, keeping the zoomed content over the whole view. */
-  function settleAtScale(newScale) {
+  function animateToScale(newScale) {
     'worklet';
     const maxX = (viewSize.get().width * (newScale - 1)) / 2;
     const maxY = (viewSize.get().height * (newScale - 1)) / 2;
@@ -34,7 +34,7 @@ export function PhotoGestureView({ onSwipe, children }) {
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => settleAtScale(scale.get()));
+    .onEnd(() => animateToScale(scale.get()));
   const pan = Gesture.Pan()
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
@@ -43,12 +43,12 @@ export function PhotoGestureView({ onSwipe, children }) {
     })
     .onEnd(({ translationX }, isCompleted) => {
       const isSwipe = scale.get() === 1 && Math.abs(translationX) >= MIN_SWIPE_DISTANCE_PX;
-      settleAtScale(scale.get());
+      animateToScale(scale.get());
       if (isCompleted && isSwipe) scheduleOnRN(onSwipe, -Math.sign(translationX));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .onEnd(() => settleAtScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    .onEnd(() => animateToScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
 
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [

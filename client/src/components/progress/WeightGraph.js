@@ -6,7 +6,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Fill } from '../common/Fill.js';
 import { Row } from '../common/Row.js';
-import { PLOT_HEIGHT, PLOT_INSET, WeightPlot } from './WeightPlot.js';
+import { PLOT_HEIGHT_PX, PLOT_INSET_PX, WeightPlot } from './WeightPlot.js';
 
 const MAX_YEARLESS_DAY_COUNT = 180;
 
@@ -53,11 +53,11 @@ export function WeightGraph({ graph, description, formatTick }) {
 const styles = StyleSheet.create({
   graph: { flexDirection: 'row', gap: SPACING.sm },
   valueAxis: {
-    height: PLOT_HEIGHT,
+    height: PLOT_HEIGHT_PX,
     flexDirection: 'column-reverse',
     justifyContent: 'space-between',
   },
-  tick: { height: 2 * PLOT_INSET.y, justifyContent: 'center' },
-  plot: { height: PLOT_HEIGHT },
+  tick: { height: 2 * PLOT_INSET_PX.y, justifyContent: 'center' },
+  plot: { height: PLOT_HEIGHT_PX },
   dateAxis: { justifyContent: 'space-between' },
 });

@@ -10,7 +10,7 @@ import { LoadingState } from '../common/LoadingState.js';
 import { SegmentedControl } from '../common/SegmentedControl.js';
 import { GraphLegend } from './GraphLegend.js';
 import { WeightGraph } from './WeightGraph.js';
-import { PLOT_HEIGHT } from './WeightPlot.js';
+import { PLOT_HEIGHT_PX } from './WeightPlot.js';
 
 /**
  * The weight graph with its choice of period. It reads no diary: it takes the options of
@@ -70,5 +70,5 @@ export function WeightGraphCard(props) {
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: PLOT_HEIGHT + SPACING.xxl, justifyContent: 'center', gap: SPACING.ms },
+  content: { minHeight: PLOT_HEIGHT_PX + SPACING.xxl, justifyContent: 'center', gap: SPACING.ms },
 });

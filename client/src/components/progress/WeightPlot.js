@@ -2,8 +2,8 @@ import { getAxisPosition } from '@tsugimeshi/core';
 import Svg, { Circle, G, Line, Path, Polygon, Polyline } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme.js';
 
-export const PLOT_HEIGHT = 200;
-export const PLOT_INSET = { x: 6, y: 10 };
+export const PLOT_HEIGHT_PX = 200;
+export const PLOT_INSET_PX = { x: 6, y: 10 };
 const MAX_LARGE_DOT_COUNT = 40;
 const ZIGZAG_PX = { step: 7, amplitude: 2 };
 
@@ -20,9 +20,9 @@ const createDotPath = (x, y, radius) =>
 /** The grid, target, weigh-ins and trend line of a `graph` from `buildWeightGraph`. */
 export function WeightPlot({ graph: { points, ticks, target, axisBreak, dayCount }, width }) {
   const { colors } = useTheme();
-  const toX = (day) => PLOT_INSET.x + (day / dayCount) * (width - 2 * PLOT_INSET.x);
+  const toX = (day) => PLOT_INSET_PX.x + (day / dayCount) * (width - 2 * PLOT_INSET_PX.x);
   const toY = (value) =>
-    PLOT_INSET.y + (1 - getAxisPosition(ticks, value)) * (PLOT_HEIGHT - 2 * PLOT_INSET.y);
+    PLOT_INSET_PX.y + (1 - getAxisPosition(ticks, value)) * (PLOT_HEIGHT_PX - 2 * PLOT_INSET_PX.y);
   const getRuleProps = (value) => ({ x1: 0, x2: width, y1: toY(value), y2: toY(value) });
   const trendLine = points.map(({ day, trend }) => `${toX(day)},${toY(trend)}`).join(' ');
   const baseline = [points.at(-1), points[0]].map(({ day }) => `${toX(day)},${toY(ticks[0])}`);
@@ -31,7 +31,7 @@ export function WeightPlot({ graph: { points, ticks, target, axisBreak, dayCount
   const zigzag = axisBreak !== null && listZigzagPoints(toY(axisBreak), width).join(' ');
 
   return (
-    <Svg width={width} height={PLOT_HEIGHT}>
+    <Svg width={width} height={PLOT_HEIGHT_PX}>
       {ticks.map((tick) => (
         <Line key={tick} {...getRuleProps(tick)} stroke={colors.divider} />
       ))}

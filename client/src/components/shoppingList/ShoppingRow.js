@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText.js';
 import { Fill } from '../common/Fill.js';
 import { Icon } from '../common/Icon.js';
 import { Touchable } from '../common/Touchable.js';
-import { formatAmount } from './formatShoppingList.js';
+import { formatEntryAmount } from './formatShoppingList.js';
 
 /** One checkable `entry` of the shopping list. */
 export function ShoppingRow({ entry, onToggle }) {
@@ -14,7 +14,9 @@ export function ShoppingRow({ entry, onToggle }) {
   const isLargeText = useIsLargeText();
   const isChecked = entry.missingAmount === 0;
   const isPartlyPurchased = !isChecked && entry.missingAmount < entry.amount;
-  const amount = <AppText color="textSecondary">{formatAmount(entry, entry.amount, t)}</AppText>;
+  const amount = (
+    <AppText color="textSecondary">{formatEntryAmount(entry, entry.amount, t)}</AppText>
+  );
 
   return (
     <Touchable
@@ -39,7 +41,7 @@ export function ShoppingRow({ entry, onToggle }) {
         {isPartlyPurchased && (
           <AppText variant="caption" color="textSecondary">
             {t('shoppingList.missingAmount', {
-              amount: formatAmount(entry, entry.missingAmount, t),
+              amount: formatEntryAmount(entry, entry.missingAmount, t),
             })}
           </AppText>
         )}

@@ -7,7 +7,7 @@ import { IconButton } from '../common/IconButton.js';
 import { SYNC_STATUS_ICONS } from './syncStatusIcons.js';
 import { SyncStatusSheet } from './SyncStatusSheet.js';
 
-/** A quiet top bar icon that appears only while something is not synced. */
+/** A top bar icon that appears only while something is not synced. */
 export function SyncIndicator() {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();

@@ -1,6 +1,6 @@
 import { Camera } from 'expo-camera';
 
-/** `preparePhoto` compresses the picture again, so little is given up here. */
+/** `preparePhoto` compresses the picture again, so this quality stays high. */
 const CAPTURE_QUALITY = 0.9;
 
 export const camera = {
