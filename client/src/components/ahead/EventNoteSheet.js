@@ -13,7 +13,6 @@ export function EventNoteSheet({ initialNote, onSave }) {
       initialText={initialNote}
       label={t('ahead.event.note')}
       placeholder={t('ahead.event.placeholder')}
-
       multiline
       validate={(text) => validateLength(text, MAX_NOTE_LENGTH)}
       onSubmit={onSave}

@@ -8,7 +8,7 @@ import { DishRow } from '../dish/DishRow.js';
 
 /** Lists `items` as the dishes that they were added as. With `onChange`, each can be removed. */
 export function SlotDishList({ items, onChange }) {
-  const { t, language } = useTranslation();
+  const { language } = useTranslation();
   const dishes = groupItemsByDish(localizeItems(items, language));
 
   const renderRemoveButton = (dish) => (

@@ -8,12 +8,7 @@ import { Touchable } from './Touchable.js';
 export function Tile({ icon, accent, title, ...touchableProps }) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={title}
-
-      style={styles.tile}
-      {...touchableProps}
-    >
+    <Touchable aria-label={title} style={styles.tile} {...touchableProps}>
       <IconBadge icon={icon} accent={accent} size={52} isRound />
       <AppText variant="bodyStrong" align="center" style={styles.title}>
         {title}

@@ -12,7 +12,7 @@ import { ItemRow } from './ItemRow.js';
 
 /** Lists `items`, each of which can be edited or removed. `onChange` receives the new array. */
 export function ItemListEditor({ items, onChange }) {
-  const { t, language } = useTranslation();
+  const { language } = useTranslation();
   const { openSheet } = useOverlay();
 
   const handleEdit = (item, editedIndex) =>

@@ -19,7 +19,6 @@ export function DisplayNameSheet({ onClose }) {
       label={t('auth.setup.name')}
       hint={t('auth.setup.nameHint')}
       autoComplete="name"
-
       enterKeyHint="done"
       validate={validateName}
       isSubmitDisabled={!isOnline}

@@ -14,7 +14,6 @@ export function PremiumCodeSheet({ onRedeem, onClose }) {
       label={t('subscription.code.label')}
       placeholder="XXXX-XXXX-XXXX-XXXX"
       hint={t('subscription.code.hint')}
-
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
