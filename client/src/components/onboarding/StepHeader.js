@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
+import { ProgressBar } from '../common/ProgressBar.js';
 import { Row } from '../common/Row.js';
 
 /** The back button, if `onBack` is given, and the progress at the one-based `stepNumber`. */
@@ -17,17 +18,12 @@ export function StepHeader({ stepNumber, stepCount, onBack }) {
           <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
         )}
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('onboarding.step', { stepNumber, stepCount })}
-        aria-valuemin={0}
-        aria-valuemax={stepCount}
-        aria-valuenow={stepNumber}
+      <ProgressBar
+        label={t('onboarding.step', { stepNumber, stepCount })}
+        value={stepNumber}
+        max={stepCount}
         style={styles.track}
-      >
-        <View style={[styles.indicator, { flex: stepNumber / stepCount }]} />
-      </View>
+      />
       <AppText
         aria-hidden
         variant="bodyStrong"
@@ -44,12 +40,5 @@ export function StepHeader({ stepNumber, stepCount, onBack }) {
 const useStyles = createStylesHook(({ colors, isDark }) => ({
   header: { minHeight: SIZES.topBar, paddingHorizontal: SPACING.sm },
   side: { minWidth: SIZES.touchTarget },
-  track: {
-    flex: 1,
-    height: 8,
-    flexDirection: 'row',
-    borderRadius: RADIUS.pill,
-    backgroundColor: isDark ? colors.divider : colors.card,
-  },
-  indicator: { borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+  track: { flex: 1, backgroundColor: isDark ? colors.divider : colors.card },
 }));
