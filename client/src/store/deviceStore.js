@@ -1,7 +1,5 @@
-import { toWallClock } from '@tsugimeshi/core';
+import { MS_PER_MINUTE, toWallClock } from '@tsugimeshi/core';
 import { createStore } from 'zustand/vanilla';
-
-const MS_PER_MINUTE = 60_000;
 
 /**
  * Returns the store of what the phone reports: `{date, time, timeZone, isOnline, appState}`.

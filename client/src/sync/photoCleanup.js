@@ -1,8 +1,8 @@
-import { DATED_RECORD_TYPES, listPhotoKeys } from '@tsugimeshi/core';
+import { DATED_RECORD_TYPES, listPhotoKeys, MS_PER_DAY } from '@tsugimeshi/core';
 import { selectShardNames } from './selectRecords.js';
 
 const CLEANUP_KEY = 'photoCleanup';
-const CLEANUP_INTERVAL_MS = 7 * 86_400_000;
+const CLEANUP_INTERVAL_MS = 7 * MS_PER_DAY;
 const PHOTO_RECORD_TYPES = ['dish', 'bodyPhoto', 'mealLog'];
 
 async function collectReferencedKeys(replica) {
