@@ -57,6 +57,7 @@ async function captureLanguage(environment, language) {
       await walkScenario(environment, scenario, {
         language,
         namePattern,
+        viewport: DEVICES[variants[0].deviceName].viewport,
         fontScale: fontScale === 1 ? undefined : fontScale,
         async onVisit(page, name) {
           for (const variant of variants)

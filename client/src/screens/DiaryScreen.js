@@ -11,12 +11,14 @@ import { DiarySearchResults } from '../components/diary/DiarySearchResults.js';
 import { DiaryTimeline } from '../components/diary/DiaryTimeline.js';
 import { RADIUS, SPACING } from '../constants/theme.js';
 import { useDateUpToToday } from '../hooks/useDateUpToToday.js';
+import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
 import { createStylesHook } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
 /** The logged days from a chosen date backwards, or the meals that match a search. */
 export function DiaryScreen() {
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   const { t } = useTranslation();
   const [date, setDate] = useDateUpToToday();
   const [query, setQuery] = useState(null);
@@ -24,7 +26,7 @@ export function DiaryScreen() {
 
   return (
     <Screen title={t('navigation.diary')} isTab isScrollable={false}>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, isWide && styles.wideToolbar]}>
         {query === null ? (
           <DiaryDateSelector
             value={date}
@@ -77,5 +79,6 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  wideToolbar: { marginHorizontal: SPACING.md, marginTop: SPACING.ms, borderRadius: RADIUS.xl },
   search: { paddingLeft: 10, paddingTop: SPACING.sm },
 }));

@@ -23,8 +23,13 @@ export function MealHero({ items, photoKey }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  hero: { overflow: 'hidden', borderRadius: RADIUS.xl, backgroundColor: colors.card },
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  hero: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.xl,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
   picture: { aspectRatio: 5 / 3 },
   name: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.ms },
 }));

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme.js';
 import { useDialogFocus } from '../../hooks/useDialogFocus.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { createStylesHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -9,6 +10,9 @@ import { AppText } from '../common/AppText.js';
 import { Fill } from '../common/Fill.js';
 import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Row.js';
+
+/** With large text a footer scrolls beyond this share of the height, so that the body stays usable. */
+const MAX_FOOTER_HEIGHT_RATIO = 0.5;
 
 /**
  * The frame of a sheet's content: `title`, `subtitle`, Close button, scrolling body and a fixed
@@ -20,6 +24,8 @@ export function SheetLayout({ title, subtitle, footer, isFullHeight, children })
   const { maxHeight, requestClose } = useSheet();
   const insets = useSafeAreaInsets();
   const titleRef = useDialogFocus();
+  const isFooterScrollable = useIsLargeText() && Boolean(footer);
+  const footerContent = Boolean(footer) && <View style={styles.footer}>{footer}</View>;
 
   return (
     <View
@@ -64,7 +70,16 @@ export function SheetLayout({ title, subtitle, footer, isFullHeight, children })
           {children}
         </ScrollView>
       )}
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      {isFooterScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={[styles.footerScroller, { maxHeight: maxHeight * MAX_FOOTER_HEIGHT_RATIO }]}
+        >
+          {footerContent}
+        </ScrollView>
+      ) : (
+        footerContent
+      )}
     </View>
   );
 }
@@ -74,6 +89,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   subtitle: { marginBottom: SPACING.xs },
   body: { gap: SPACING.ms, paddingHorizontal: SPACING.md },
   scrollContent: { paddingBottom: SPACING.md },
+  footerScroller: { flexGrow: 0, flexShrink: 0 },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,

@@ -47,7 +47,7 @@ export function ClientRow({ client, isSelected, onPress }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, shadows }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,6 +58,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: 'transparent',
     borderRadius: RADIUS.lg,
     backgroundColor: colors.card,
+    boxShadow: shadows.card,
   },
   selected: { borderColor: colors.primary },
 }));
