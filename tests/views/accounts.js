@@ -22,7 +22,7 @@ export const createAccount = (backend, fields) =>
 export const createPhoto = (pictureId) => createSamplePhoto({ pictureId, ...NOW });
 
 /** Signs in a dieter who has a profile and no other record. */
-export async function createEmptyDieter(backend, displayName = 'Jun') {
+export async function createEmptyDieter(backend, { displayName = 'Jun' } = {}) {
   const account = await createAccount(backend, { displayName });
   await seedDiary({ backend, account, now: NOW }, { dayCount: 0 });
   return account;
@@ -58,9 +58,12 @@ export const createPro = (backend) =>
   createAccount(backend, { role: 'pro', displayName: 'Aoba Clinic' });
 
 /** Signs in a professional who is linked with Mika, the demo dieter, and with one other client. */
-export async function createLinkedPro(backend) {
+export async function createLinkedPro(backend, diaryOptions) {
   const account = await createPro(backend);
-  await linkAccounts(await createDemoDieter(backend), account);
-  await linkAccounts(await createEmptyDieter(backend, 'Nguyễn Thị Phương Thảo'), account);
+  await linkAccounts(await createDemoDieter(backend, diaryOptions), account);
+  await linkAccounts(
+    await createEmptyDieter(backend, { displayName: 'Nguyễn Thị Phương Thảo' }),
+    account,
+  );
   return account;
 }

@@ -185,15 +185,16 @@ const failStorageReads = (page) =>
 
 /**
  * Every screen and sheet of the app, grouped by the account that reaches them. A scenario opens one
- * page, signed in to `createAccount(backend)` if it has that function, and walks its `views`.
+ * page, signed in to `createAccount(backend, diaryOptions)` if it has that, and walks its `views`.
  * `preparePage` goes to `openAppPage`. With `hasResponsiveRoutes` a resize changes the route.
  */
 export const SCENARIOS = {
   signIn: { views: SIGN_IN_VIEWS },
-  onboarding: { createAccount, views: ONBOARDING_VIEWS },
+  onboarding: { createAccount: (backend) => createAccount(backend), views: ONBOARDING_VIEWS },
   dieter: { createAccount: createDemoDieter, views: DIETER_VIEWS },
   ai: {
-    createAccount: (backend) => createDemoDieter(backend, { plans: { planProbability: 0.3 } }),
+    createAccount: (backend, diaryOptions) =>
+      createDemoDieter(backend, { ...diaryOptions, plans: { planProbability: 0.3 } }),
     views: AI_VIEWS,
   },
   emptyDiary: {
