@@ -52,6 +52,8 @@ function createTranslator(language) {
     language,
     /** Translates `key`. Numbers in `values` are localized, so pass a year as a string. */
     t,
+    /** Returns the name of a link's other user, or a placeholder if that user has none. */
+    formatUserName: ({ displayName }) => displayName ?? t('links.unnamed'),
     formatKcal: (kcal) => t('common.kcal', { kcal }),
     /** Formats `date` as Today, Yesterday, Tomorrow, or with its weekday and, if needed, year. */
     formatDay,

@@ -10,12 +10,12 @@ import { EndLinkSheet } from './EndLinkSheet.js';
 
 /** The professionals who can see the dieter's diary through `links`. */
 export function ActiveLinksCard({ links }) {
-  const { t, formatDate } = useTranslation();
+  const { t, formatDate, formatUserName } = useTranslation();
   const { openSheet } = useOverlay();
   const isOnline = useIsOnline();
 
   function renderLink({ id: linkId, displayName, createdAt }) {
-    const name = displayName ?? t('links.unnamed');
+    const name = formatUserName({ displayName });
     return (
       <ListRow
         key={linkId}

@@ -8,14 +8,14 @@ import { PendingCode } from './PendingCode.js';
 
 /** Shows a new `pendingCode` to pass on. It closes when the code is cancelled or redeemed. */
 export function IssuedCodeSheet({ pendingCode, description, onClose }) {
-  const { t } = useTranslation();
+  const { t, formatUserName } = useTranslation();
   const { showToast } = useOverlay();
   const link = useLinks().data?.links.find(({ id }) => id === pendingCode.id);
   const isRedeemed = Boolean(link);
 
   const handleRedeem = useEffectEvent(() => {
     onClose();
-    showToast(t('links.redeem.done', { name: link.displayName ?? t('links.unnamed') }));
+    showToast(t('links.redeem.done', { name: formatUserName(link) }));
   });
   useEffect(() => {
     if (isRedeemed) handleRedeem();

@@ -10,7 +10,7 @@ import { useConsent } from './useConsent.js';
 
 /** The form for a code that the other role issued. `onLink(link)` runs once it is redeemed. */
 export function RedeemCodeCard({ fieldLabel, onLink }) {
-  const { t } = useTranslation();
+  const { t, formatUserName } = useTranslation();
   const { showToast } = useOverlay();
   const { redeemCode } = useLinkActions();
   const runWithConsent = useConsent();
@@ -23,7 +23,7 @@ export function RedeemCodeCard({ fieldLabel, onLink }) {
     try {
       const link = await redeemCode(normalizeCode(code));
       resetForm();
-      showToast(t('links.redeem.done', { name: link.displayName ?? t('links.unnamed') }));
+      showToast(t('links.redeem.done', { name: formatUserName(link) }));
       onLink?.(link);
     } catch (error) {
       showError(error);

@@ -10,9 +10,9 @@ import { ClientOptionsSheet } from './ClientOptionsSheet.js';
 
 /** The name of a `client` above the private label, or else the link's date, with the options button. */
 export function ClientHeader({ client }) {
-  const { t, formatDate } = useTranslation();
+  const { t, formatDate, formatUserName } = useTranslation();
   const { openSheet } = useOverlay();
-  const name = client.displayName ?? t('links.unnamed');
+  const name = formatUserName(client);
   const linkDateText = t('links.since', {
     date: formatDate(toOffsetWallClock(client.linkedAt, client.utcOffsetMinutes).date, 'medium'),
   });

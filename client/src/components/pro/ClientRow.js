@@ -12,7 +12,7 @@ import { Touchable } from '../common/Touchable.js';
 /** A `client` in the list: name, private label, and the last record's time on the client's clock. */
 export function ClientRow({ client, isSelected, onPress }) {
   const styles = useStyles();
-  const { t, formatDay, formatTime } = useTranslation();
+  const { t, formatDay, formatTime, formatUserName } = useTranslation();
   const today = useClientToday(client);
 
   function describeLastRecord() {
@@ -31,7 +31,7 @@ export function ClientRow({ client, isSelected, onPress }) {
       <Avatar name={client.displayName} size={44} />
       <Fill>
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {client.displayName ?? t('links.unnamed')}
+          {formatUserName(client)}
         </AppText>
         {Boolean(client.label) && (
           <AppText variant="captionStrong" color="primary" numberOfLines={1}>
